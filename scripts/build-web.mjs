@@ -1,0 +1,7 @@
+import { execFileSync } from 'node:child_process';
+
+await import('./build-workers.mjs');
+execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+});

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import type { Fraction } from './coordinates';
+import { calendarDaySchema, type Instant } from './dates';
+import type { FileKey } from './file-key';
+import type { Photo } from './photo';
+import { limitedText } from './text';
+
+export const PRIORITY_LABELS = { low: 'Low', normal: 'Normal', high: 'High' } as const;
+export const STATUS_LABELS = { open: 'Open', complete: 'Complete' } as const;
+
+export type Priority = keyof typeof PRIORITY_LABELS;
+export type Status = keyof typeof STATUS_LABELS;
+
+export const itemFieldsSchema = z.object({
+  title: limitedText(120).min(1, 'Enter a title.'),
+  description: limitedText(2000),
+  locationNote: limitedText(200),
+  trade: limitedText(100),
+  priority: z.enum(['low', 'normal', 'high']),
+  dueDate: calendarDaySchema.nullable(),
+  status: z.enum(['open', 'complete']),
+});
+
+export type ItemFields = z.infer<typeof itemFieldsSchema>;
+
+export const BLANK_ITEM: ItemFields = {
+  title: '',
+  description: '',
+  locationNote: '',
+  trade: '',
+  priority: 'normal',
+  dueDate: null,
+  status: 'open',
+};
+
+/** Where an item is. */
+export interface Placement {
+  planId: string;
+  at: Fraction;
+}
+
+export interface Item extends ItemFields {
+  id: string;
+  projectId: string;
+  number: number;
+  placement: Placement | null;
+  photos: Photo[];
+  completedAt: Instant | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+/** As much of an item as a list shows. */
+export interface ItemRow
+  extends Pick<Item, 'id' | 'number' | 'placement'>, Omit<ItemFields, 'description'> {
+  thumbnailKey: FileKey | null;
+}
+
+export type ItemFilter = { status?: Status; trade?: string };
+
+/** An item's mark on a plan. */
+export interface Pin {
+  itemId: string;
+  number: number;
+  status: Status;
+  at: Fraction;
+}
+
+/** An item as it is being written. A new item has its id from the start, and its number once saved. */
+export interface ItemDraft {
+  itemId: string;
+  projectId: string;
+  /** As typed, so not yet valid. */
+  fields: ItemFields;
+  placement: Placement | null;
+  photos: Photo[];
+}

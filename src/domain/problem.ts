@@ -1,0 +1,38 @@
+export type ProblemKind =
+  | 'storage-full'
+  | 'cancelled'
+  | 'camera-denied'
+  | 'bad-input'
+  | 'not-found'
+  | 'open-elsewhere'
+  | 'database-newer'
+  | 'database-damaged';
+
+/** A failure that the user can understand. `message` and `detail` are shown as they are. */
+export class Problem extends Error {
+  constructor(
+    readonly kind: ProblemKind,
+    message: string,
+    readonly detail?: string,
+  ) {
+    super(message);
+    this.name = 'Problem';
+  }
+}
+
+export function isProblem(error: unknown, kind: ProblemKind): error is Problem {
+  return error instanceof Problem && error.kind === kind;
+}
+
+export function storageFull(): Problem {
+  return new Problem(
+    'storage-full',
+    'Not enough storage',
+    'Free some space on this device, then try again.',
+  );
+}
+
+/** Hermes's AbortSignal has no `throwIfAborted`. */
+export function stopIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Problem('cancelled', 'Cancelled');
+}

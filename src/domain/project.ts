@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { calendarDaySchema, type Instant } from './dates';
+import { limitedText } from './text';
+
+export const preparedBySchema = limitedText(100);
+
+export const projectFieldsSchema = z.object({
+  name: limitedText(80).min(1, 'Enter a name.'),
+  address: limitedText(200),
+  client: limitedText(100),
+  preparedBy: preparedBySchema,
+  inspectionDate: calendarDaySchema,
+  notes: limitedText(1000),
+});
+
+export type ProjectFields = z.infer<typeof projectFieldsSchema>;
+
+export interface Project extends ProjectFields {
+  id: string;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface ItemCounts {
+  total: number;
+  open: number;
+  complete: number;
+}
+
+export interface ProjectSummary extends Project {
+  counts: ItemCounts;
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import type { Instant } from './dates';
+import type { FileKey } from './file-key';
+import type { Item } from './item';
+import type { Plan } from './plan';
+import type { ItemCounts, Project } from './project';
+import type { Units } from './settings';
+import { limitedText } from './text';
+
+export const reportOptionsSchema = z.object({
+  title: limitedText(120).min(1, 'Enter a title.'),
+  includeComplete: z.boolean(),
+  photoSize: z.enum(['small', 'large']),
+});
+
+export type ReportOptions = z.infer<typeof reportOptionsSchema>;
+
+/** A project as it stood at one moment, with its plans in order and its items by number. */
+export interface ProjectSnapshot {
+  project: Project;
+  plans: Plan[];
+  items: Item[];
+  units: Units;
+}
+
+export interface ReportExport {
+  id: string;
+  projectId: string;
+  fileKey: FileKey;
+  fileName: string;
+  sizeBytes: number;
+  itemCount: number;
+  includedComplete: boolean;
+  createdAt: Instant;
+}
+
+export function countItems(items: readonly Pick<Item, 'status'>[]): ItemCounts {
+  const open = items.filter((item) => item.status === 'open').length;
+  return { total: items.length, open, complete: items.length - open };
+}

@@ -1,0 +1,26 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+
+/** Counts as a reader would: "é" and a family emoji are one character each. */
+export function countCharacters(text: string): number {
+  return countGraphemes(text);
+}
+
+export function limitedText(maxCharacters: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => text.length <= maxCharacters || countCharacters(text) <= maxCharacters, {
+      error: ({ input }) =>
+        `Use ${maxCharacters} characters or fewer. This has ${countCharacters(String(input))}.`,
+    });
+}
+
+/** The form in which two spellings of one name are equal, whatever their case and spacing. */
+export function foldName(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+}
+
+export function countOf(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
