@@ -1,4 +1,4 @@
-const platformTypes = 'platform/([^/]+/)?types\\.ts$';
+const platformTypes = 'platform/.*types\\.ts$';
 
 /** What each folder of `src` may import from the others. `app` may import everything. */
 const rooms = {
