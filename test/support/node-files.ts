@@ -1,0 +1,47 @@
+import { mkdirSync } from 'node:fs';
+import { open, readFile, readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import type { FileStore, OpenFile } from '../../src/platform/files/types';
+import { writeWhole } from '../../src/platform/files/write-whole';
+
+export async function openNodeFile(path: string): Promise<OpenFile> {
+  const { size } = await stat(path);
+  return {
+    uri: pathToFileURL(path).href,
+    sizeBytes: size,
+    async read(offset, length) {
+      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+      const handle = await open(path);
+      await handle.read(bytes, 0, bytes.length, offset).finally(() => handle.close());
+      return bytes;
+    },
+    release() {},
+  };
+}
+
+export function nodeFiles(dir: string): FileStore {
+  mkdirSync(dir, { recursive: true });
+
+  const files: FileStore = {
+    open: (key) => openNodeFile(join(dir, key)),
+    read: async (key) => new Uint8Array(await readFile(join(dir, key))),
+    write: async (key, bytes) => writeWhole(await files.create(key), bytes),
+    async create(key) {
+      const handle = await open(join(dir, key), 'w');
+      return {
+        write: (bytes) => handle.writeFile(bytes),
+        finish: () => handle.close(),
+        async abort() {
+          await handle.close();
+          await files.remove([key]);
+        },
+      };
+    },
+    async remove(keys) {
+      for (const key of keys) await rm(join(dir, key), { force: true });
+    },
+    list: () => readdir(dir),
+  };
+  return files;
+}
