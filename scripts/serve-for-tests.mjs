@@ -1,0 +1,3 @@
+import { serveFolder } from './web-server.mjs';
+
+await serveFolder('dist', Number(process.argv[2]));
