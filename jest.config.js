@@ -1,5 +1,6 @@
 /** Packages that ship only ES modules, which Jest must compile to load. */
 const esModules = [
+  'image-dimensions',
   'kysely',
   'nanoid',
   '@libpdf',

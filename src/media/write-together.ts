@@ -1,0 +1,49 @@
+import type { FileKey } from '../domain/file-key';
+import type { ByteSource } from '../platform/files/types';
+import type { MediaTools } from './tools';
+
+const CHUNK_BYTES = 4 * 1024 * 1024;
+
+export interface NewFiles {
+  writeJpeg(bytes: Uint8Array): Promise<FileKey>;
+  copyPdf(source: ByteSource): Promise<FileKey>;
+}
+
+/** If the work fails, every file that it wrote is removed. It must write one file at a time. */
+export async function writeTogether<Result>(
+  { files, newFileKey }: MediaTools,
+  work: (newFiles: NewFiles) => Promise<Result>,
+): Promise<Result> {
+  const written: FileKey[] = [];
+
+  async function writeJpeg(bytes: Uint8Array): Promise<FileKey> {
+    const key = newFileKey('jpg');
+    await files.write(key, bytes);
+    written.push(key);
+    return key;
+  }
+
+  async function copyPdf(source: ByteSource): Promise<FileKey> {
+    const key = newFileKey('pdf');
+    const writer = await files.create(key);
+    try {
+      for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
+        const length = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
+        await writer.write(await source.read(offset, length));
+      }
+      await writer.finish();
+    } catch (error) {
+      await writer.abort();
+      throw error;
+    }
+    written.push(key);
+    return key;
+  }
+
+  try {
+    return await work({ writeJpeg, copyPdf });
+  } catch (error) {
+    await files.remove(written);
+    throw error;
+  }
+}

@@ -1,0 +1,27 @@
+import type { Box, Size } from '../../domain/coordinates';
+import type { ByteSource, HeldUri } from '../files/types';
+import type { JpegRequest } from '../images/types';
+
+/**
+ * Pages count from 1, and look as in a viewer: rotated, cropped, on white, with annotations and
+ * form fields, and without hidden layers.
+ */
+export interface PdfDocument {
+  pageCount: number;
+  /** In points. */
+  pageSize(page: number): Promise<Size>;
+  /** For the screen. The region is in points from the page's top left corner. */
+  draw(page: number, region: Box, sizePx: Size): Promise<HeldUri>;
+  /** The whole page, drawn once at the first and largest size, and shrunk for the others. */
+  toJpegs(page: number, requests: readonly JpegRequest[]): Promise<Uint8Array[]>;
+  /** Gives the memory back. Work that is under way may reject with the `cancelled` problem. */
+  close(): Promise<void>;
+}
+
+export interface PdfEngine {
+  /**
+   * Rejects with the `bad-input` problem if the file is damaged or needs a password. Keep the source
+   * open until the document is closed: a phone reads it again if its web view restarts.
+   */
+  open(source: ByteSource): Promise<PdfDocument>;
+}
