@@ -33,7 +33,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/{src,scripts}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns: [`/node_modules/(?!${esModules.join('|')})`],

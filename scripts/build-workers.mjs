@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 import { readdirSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-const outdir = 'public/workers';
+const outdir = process.env.WORKERS_DIR ?? 'public/workers';
 
 const entryPoints = readdirSync('src', { recursive: true })
   .filter((path) => path.endsWith('.worker.ts'))

@@ -6,7 +6,7 @@ export interface Installation {
   keepStorage(): Promise<boolean>;
   /**
    * Reports a new version, which waits until `apply` reloads into it or the app is closed.
-   * Returns a function that unsubscribes.
+   * It may be reported more than once. Returns a function that unsubscribes.
    */
   onUpdateReady(listener: (apply: () => void) => void): () => void;
   /** Asks before the page closes or reloads, until the returned function is called. */
