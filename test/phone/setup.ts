@@ -7,3 +7,6 @@ jest.mock('react-native-worklets', () => ({
   getUISchedulerHolder: () => ({}),
 }));
 jest.mock('expo-file-system', () => require('./expo-file-system'));
+
+// Gesture handler's native module installs this, for gestures that set their own state.
+globalThis._setGestureStateSync = () => {};
