@@ -1,30 +1,100 @@
-import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
-import type { Box, Fraction, Sheet, Size } from '../domain/coordinates';
+import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Fraction, Sheet } from '../domain/coordinates';
 import type { Pin } from '../domain/item';
-import type { HeldUri } from '../platform/files/types';
+import { FIT, zoomed, type Insets } from '../domain/viewport';
+import { DetailLayer, type DrawDetail } from './detail-layer';
+import { FullPicture } from './full-picture';
+import { PinLayer } from './pin-layer';
+import { SheetLayer } from './sheet-layer';
+import { Surface } from './surface';
+import { useCamera } from './use-camera';
+import { usePinMoves } from './use-pin-moves';
+import { usePinTool } from './use-pin-tool';
+
+const FOCUS_ZOOM = 3;
 
 export interface PlanCanvasHandle {
   fit(): void;
   zoomBy(factor: number): void;
   centreOn(at: Fraction): void;
+  /** The spot in the middle of the area that `insets` leave clear. */
   centre(): Fraction;
 }
 
-export interface PlanCanvasProps {
+interface PlanCanvasProps {
   ref?: Ref<PlanCanvasHandle>;
   sheet: Sheet;
+  /** The whole sheet. Without it the sheet is white paper. */
   pictureUri: string | null;
-  drawDetail?: (region: Box, sizePx: Size) => Promise<HeldUri>;
+  drawDetail?: DrawDetail;
   pins: readonly Pin[];
   highlightedItemId?: string;
+  /** The canvas opens zoomed in on this spot. */
   initialFocus?: Fraction;
-  insets: { top: number; bottom: number; left: number; right: number };
+  insets: Insets;
   onTap(at: Fraction): void;
   onPinPress(itemId: string): void;
+  /** If this rejects, the pin goes back. Telling the user why is up to the caller. */
   onPinMove(itemId: string, at: Fraction): Promise<void>;
 }
 
-export function PlanCanvas(_props: PlanCanvasProps): ReactElement {
-  return <View testID="plan-sheet" />;
+export function PlanCanvas({
+  ref,
+  sheet,
+  pictureUri,
+  drawDetail,
+  pins: storedPins,
+  highlightedItemId,
+  initialFocus,
+  insets,
+  onTap,
+  onPinPress,
+  onPinMove,
+}: PlanCanvasProps): ReactElement {
+  const opening = initialFocus ? { zoom: FOCUS_ZOOM, centre: initialFocus } : FIT;
+  const camera = useCamera(sheet, insets, opening);
+
+  const stacked = useMemo(
+    () => [
+      ...storedPins.filter(({ itemId }) => itemId !== highlightedItemId),
+      ...storedPins.filter(({ itemId }) => itemId === highlightedItemId),
+    ],
+    [storedPins, highlightedItemId],
+  );
+  const { pins, move } = usePinMoves(stacked, onPinMove);
+  const tool = usePinTool(camera, pins, { onTap, onPinPress, onPinDrop: move });
+
+  useImperativeHandle(ref, () => ({
+    fit: () => camera.jumpTo(FIT),
+    zoomBy: (factor) => camera.jumpTo(zoomed(camera.live.get(), factor)),
+    centreOn: (at) => camera.jumpTo({ ...camera.live.get(), centre: at }),
+    centre: () => camera.live.get().centre,
+  }));
+
+  return (
+    <Surface camera={camera} tool={tool}>
+      <SheetLayer camera={camera} testID="plan-sheet" style={styles.paper} />
+      {pictureUri !== null && (
+        <SheetLayer camera={camera} style={styles.picture}>
+          <FullPicture uri={pictureUri} />
+        </SheetLayer>
+      )}
+      {drawDetail && camera.isMeasured && (
+        <DetailLayer key={pictureUri} camera={camera} sheet={sheet} drawDetail={drawDetail} />
+      )}
+      <PinLayer
+        camera={camera}
+        pins={pins}
+        highlightedItemId={highlightedItemId}
+        lifted={tool.lifted}
+        onPress={onPinPress}
+      />
+    </Surface>
+  );
 }
+
+const styles = StyleSheet.create({
+  paper: { backgroundColor: 'white' },
+  picture: { pointerEvents: 'none' },
+});

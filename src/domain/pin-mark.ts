@@ -22,6 +22,8 @@ const TAIL_HEIGHT = 9;
 const TAIL_HALF_WIDTH = 5;
 const DIGIT_WIDTH = 8;
 
+export const PIN_HEIGHT = HEAD_HEIGHT + TAIL_HEIGHT;
+
 /** Open pins are round and complete ones square, for readers who cannot tell red from green. */
 export function pinMark({ number, status }: Pick<Pin, 'number' | 'status'>): PinMark {
   const label = String(number);
@@ -50,7 +52,7 @@ export function pinMark({ number, status }: Pick<Pin, 'number' | 'status'>): Pin
     fontSize: 14,
     labelY: bottom - HEAD_HEIGHT / 2,
     width,
-    height: -top,
+    height: PIN_HEIGHT,
   };
 }
 

@@ -1,0 +1,12 @@
+import type { HostInstance } from 'react-native';
+import type { ScreenPoint } from '../domain/coordinates';
+
+export const MOVING_LAYER = {};
+
+/** A phone has no wheel, and sends no clicks after its touches. */
+export function takeBrowserInput(
+  _canvas: HostInstance,
+  _onWheel: (at: ScreenPoint, factor: number) => void,
+): () => void {
+  return () => {};
+}

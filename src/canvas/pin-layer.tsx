@@ -1,0 +1,147 @@
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { pointIn, type Fraction, type ScreenPoint } from '../domain/coordinates';
+import type { Pin } from '../domain/item';
+import { pinName } from '../domain/pin-mark';
+import { isInView, sheetBox } from '../domain/viewport';
+import { MOVING_LAYER } from './browser-input';
+import { PinFigure } from './pin-figure';
+import { layoutSize, SheetLayer, stretchOver } from './sheet-layer';
+import type { Camera } from './use-camera';
+import type { LiftedPin } from './use-pin-tool';
+
+/** Up to this many pins are each moved in every frame. More than that move as one layer. */
+const MAX_FOLLOWERS = 40;
+
+interface PinLayerProps {
+  camera: Camera;
+  pins: readonly Pin[];
+  highlightedItemId: string | undefined;
+  lifted: LiftedPin | undefined;
+  onPress(itemId: string): void;
+}
+
+export function PinLayer({
+  camera,
+  pins,
+  highlightedItemId,
+  lifted,
+  onPress,
+}: PinLayerProps): ReactElement {
+  const { stage, settled, live, jumpTo } = camera;
+
+  const near = useMemo(() => {
+    if (pins.length <= MAX_FOLLOWERS) return pins;
+    const margin = Math.min(stage.width, stage.height);
+    return pins.filter(({ at }) => isInView(stage, settled, at, margin));
+  }, [pins, stage, settled]);
+
+  const reveal = useCallback(
+    (at: Fraction) => {
+      const viewport = live.get();
+      if (!isInView(stage, viewport, at)) jumpTo({ ...viewport, centre: at });
+    },
+    [stage, live, jumpTo],
+  );
+
+  const isCrowded = near.length > MAX_FOLLOWERS;
+  const button = (pin: Pin): ReactElement => (
+    <PinButton
+      key={pin.itemId}
+      pin={pin}
+      isInCrowd={isCrowded}
+      isRinged={pin.itemId === highlightedItemId}
+      isLeftBehind={pin.itemId === lifted?.pin.itemId}
+      onPress={onPress}
+      onFocus={reveal}
+    />
+  );
+
+  return (
+    <>
+      {isCrowded ? (
+        <Crowd camera={camera}>{near.map(button)}</Crowd>
+      ) : (
+        near.map((pin) => (
+          <Follower key={pin.itemId} camera={camera} at={pin.at}>
+            {button(pin)}
+          </Follower>
+        ))
+      )}
+      {lifted && (
+        <Follower camera={camera} at={lifted.at}>
+          <PinFigure aria-hidden pin={lifted.pin} isRinged />
+        </Follower>
+      )}
+    </>
+  );
+}
+
+interface PinButtonProps {
+  pin: Pin;
+  isInCrowd: boolean;
+  isRinged: boolean;
+  isLeftBehind: boolean;
+  onPress(itemId: string): void;
+  onFocus(at: Fraction): void;
+}
+
+/** Answers keyboards and screen readers. Touches go to the tool, which finds the nearest pin. */
+const PinButton = memo(function PinButton({
+  pin,
+  isInCrowd,
+  isRinged,
+  isLeftBehind,
+  onPress,
+  onFocus,
+}: PinButtonProps) {
+  return (
+    <PinFigure
+      pin={pin}
+      isRinged={isRinged}
+      role="button"
+      aria-label={pinName(pin)}
+      accessible
+      focusable
+      onClick={() => onPress(pin.itemId)}
+      onAccessibilityTap={() => onPress(pin.itemId)}
+      onFocus={() => onFocus(pin.at)}
+      style={[
+        isInCrowd && { left: `${pin.at.x * 100}%`, top: `${pin.at.y * 100}%` },
+        isLeftBehind && styles.leftBehind,
+      ]}
+    />
+  );
+});
+
+interface FollowerProps {
+  camera: Camera;
+  at: Fraction | SharedValue<Fraction>;
+  children: ReactNode;
+}
+
+/** A spot that stays on the sheet without growing with it. */
+function Follower({ camera: { stage, live }, at, children }: FollowerProps): ReactElement {
+  const following = useAnimatedStyle(() => {
+    const tip = pointIn<ScreenPoint>(sheetBox(stage, live.get()), 'get' in at ? at.get() : at);
+    return { transform: [{ translateX: tip.x }, { translateY: tip.y }] };
+  });
+  return <Animated.View style={[styles.layer, following]}>{children}</Animated.View>;
+}
+
+/** Its pins grow with the sheet during a pinch, and return to their size when it ends. */
+function Crowd({ camera, children }: { camera: Camera; children: ReactNode }): ReactElement {
+  const outer = { x: 0, y: 0, ...layoutSize(camera.stage.fit) };
+  const inner = layoutSize(sheetBox(camera.stage, camera.settled));
+  return (
+    <SheetLayer camera={camera}>
+      <View style={[styles.layer, inner, stretchOver(outer, inner)]}>{children}</View>
+    </SheetLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: 0, top: 0, ...MOVING_LAYER },
+  leftBehind: { opacity: 0.3 },
+});
