@@ -1,0 +1,5 @@
+declare module '*.ttf' {
+  /** What Metro gives for a bundled file, and `expo-asset` resolves. */
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,132 @@
+import { fitInside } from '../../domain/coordinates';
+import { spellDay } from '../../domain/dates';
+import type { Plan } from '../../domain/plan';
+import { countItems } from '../../domain/report';
+import type { TextStyle } from '../text/typesetter';
+import { factRows, labelled } from './facts';
+import { Flow, gap, paragraph, totalHeight, type Row } from './flow';
+import { FAINT, INK, TAPE, TYPE } from './look';
+import { frame, rule, text, type Mark, type Page } from './marks';
+import type { Setting } from './setting';
+
+const TAPE_STRIP =
+  'M2 0 H131 L128 3.5 L132 6 L128.5 10 L131 13 L127.5 16.5 L130 20 H0 L3 16 L0 13.5 L3.5 9.5 L0.5 6.5 L3.5 3 Z';
+const THUMBNAIL = { minHeight: 130, maxHeight: 330, padding: 10 };
+const SECTION_GAP = 20;
+const COLUMNS = 4;
+
+/** One page, unless long notes run on. */
+export function layOutCover(setting: Setting): Page[] {
+  const { content, type, body } = setting;
+  const { notes } = content.project;
+  const top = [...titleRows(setting), ...detailRows(setting), ...countRows(setting)];
+  const notesFact = { label: 'Notes', value: notes, style: TYPE.body, width: body.width };
+  const noteRows = notes ? [...labelled(type, notesFact, body.x), gap(SECTION_GAP)] : [];
+
+  const flow = new Flow(body);
+  flow.add(top);
+  const [plan] = content.plans;
+  const room = body.height - totalHeight([...top, ...noteRows]);
+  const picture = plan ? thumbnailRows(setting, plan, room) : [];
+  // The plan stays on the cover even when the notes cannot.
+  const notesFit = totalHeight(picture) <= room;
+  flow.add(notesFit ? [...noteRows, ...picture] : [...picture, gap(SECTION_GAP), ...noteRows]);
+  return flow.pages;
+}
+
+function titleRows({ content: { options, project }, type, body }: Setting): Row[] {
+  const block = (value: string, style: TextStyle): Row[] =>
+    value ? paragraph(type.name(value, style, body.width), body.x, body.width) : [];
+  const title = block(options.title, TYPE.coverTitle);
+  const longTitle = { ...TYPE.coverTitle, size: 22, leading: 28 };
+
+  return [
+    { height: 68, marks: [{ kind: 'shape', x: body.x, y: 28, path: TAPE_STRIP, fill: TAPE }] },
+    ...(title.length > 2 ? block(options.title, longTitle) : title),
+    gap(12),
+    ...(project.name === options.title ? [] : block(project.name, TYPE.heading)),
+    ...(project.address
+      ? paragraph(
+          type.lines(project.address, { ...TYPE.lead, colour: FAINT }, body.width),
+          body.x,
+          body.width,
+        )
+      : []),
+    gap(28),
+  ];
+}
+
+function detailRows({ content: { project }, type, body, today }: Setting): Row[] {
+  const facts = [
+    { label: 'Client', value: project.client },
+    { label: 'Prepared by', value: project.preparedBy },
+    { label: 'Inspection date', value: spellDay(project.inspectionDate) },
+    { label: 'Report date', value: spellDay(today) },
+  ]
+    .filter(({ value }) => value)
+    .map((fact) => ({ ...fact, style: TYPE.body, width: body.width / COLUMNS }));
+
+  return [
+    { height: 12, marks: [rule(body.x, 0, body.width, INK, 0.75)] },
+    ...factRows(type, facts, body.x, body.width),
+    gap(12),
+  ];
+}
+
+function countRows({ content: { items, options }, type, body }: Setting): Row[] {
+  const { total, open, complete } = countItems(items);
+  const urgent = items.filter((item) => item.status === 'open' && item.priority === 'high').length;
+  const counts: [string, number][] = options.includeComplete
+    ? [
+        ['Total', total],
+        ['Open', open],
+        ['Complete', complete],
+      ]
+    : [['Open', open]];
+  counts.push(['Open, high priority', urgent]);
+
+  const figures = counts.flatMap(([label, count], index) => {
+    const x = body.x + (index * body.width) / COLUMNS;
+    return [
+      text(type.line(label, TYPE.label), x, 12),
+      text(type.line(String(count), TYPE.figure), x, 24),
+    ];
+  });
+  const remarks = [
+    total === 0 && 'Report has no items.',
+    !options.includeComplete && 'This report covers open items only.',
+  ].filter((remark) => remark !== false);
+
+  return [
+    { height: 62, marks: [rule(body.x, 0, body.width), ...figures, rule(body.x, 62, body.width)] },
+    gap(SECTION_GAP),
+    ...remarks.flatMap((remark) => [
+      ...paragraph([type.line(remark, TYPE.body)], body.x, body.width),
+      gap(SECTION_GAP / 2),
+    ]),
+  ];
+}
+
+function thumbnailRows({ type, body }: Setting, plan: Plan, room: number): Row[] {
+  const { minHeight, maxHeight, padding } = THUMBNAIL;
+  const captionHeight = TYPE.label.leading + 4;
+  const width = body.width - 2 * padding;
+  const height = Math.min(
+    (width * plan.sheet.height) / plan.sheet.width,
+    maxHeight,
+    Math.max(minHeight, Math.floor(room) - captionHeight - 2 * padding - 1),
+  );
+  const box = fitInside(plan.sheet, { x: body.x + padding, y: padding, width, height });
+  // The stored thumbnail spares a mail preview from drawing a whole CAD sheet.
+  const picture: Mark = plan.thumbnailKey
+    ? { kind: 'picture', key: plan.thumbnailKey, owner: `The plan "${plan.name}"`, ...box }
+    : { kind: 'plan', plan, ...box };
+  const frameHeight = height + 2 * padding;
+
+  const marks = [
+    picture,
+    frame({ x: body.x, y: 0, width: body.width, height: frameHeight }),
+    text(type.line(plan.name, TYPE.label, body.width), body.x, frameHeight + 4),
+  ];
+  return [{ height: frameHeight + captionHeight, marks }];
+}

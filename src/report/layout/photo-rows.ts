@@ -1,0 +1,53 @@
+import { fitInside } from '../../domain/coordinates';
+import { spellDay } from '../../domain/dates';
+import type { Item } from '../../domain/item';
+import type { Photo } from '../../domain/photo';
+import { gap, type Row } from './flow';
+import { TYPE } from './look';
+import { frame, heightOf, stack, type Mark } from './marks';
+import type { Setting } from './setting';
+
+const SIZES = { small: { perRow: 4, maxHeight: 114 }, large: { perRow: 2, maxHeight: 250 } };
+const GAP = 8;
+
+/** A panorama or a sliver is fitted in a more ordinary cell, so its neighbours keep their size. */
+const cellAspect = ({ widthPx, heightPx }: Photo): number =>
+  Math.min(2, Math.max(0.66, widthPx / heightPx));
+
+/** Photos side by side at one height, each whole, with when it was taken below. */
+export function photoRows({ content, type }: Setting, item: Item, x: number, width: number): Row[] {
+  const { perRow, maxHeight } = SIZES[content.options.photoSize];
+  const rows: Row[] = [];
+
+  for (let start = 0; start < item.photos.length; start += perRow) {
+    const photos = item.photos.slice(start, start + perRow);
+    const aspects = photos.reduce((sum, photo) => sum + cellAspect(photo), 0);
+    const height = Math.min(maxHeight, (width - GAP * (photos.length - 1)) / aspects);
+    const marks: Mark[] = [];
+    let rowHeight = 0;
+    let left = x;
+
+    for (const photo of photos) {
+      const cell = { x: left, y: 0, width: height * cellAspect(photo), height };
+      const shape = { width: photo.widthPx, height: photo.heightPx };
+      const box = { ...fitInside(shape, cell), x: left, y: 0 };
+      const { takenAt } = photo;
+      const caption = takenAt
+        ? type.name(
+            `${spellDay(takenAt.slice(0, 10))}, ${takenAt.slice(11, 16)}`,
+            TYPE.label,
+            cell.width,
+          )
+        : [];
+      marks.push(
+        { kind: 'picture', key: photo.printKey, owner: `A photo of item ${item.number}`, ...box },
+        frame(box),
+        ...stack(caption, left, box.height + 2),
+      );
+      rowHeight = Math.max(rowHeight, box.height + 2 + heightOf(caption));
+      left += cell.width + GAP;
+    }
+    rows.push(gap(GAP), { height: rowHeight, marks });
+  }
+  return rows;
+}

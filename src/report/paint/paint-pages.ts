@@ -1,0 +1,55 @@
+import type { FileStore } from '../../platform/files/types';
+import type { Breathe } from '../breathe';
+import type { Page, ShapeMark } from '../layout/marks';
+import type { Face } from '../text/face';
+import { embedFace } from './embed-face';
+import { textPainter } from './paint-text';
+import type { Doc, Ref } from './pdf-objects';
+import { Pictures } from './pictures';
+import { Plans } from './plans';
+
+interface Painting {
+  faces: readonly Face[];
+  files: FileStore;
+  breathe: Breathe;
+  onProgress(fraction: number): void;
+}
+
+export async function paintPages(
+  doc: Doc,
+  pages: readonly Page[],
+  { faces, files, breathe, onProgress }: Painting,
+): Promise<void> {
+  const keys = pages.flat().flatMap((mark) => (mark.kind === 'picture' ? mark.key : []));
+  const pictures = new Pictures(doc, files, keys);
+  const plans = new Plans(doc, files, pictures, breathe);
+
+  const fonts = new Map<Face, Ref>();
+  for (const face of faces) {
+    if (face.uses.size > 0) fonts.set(face, embedFace(doc, face));
+    await breathe();
+  }
+  const paintText = textPainter(doc, fonts);
+
+  for (const [index, page] of pages.entries()) {
+    doc.addPage();
+    for (const mark of page) {
+      if (mark.kind === 'text') paintText(mark);
+      else if (mark.kind === 'shape') paintShape(doc, mark);
+      else if (mark.kind === 'picture') await pictures.paint(mark);
+      else await plans.paint(mark);
+    }
+    onProgress((index + 1) / pages.length);
+    await breathe();
+  }
+}
+
+function paintShape(doc: Doc, { x, y, path, scale = 1, fill, stroke }: ShapeMark): void {
+  doc.save().transform(scale, 0, 0, scale, x, y);
+  if (stroke) {
+    if (fill) doc.lineJoin('round');
+    doc.lineWidth(stroke.width).strokeColor(stroke.colour).path(path).stroke();
+  }
+  if (fill) doc.fillColor(fill).path(path).fill();
+  doc.restore();
+}

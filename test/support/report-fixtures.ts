@@ -1,0 +1,93 @@
+import { BLANK_ITEM, type Item } from '../../src/domain/item';
+import type { Photo } from '../../src/domain/photo';
+import type { Plan } from '../../src/domain/plan';
+import type { ProjectSnapshot, ReportOptions } from '../../src/domain/report';
+import type { FileStore, FileWriter } from '../../src/platform/files/types';
+import { writeReport, type ReportJob } from '../../src/report/write-report';
+import { nodeFonts } from './node-fonts';
+
+const CREATED = '2027-01-05T02:00:00.000Z';
+
+export const REPORT_OPTIONS: ReportOptions = {
+  title: 'Defect report',
+  includeComplete: true,
+  photoSize: 'small',
+};
+
+export function anItem(number: number, fields: Partial<Item> = {}): Item {
+  return {
+    ...BLANK_ITEM,
+    id: `item-${number}`,
+    projectId: 'project',
+    number,
+    title: `Defect ${number}`,
+    placement: null,
+    photos: [],
+    completedAt: null,
+    createdAt: CREATED,
+    updatedAt: CREATED,
+    ...fields,
+  };
+}
+
+export function aPhoto(printKey: string, widthPx: number, heightPx: number, takenAt = null): Photo {
+  return { id: printKey, fileKey: '', printKey, thumbnailKey: '', widthPx, heightPx, takenAt };
+}
+
+export function aPlan(fields: Partial<Plan> = {}): Plan {
+  return {
+    id: 'plan',
+    projectId: 'project',
+    name: 'Ground floor',
+    source: 'image',
+    fileKey: 'plan.jpg',
+    pdfPage: null,
+    pictureKey: 'plan.jpg',
+    thumbnailKey: 'plan.jpg',
+    sheet: { x: 0, y: 0, width: 600, height: 400 },
+    metresPerUnit: null,
+    sortOrder: 0,
+    createdAt: CREATED,
+    ...fields,
+  };
+}
+
+export function aSnapshot(items: Item[], plans: Plan[] = [], fields = {}): ProjectSnapshot {
+  const project = {
+    id: 'project',
+    name: 'Unit 3 Entry',
+    address: '',
+    client: '',
+    preparedBy: '',
+    inspectionDate: '2027-01-05',
+    notes: '',
+    createdAt: CREATED,
+    updatedAt: CREATED,
+    ...fields,
+  };
+  return { project, plans, items, units: 'm' };
+}
+
+/** Writes a report from files held in memory, and gives its bytes. */
+export async function reportOf(
+  snapshot: ProjectSnapshot,
+  stored: Record<string, Uint8Array> = {},
+  options: Partial<ReportOptions> = {},
+  job: Partial<ReportJob> = {},
+) {
+  const chunks: Uint8Array[] = [];
+  const files = {
+    read: async (key) => stored[key] ?? Promise.reject(new Error(`No file ${key}`)),
+  } as FileStore;
+  const output: FileWriter = {
+    write: async (bytes) => void chunks.push(bytes),
+    finish: async () => {},
+    abort: async () => {},
+  };
+  const written = await writeReport(
+    snapshot,
+    { ...REPORT_OPTIONS, ...options },
+    { files, fonts: nodeFonts, output, now: new Date(2027, 0, 6, 9), ...job },
+  );
+  return { ...written, bytes: new Uint8Array(Buffer.concat(chunks)) };
+}
