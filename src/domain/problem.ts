@@ -36,3 +36,11 @@ export function storageFull(): Problem {
 export function stopIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Problem('cancelled', 'Cancelled');
 }
+
+export function databaseDamaged(): Problem {
+  return new Problem(
+    'database-damaged',
+    'Your saved data can’t be read',
+    'The app’s database is damaged. Your photos and plans have not been removed.',
+  );
+}

@@ -81,6 +81,13 @@ export class Directory extends Entry {
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
 
+  listAsRecords() {
+    return this.list().map((entry) => ({
+      isDirectory: entry instanceof Directory,
+      uri: entry.uri,
+    }));
+  }
+
   list() {
     return fs
       .readdirSync(this.path, { withFileTypes: true })

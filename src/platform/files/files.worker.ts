@@ -1,0 +1,52 @@
+import { expose } from 'comlink';
+import type { FileKey } from '../../domain/file-key';
+import { filesDirectory, removeIfThere } from './files-directory.web';
+
+/** Only a worker can write in place and flush. A page's writer fills a copy and swaps it in. */
+class FilesWorker {
+  private directory!: FileSystemDirectoryHandle;
+  private readonly writing = new Map<FileKey, FileSystemSyncAccessHandle>();
+
+  async start(storageName: string): Promise<void> {
+    this.directory = await filesDirectory(storageName);
+  }
+
+  async create(key: FileKey): Promise<void> {
+    const file = await this.directory.getFileHandle(key, { create: true });
+    const handle = await file.createSyncAccessHandle();
+    this.writing.set(key, handle);
+    handle.truncate(0);
+  }
+
+  append(key: FileKey, bytes: Uint8Array): void {
+    // Chromium's private windows report a full disk as a wrong count, not as an exception.
+    if (this.handleOf(key).write(bytes) !== bytes.length) {
+      throw new DOMException('The file could not grow.', 'QuotaExceededError');
+    }
+  }
+
+  finish(key: FileKey): void {
+    this.handleOf(key).flush();
+    this.close(key);
+  }
+
+  async abort(key: FileKey): Promise<void> {
+    this.close(key);
+    await removeIfThere(this.directory, key);
+  }
+
+  private handleOf(key: FileKey): FileSystemSyncAccessHandle {
+    const handle = this.writing.get(key);
+    if (!handle) throw new Error(`${key} is not being written.`);
+    return handle;
+  }
+
+  private close(key: FileKey): void {
+    this.writing.get(key)?.close();
+    this.writing.delete(key);
+  }
+}
+
+export type { FilesWorker };
+
+expose(new FilesWorker());

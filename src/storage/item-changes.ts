@@ -1,0 +1,153 @@
+import { sql } from 'kysely';
+import type { Instant } from '../domain/dates';
+import {
+  itemFieldsSchema,
+  type Item,
+  type ItemDraft,
+  type Placement,
+  type Status,
+} from '../domain/item';
+import { foldName } from '../domain/text';
+import { discardDraft } from './drafts';
+import { getItem } from './item-queries';
+import { photoRows } from './photos';
+import { placementColumns } from './placement';
+import { found, valid } from './refusals';
+import type { Change, Db } from './tables';
+import { changeProject } from './visits';
+
+export type StatusState = Pick<Item, 'status' | 'completedAt'>;
+
+interface RecordKey {
+  itemId: string;
+  visitId: string;
+}
+
+function stateAfter(before: StatusState | null, status: Status, now: Instant): StatusState {
+  return { status, completedAt: status === 'open' ? null : (before?.completedAt ?? now) };
+}
+
+/** The item's own spelling does not count, so that a trade's only item can correct it. */
+async function spellTrade(db: Db, { itemId, visitId }: RecordKey, typed: string): Promise<string> {
+  const other = await db
+    .selectFrom('itemRecords')
+    .select('trade')
+    .where((row) => row.and({ visitId, foldedTrade: foldName(typed) }))
+    .where('itemId', '<>', itemId)
+    .limit(1)
+    .executeTakeFirst();
+  return other?.trade ?? typed;
+}
+
+async function numberNewItem({ db, now }: Change, draft: ItemDraft): Promise<number> {
+  const { itemId: id, projectId } = draft;
+  const { number } = await db
+    .updateTable('projects')
+    .set((column) => ({ lastItemNumber: column('lastItemNumber', '+', 1) }))
+    .where('id', '=', projectId)
+    .returning('lastItemNumber as number')
+    .executeTakeFirstOrThrow();
+  await db.insertInto('items').values({ id, projectId, number, createdAt: now }).execute();
+  return number;
+}
+
+export async function saveItem(change: Change, draft: ItemDraft): Promise<Item> {
+  const { db, now } = change;
+  const fields = valid(itemFieldsSchema, draft.fields);
+  const before = await getItem(db, draft.itemId);
+  const visitId = await changeProject(change, before?.projectId ?? draft.projectId);
+  const key = { itemId: draft.itemId, visitId };
+  const photos = photoRows(key, draft.photos);
+
+  const record = {
+    ...fields,
+    ...stateAfter(before, fields.status, now),
+    ...found(await placementColumns(db, visitId, draft.placement), 'plan'),
+    trade: await spellTrade(db, key, fields.trade),
+    foldedTrade: foldName(fields.trade),
+    updatedAt: now,
+  };
+  const number = before?.number ?? (await numberNewItem(change, draft));
+  await db
+    .insertInto('itemRecords')
+    .values({ ...key, ...record, number })
+    .onConflict((conflict) => conflict.columns(['itemId', 'visitId']).doUpdateSet(record))
+    .execute();
+
+  await db
+    .deleteFrom('photos')
+    .where((row) => row.and(key))
+    .execute();
+  if (photos.length > 0) await db.insertInto('photos').values(photos).execute();
+  await discardDraft(change, draft.itemId);
+  return found(await getItem(db, draft.itemId), 'item');
+}
+
+async function changeItem(change: Change, item: Item): Promise<RecordKey> {
+  return { itemId: item.id, visitId: await changeProject(change, item.projectId) };
+}
+
+async function writeStatus(change: Change, item: Item, state: StatusState): Promise<void> {
+  const key = await changeItem(change, item);
+  await change.db
+    .updateTable('itemRecords')
+    .set({ status: state.status, completedAt: state.completedAt, updatedAt: change.now })
+    .where((row) => row.and(key))
+    .execute();
+  // A draft that kept the old status would bring it back when it is saved.
+  await change.db
+    .updateTable('drafts')
+    .set({ fieldsJson: sql`json_set(fieldsJson, '$.status', ${state.status})` })
+    .where((row) => row.and(key))
+    .execute();
+}
+
+/** Gives the state before, for `restoreItemStatus`. */
+export async function setItemStatus(
+  change: Change,
+  id: string,
+  status: Status,
+): Promise<StatusState> {
+  const item = found(await getItem(change.db, id), 'item');
+  await writeStatus(change, item, stateAfter(item, status, change.now));
+  return { status: item.status, completedAt: item.completedAt };
+}
+
+export async function restoreItemStatus(
+  change: Change,
+  id: string,
+  state: StatusState,
+): Promise<void> {
+  await writeStatus(change, found(await getItem(change.db, id), 'item'), state);
+}
+
+/** Moves the pin of the item's draft too. */
+export async function placeItem(
+  change: Change,
+  id: string,
+  placement: Placement | null,
+): Promise<void> {
+  const { db, now } = change;
+  const key = await changeItem(change, found(await getItem(db, id), 'item'));
+  const columns = found(await placementColumns(db, key.visitId, placement), 'plan');
+  await db
+    .updateTable('itemRecords')
+    .set({ ...columns, updatedAt: now })
+    .where((row) => row.and(key))
+    .execute();
+  await db
+    .updateTable('drafts')
+    .set(columns)
+    .where((row) => row.and(key))
+    .execute();
+}
+
+export async function deleteItem(change: Change, id: string): Promise<void> {
+  const item = await getItem(change.db, id);
+  if (!item) return discardDraft(change, id);
+  const key = await changeItem(change, item);
+  await change.db
+    .deleteFrom('itemRecords')
+    .where((row) => row.and(key))
+    .execute();
+}

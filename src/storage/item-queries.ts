@@ -1,0 +1,124 @@
+import { sql } from 'kysely';
+import { point } from '../domain/coordinates';
+import type { Item, ItemFilter, ItemRow, Pin } from '../domain/item';
+import type { Photo } from '../domain/photo';
+import { foldName } from '../domain/text';
+import { PHOTO_COLUMNS } from './photos';
+import { placementOf } from './placement';
+import type { Db } from './tables';
+import { currentVisitOf } from './visits';
+
+const LISTED_COLUMNS = [
+  'itemRecords.itemId as id',
+  'itemRecords.number',
+  'title',
+  'locationNote',
+  'trade',
+  'priority',
+  'dueDate',
+  'status',
+  'planId',
+  'x',
+  'y',
+] as const;
+
+async function selectItems(
+  db: Db,
+  column: 'items.id' | 'items.projectId',
+  value: string,
+): Promise<Item[]> {
+  const records = db
+    .selectFrom('items')
+    .innerJoin('visits', 'visits.projectId', 'items.projectId')
+    .innerJoin('itemRecords', (join) =>
+      join.onRef('itemRecords.itemId', '=', 'items.id').onRef('visitId', '=', 'visits.id'),
+    )
+    .where(column, '=', value)
+    .where('closedAt', 'is', null);
+
+  const rows = await records
+    .select(LISTED_COLUMNS)
+    .select(['items.projectId', 'description', 'completedAt', 'createdAt', 'updatedAt'])
+    .orderBy('items.number')
+    .execute();
+  const photoRows = await db
+    .selectFrom('photos')
+    .select(['itemId', ...PHOTO_COLUMNS])
+    .where(sql<boolean>`(itemId, visitId) in ${records.select(['itemId', 'visitId'])}`)
+    .orderBy('sortOrder')
+    .execute();
+
+  const photos = new Map<string, Photo[]>(rows.map(({ id }) => [id, []]));
+  for (const { itemId, ...photo } of photoRows) photos.get(itemId)!.push(photo);
+
+  return rows.map(({ planId, x, y, ...item }) => ({
+    ...item,
+    placement: placementOf({ planId, x, y }),
+    photos: photos.get(item.id)!,
+  }));
+}
+
+export async function getItem(db: Db, id: string): Promise<Item | null> {
+  return (await selectItems(db, 'items.id', id))[0] ?? null;
+}
+
+export function allItems(db: Db, projectId: string): Promise<Item[]> {
+  return selectItems(db, 'items.projectId', projectId);
+}
+
+/** One page in number order. The first page is after number 0. */
+export async function listItems(
+  db: Db,
+  projectId: string,
+  { status, trade }: ItemFilter,
+  { afterNumber, limit }: { afterNumber: number; limit: number },
+): Promise<ItemRow[]> {
+  const rows = await db
+    .selectFrom('itemRecords')
+    .leftJoin('photos', (join) =>
+      join
+        .onRef('photos.itemId', '=', 'itemRecords.itemId')
+        .onRef('photos.visitId', '=', 'itemRecords.visitId')
+        .on('sortOrder', '=', 0),
+    )
+    .select([...LISTED_COLUMNS, 'thumbnailKey'])
+    .where('itemRecords.visitId', '=', currentVisitOf(projectId))
+    .where('number', '>', afterNumber)
+    .$if(status !== undefined, (query) => query.where('status', '=', status!))
+    .$if(trade !== undefined, (query) => query.where('foldedTrade', '=', foldName(trade!)))
+    .orderBy('number')
+    .limit(limit)
+    .execute();
+
+  return rows.map(({ planId, x, y, ...row }) => ({
+    ...row,
+    placement: placementOf({ planId, x, y }),
+  }));
+}
+
+/** Hops along the index from each trade to the next, where `distinct` would read every item. */
+export async function listTrades(db: Db, projectId: string): Promise<string[]> {
+  const visit = currentVisitOf(projectId);
+  const { rows } = await sql<{ trade: string }>`
+    with recursive hops (folded) as (
+      select ''
+      union all
+      select (select min(foldedTrade) from itemRecords where visitId = ${visit} and foldedTrade > folded)
+      from hops where folded is not null
+    )
+    select (select trade from itemRecords where visitId = ${visit} and foldedTrade = folded) as trade
+    from hops where folded <> ''`.execute(db);
+  return rows.map(({ trade }) => trade).sort(new Intl.Collator().compare);
+}
+
+export async function listPins(db: Db, planId: string): Promise<Pin[]> {
+  const rows = await db
+    .selectFrom('itemRecords')
+    .innerJoin('visits', 'visits.id', 'visitId')
+    .select(['itemId', 'number', 'status', 'x', 'y'])
+    .where('planId', '=', planId)
+    .where('closedAt', 'is', null)
+    .orderBy('number')
+    .execute();
+  return rows.map(({ x, y, ...pin }) => ({ ...pin, at: point(x!, y!) }));
+}

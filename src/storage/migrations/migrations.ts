@@ -1,0 +1,9 @@
+import { files } from './1/files';
+import { items } from './1/items';
+import { plans } from './1/plans';
+import { projects } from './1/projects';
+
+/** The statements that lead to each format version, from 1 on. A released version never changes. */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [...files, ...projects, ...plans, ...items],
+];

@@ -1,0 +1,124 @@
+import type { FileKey, NewFileKey } from '../domain/file-key';
+import type { NewPlan } from '../domain/plan';
+import type { OpenDatabase, SqlConnection } from '../platform/database/types';
+import type { FileStore } from '../platform/files/types';
+import { ActionQueue } from './action-queue';
+import { deleteAllData } from './delete-all';
+import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
+import { deleteItem, placeItem, restoreItemStatus, saveItem, setItemStatus } from './item-changes';
+import { getItem, listItems, listPins, listTrades } from './item-queries';
+import { kyselyOn } from './kysely-driver';
+import { migrate } from './migrate';
+import { MIGRATIONS } from './migrations/migrations';
+import {
+  addPlan,
+  deletePlan,
+  filesOfPlan,
+  getPlan,
+  listPlans,
+  renamePlan,
+  reorderPlans,
+} from './plans';
+import { createProject, deleteProject, getProject, listProjects, updateProject } from './projects';
+import { addExport, deleteExport, listExports, snapshot, type NewExport } from './reports';
+import { getSettings, saveSettings } from './settings';
+import { sweep } from './sweep';
+import type { Change, Db } from './tables';
+
+export interface StoreParts {
+  openDatabase: OpenDatabase;
+  files: FileStore;
+  now: () => Date;
+  newId: () => string;
+}
+
+function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, newId }: StoreParts) {
+  const namedInThisRun = new Set<FileKey>();
+
+  const newFileKey: NewFileKey = (extension) => {
+    const key = `${newId()}.${extension}`;
+    namedInThisRun.add(key);
+    return key;
+  };
+
+  function reads<Args extends unknown[], Result>(
+    query: (db: Db, ...args: Args) => Promise<Result>,
+  ) {
+    return (...args: Args) => queue.read((db) => query(db, ...args));
+  }
+
+  function writes<Args extends unknown[], Result>(
+    action: (change: Change, ...args: Args) => Promise<Result>,
+  ) {
+    return (...args: Args) =>
+      queue.write((db) => action({ db, now: now().toISOString(), newId }, ...args));
+  }
+
+  function discarding(keys: FileKey[]) {
+    return async (error: unknown): Promise<never> => {
+      await queue.discard(keys).catch(() => {});
+      throw error;
+    };
+  }
+
+  return {
+    listProjects: reads(listProjects),
+    getProject: reads(getProject),
+    createProject: writes(createProject),
+    updateProject: writes(updateProject),
+    deleteProject: writes(deleteProject),
+
+    listPlans: reads(listPlans),
+    getPlan: reads(getPlan),
+    addPlan: (projectId: string, plan: NewPlan) =>
+      writes(addPlan)(projectId, plan).catch(discarding(filesOfPlan(plan))),
+    renamePlan: writes(renamePlan),
+    reorderPlans: writes(reorderPlans),
+    deletePlan: writes(deletePlan),
+
+    listItems: reads(listItems),
+    listTrades: reads(listTrades),
+    listPins: reads(listPins),
+    getItem: reads(getItem),
+    saveItem: writes(saveItem),
+    setItemStatus: writes(setItemStatus),
+    restoreItemStatus: writes(restoreItemStatus),
+    placeItem: writes(placeItem),
+    deleteItem: writes(deleteItem),
+
+    getDraft: reads(getDraft),
+    latestDraft: reads(latestDraft),
+    saveDraft: writes(saveDraft),
+    discardDraft: writes(discardDraft),
+
+    snapshot: reads(snapshot),
+    listExports: reads(listExports),
+    addExport: (report: NewExport) => writes(addExport)(report).catch(discarding([report.fileKey])),
+    deleteExport: writes(deleteExport),
+
+    getSettings: reads(getSettings),
+    saveSettings: writes(saveSettings),
+    deleteAllData: () => deleteAllData(queue, files),
+
+    newId,
+    newFileKey,
+    discardFiles: (keys: readonly FileKey[]) => queue.discard(keys),
+    /** Lists every file, so call it once the first screen is showing. */
+    sweep: () => sweep(queue, files, namedInThisRun),
+    close: () => queue.read(() => connection.close()),
+  };
+}
+
+export type Store = ReturnType<typeof storeOn>;
+
+export async function openStore(parts: StoreParts): Promise<Store> {
+  const connection = await parts.openDatabase();
+  const db = kyselyOn(connection);
+  try {
+    await migrate(db, parts.files, MIGRATIONS);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return storeOn(connection, new ActionQueue(db, parts.files), parts);
+}

@@ -1,0 +1,74 @@
+import type { Generated, Kysely } from 'kysely';
+import type { CalendarDay, Instant } from '../domain/dates';
+import type { FileKey } from '../domain/file-key';
+import type { ItemFields } from '../domain/item';
+import type { Photo } from '../domain/photo';
+import type { NewPlan } from '../domain/plan';
+import type { Project } from '../domain/project';
+import type { ReportExport } from '../domain/report';
+import type { Settings } from '../domain/settings';
+
+export interface PlacementColumns {
+  planId: string | null;
+  x: number | null;
+  y: number | null;
+}
+
+/** The tables as the last migration leaves them. */
+export interface Tables {
+  files: { key: FileKey; referenceCount: number; isVerified: 0 | 1 };
+  foundFiles: { fileKey: FileKey };
+  settings: Settings & { id: 1 };
+  projects: Omit<Project, 'inspectionDate' | 'preparedBy'> & { lastItemNumber: Generated<number> };
+  visits: {
+    id: string;
+    projectId: string;
+    inspectionDate: CalendarDay;
+    preparedBy: string;
+    startedAt: Instant;
+    closedAt: Instant | null;
+    itemCount: Generated<number>;
+    openCount: Generated<number>;
+  };
+  plans: { id: string; projectId: string; createdAt: Instant };
+  planRevisions: Omit<NewPlan, 'sheet'> & {
+    visitId: string;
+    planId: string;
+    sortOrder: number;
+    sheetX: number;
+    sheetY: number;
+    sheetWidth: number;
+    sheetHeight: number;
+  };
+  items: { id: string; projectId: string; number: number; createdAt: Instant };
+  itemRecords: ItemFields &
+    PlacementColumns & {
+      visitId: string;
+      itemId: string;
+      number: number;
+      foldedTrade: string;
+      completedAt: Instant | null;
+      updatedAt: Instant;
+    };
+  photos: Photo & { visitId: string; itemId: string; sortOrder: number };
+  drafts: PlacementColumns & {
+    sequence: Generated<number>;
+    itemId: string;
+    visitId: string;
+    fieldsJson: string;
+  };
+  draftPhotos: Photo & { itemId: string; sortOrder: number };
+  reportExports: Omit<ReportExport, 'includedComplete'> & {
+    sequence: Generated<number>;
+    includedComplete: 0 | 1;
+  };
+}
+
+export type Db = Kysely<Tables>;
+
+/** What an action that writes is given: its transaction, and one moment for all that it dates. */
+export interface Change {
+  db: Db;
+  now: Instant;
+  newId: () => string;
+}
