@@ -9,8 +9,7 @@ const EARLIEST_DAY = '1980-01-07';
 
 function readTimeTags(bytes: Uint8Array): { time?: string; offset?: string } {
   try {
-    const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-    const { exif } = load(view as unknown as ArrayBuffer, {
+    const { exif } = load(bytes, {
       expanded: true,
       includeTags: { exif: ['DateTimeOriginal', 'OffsetTimeOriginal'] },
     });

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import sharp from 'sharp';
 
 /** An upright photo's quarters, in reading order. */
@@ -47,4 +49,12 @@ export function photoJpeg(options: PhotoOptions = {}): Promise<Buffer> {
     .withMetadata({ orientation })
     .jpeg({ quality: 90 })
     .toBuffer();
+}
+
+/**
+ * `QUARTERS` at 96 x 128 pixels, taken 2026-03-14 09:26:53+10:00. It is kept as a
+ * file, made with libheif's heif-enc, because sharp can't write HEIC.
+ */
+export function photoHeic(): Buffer {
+  return readFileSync(join(__dirname, 'quarters.heic'));
 }

@@ -1,5 +1,5 @@
+import { PDF } from '@libpdf/core';
 import { crc32 } from 'node:zlib';
-import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
 export type Rotation = 0 | 90 | 180 | 270;
@@ -96,11 +96,9 @@ export function overlaysPdf(): Buffer {
 
 /** With only an owner's password, a PDF is encrypted but opens without asking. */
 export async function passwordPdf(passwords: object = { userPassword: 'secret' }) {
-  const document = new PDFDocument({ ...passwords, pdfVersion: '1.7' });
-  document.text('Ground floor').end();
-  const chunks: Buffer[] = [];
-  for await (const chunk of document) chunks.push(Buffer.from(chunk));
-  return Buffer.concat(chunks);
+  const document = await PDF.load(new Uint8Array(pagesPdf(1)));
+  document.setProtection(passwords);
+  return Buffer.from(await document.save());
 }
 
 /** Cut inside its last page, which PDFium alone would open and leave blank. */
