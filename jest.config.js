@@ -8,6 +8,14 @@ const esModules = [
   '@scure',
   '@shopify',
   'lucide-react-native',
+  'fontkit',
+  'linebreak',
+  'restructure',
+  'unicode-trie',
+  'unicode-properties',
+  'dfa',
+  'brotli',
+  'png-js',
 ];
 
 const phone = (platform) => {
