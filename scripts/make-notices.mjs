@@ -63,7 +63,7 @@ for (const folder of shippedFolders()) {
 
 const sections = [...groups.values()].map(({ terms, holders }) => {
   const body = terms || 'These packages name their licence and include no text of it.';
-  return ['````text', ...[...holders].sort(), '', body, '````'].join('\n');
+  return ['```text', ...[...holders].sort(), '', body, '```'].join('\n');
 });
 const [introduction] = fs.readFileSync(NOTICES, 'utf8').split(MARKER);
 fs.writeFileSync(NOTICES, `${introduction}${[MARKER, ...sections].join('\n\n')}\n`);

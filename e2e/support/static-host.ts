@@ -8,6 +8,7 @@ const SUB_PATH = 'some/sub path/';
 /** `host` serves an empty folder under a sub-path, until `stop()` takes it off the network. */
 export const test = base.extend({
   serviceWorkers: 'allow',
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   host: async ({}, provide, testInfo) => {
     const root = testInfo.outputPath('host');
     const folder = join(root, SUB_PATH);

@@ -2,6 +2,7 @@ import * as fs from 'node:fs';
 import { basename, dirname, extname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
+import { otherApps } from './other-apps';
 import { phoneDisk } from './phone-disk';
 
 export const FileMode = {
@@ -189,6 +190,15 @@ export class File extends Entry {
     const target = this.target(destination, options);
     fs.renameSync(this.path, target);
     this.path = target;
+  }
+
+  async canPreview() {
+    return this.exists && otherApps.hasViewer;
+  }
+
+  async preview() {
+    if (!(await this.canPreview())) throw new Error('No app can preview this file');
+    otherApps.receive('viewer', this.path);
   }
 
   private target(destination: File | Directory, { overwrite = false }) {

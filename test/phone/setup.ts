@@ -20,3 +20,4 @@ jest.mock(
   '../../src/platform/images/flatten-page.dom',
   () => require('./hidden-pages').FlattenPage,
 );
+jest.mock('expo-sharing', () => require('./expo-sharing'));

@@ -11,7 +11,8 @@ export interface InboxEntry {
 export interface Incoming {
   /**
    * Reports each file that is opened in the app, the one that launched it included, or dropped on
-   * the browser window. The listener must release it. Returns a function that unsubscribes.
+   * the browser window. The listener must release it. There is one subscriber at a time, and the
+   * returned function unsubscribes.
    */
   subscribe(listener: (file: PickedFile) => void, onError: (error: unknown) => void): () => void;
   /** Files put in the iOS Documents folder from a computer, by name. Empty elsewhere. */

@@ -8,7 +8,10 @@ export interface OutgoingFile {
 }
 
 export interface Sharing {
-  /** Opens the share sheet, which may be dismissed. A browser that cannot share downloads. */
+  /**
+   * Opens the share sheet, which may be dismissed. A browser that cannot share downloads instead,
+   * and goes on reading the stored file after this resolves.
+   */
   share(file: OutgoingFile): Promise<void>;
   /** Opens the system's viewer, or rejects with the `not-found` problem. Null in a browser. */
   preview: ((file: OutgoingFile) => Promise<void>) | null;
