@@ -8,6 +8,7 @@ const esModules = [
   '@scure',
   '@shopify',
   'lucide-react-native',
+  'pdfkit',
   'fontkit',
   'linebreak',
   'restructure',
@@ -43,6 +44,10 @@ module.exports = {
       displayName: 'node',
       testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
+      // Its Node build finds its data through import.meta, which is lost in compiling.
+      moduleNameMapper: {
+        '^#binary-trie$': '<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js',
+      },
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns: [`/node_modules/(?!${esModules.join('|')})`],
     },
