@@ -43,7 +43,7 @@ for (const folder of shippedFolders()) {
   const files =
     fullerLicences[name] ?? fs.readdirSync(folder).filter((file) => LICENCE_FILE.test(file));
   const texts = files.map((file) =>
-    fs.readFileSync(join(folder, file), 'utf8').replaceAll('\r', ''),
+    fs.readFileSync(join(folder, file), 'utf8').replace(/[ \t\r]+$/gm, ''),
   );
 
   for (const text of texts.length > 0 ? texts : ['']) {

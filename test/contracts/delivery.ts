@@ -2,7 +2,7 @@ import { outcomeOf, type Contract } from './contract';
 
 export const REPORT = {
   key: 'k1.pdf',
-  name: 'Café 12 - 2027-01-06.pdf',
+  name: 'Café [12] - 2027-01-06.pdf',
   mimeType: 'application/pdf',
 };
 export const REPORT_BYTES = [37, 80, 68, 70, 0, 255];

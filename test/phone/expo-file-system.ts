@@ -44,6 +44,10 @@ class Entry {
   contentUri?: string;
 
   constructor(first: Part, ...rest: Part[]) {
+    // The library does not escape these when it joins, and java.net.URI refuses them.
+    if (Platform.OS === 'android' && rest.some((part) => /[[\]]/.test(uriOf(part)))) {
+      throw new Error('Illegal character in path');
+    }
     this.path = join(pathOf(uriOf(first)), ...rest.map(uriOf), '.');
     if (uriOf(first).startsWith(CONTENT_ROOT)) this.contentUri = uriOf(first);
   }

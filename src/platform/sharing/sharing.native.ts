@@ -11,12 +11,14 @@ export function createSharing(files: FileStore): Sharing {
   /** Other apps see a file's own name, and a stored file is named by its key. */
   async function namedCopy({ key, name }: OutgoingFile): Promise<File> {
     const stored = await files.open(key);
-    const copy = new File(copiesFolder(), key, name);
+    const folder = new Directory(copiesFolder(), key);
+    // Joining would leave brackets unescaped, and Android then throws on the address.
+    const copy = new File(folder.uri + encodeURIComponent(name));
     try {
       // An app that was given this copy earlier may still be reading it.
       if (copy.exists && copy.size === stored.sizeBytes) return copy;
       await noticingFullDisk(() => {
-        copy.parentDirectory.create({ intermediates: true, idempotent: true });
+        folder.create({ intermediates: true, idempotent: true });
         return new File(stored.uri).copy(copy, { overwrite: true });
       });
       return copy;
