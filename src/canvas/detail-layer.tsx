@@ -82,7 +82,7 @@ export function DetailLayer({ camera, sheet, drawDetail }: DetailLayerProps): Re
   return (
     <>
       {details.map(({ id, picture, part, size }) => (
-        <SheetLayer key={id} camera={camera} part={part} size={size} style={UNTOUCHABLE}>
+        <SheetLayer key={id} camera={camera} part={part} size={size}>
           {/* A picture is clear until it has loaded, so the one before shows through till then. */}
           <FullPicture
             uri={picture.uri}
@@ -94,6 +94,3 @@ export function DetailLayer({ camera, sheet, drawDetail }: DetailLayerProps): Re
     </>
   );
 }
-
-// A browser cancels a touch whose target is removed, as these are in mid-gesture.
-const UNTOUCHABLE = { pointerEvents: 'none' } as const;

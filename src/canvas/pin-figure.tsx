@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type ViewProps } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import type { Pin } from '../domain/item';
 import { pinMark } from '../domain/pin-mark';
 import { HEADING_FONT, useTheme } from '../ui/theme';
+import { SvgPicture } from './svg-picture';
 
 const EDGE_WIDTH = 1.5;
 const RING_WIDTH = 10;
@@ -16,32 +16,27 @@ interface PinFigureProps extends ViewProps {
 
 /** A pin's mark, with its tip on the spot that `left` and `top` give. */
 export function PinFigure({ pin, isRinged, style, ...viewProps }: PinFigureProps): ReactElement {
+  const { tape } = useTheme();
   const { path, colour, label, fontSize, labelY, width, height } = pinMark(pin);
   const bleed = isRinged ? RING_WIDTH / 2 : 1;
   const drawn = { width: width + 2 * bleed, height: height + 2 * bleed };
+  const viewBox = `${-drawn.width / 2} ${-height - bleed} ${drawn.width} ${drawn.height}`;
+  const xml = [
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" stroke-linejoin="round">`,
+    isRinged ? `<path d="${path}" stroke="${tape}" stroke-width="${RING_WIDTH}"/>` : '',
+    `<path d="${path}" fill="${colour}" stroke="white" stroke-width="${EDGE_WIDTH}"/>`,
+    '</svg>',
+  ].join('');
 
   return (
     <View
       {...viewProps}
       style={[styles.figure, { width, height, marginLeft: -width / 2, marginTop: -height }, style]}
     >
-      <Svg
-        {...drawn}
-        viewBox={`${-drawn.width / 2} ${-height - bleed} ${drawn.width} ${drawn.height}`}
-        style={[styles.figure, { left: -bleed, top: -bleed }]}
-      >
-        {isRinged && <Ring path={path} />}
-        <Path
-          d={path}
-          fill={colour}
-          stroke="white"
-          strokeWidth={EDGE_WIDTH}
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <SvgPicture xml={xml} {...drawn} margin={-bleed} />
       <Text
         allowFontScaling={false}
-        style={[styles.label, { fontSize, top: height + labelY - LABEL_HEIGHT / 2 }]}
+        style={[styles.label, { fontSize, marginTop: labelY - LABEL_HEIGHT / 2 }]}
       >
         {label}
       </Text>
@@ -49,19 +44,11 @@ export function PinFigure({ pin, isRinged, style, ...viewProps }: PinFigureProps
   );
 }
 
-function Ring({ path }: { path: string }): ReactElement {
-  const { tape } = useTheme();
-  return (
-    <Path d={path} fill="none" stroke={tape} strokeWidth={RING_WIDTH} strokeLinejoin="round" />
-  );
-}
-
 const styles = StyleSheet.create({
   figure: { position: 'absolute' },
   label: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
+    // Every positioned element adds to a browser's work in each frame.
+    position: 'static',
     color: 'white',
     fontFamily: HEADING_FONT,
     lineHeight: LABEL_HEIGHT,

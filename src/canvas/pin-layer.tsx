@@ -64,7 +64,8 @@ export function PinLayer({
         <Crowd camera={camera}>{near.map(button)}</Crowd>
       ) : (
         near.map((pin) => (
-          <Follower key={pin.itemId} camera={camera} at={pin.at}>
+          // On a phone, a follower given a new spot would show the old one for a frame.
+          <Follower key={`${pin.itemId} ${pin.at.x} ${pin.at.y}`} camera={camera} at={pin.at}>
             {button(pin)}
           </Follower>
         ))
@@ -135,13 +136,13 @@ function Crowd({ camera, children }: { camera: Camera; children: ReactNode }): R
   const outer = { x: 0, y: 0, ...layoutSize(camera.stage.fit) };
   const inner = layoutSize(sheetBox(camera.stage, camera.settled));
   return (
-    <SheetLayer camera={camera}>
+    <SheetLayer camera={camera} style={styles.layer}>
       <View style={[styles.layer, inner, stretchOver(outer, inner)]}>{children}</View>
     </SheetLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: 0, top: 0, ...MOVING_LAYER },
+  layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'box-none', ...MOVING_LAYER },
   leftBehind: { opacity: 0.3 },
 });

@@ -76,7 +76,7 @@ export function PlanCanvas({
     <Surface camera={camera} tool={tool}>
       <SheetLayer camera={camera} testID="plan-sheet" style={styles.paper} />
       {pictureUri !== null && (
-        <SheetLayer camera={camera} style={styles.picture}>
+        <SheetLayer camera={camera}>
           <FullPicture uri={pictureUri} />
         </SheetLayer>
       )}
@@ -95,6 +95,5 @@ export function PlanCanvas({
 }
 
 const styles = StyleSheet.create({
-  paper: { backgroundColor: 'white' },
-  picture: { pointerEvents: 'none' },
+  paper: { backgroundColor: 'white', pointerEvents: 'auto' },
 });

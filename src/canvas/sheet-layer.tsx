@@ -67,5 +67,5 @@ export function SheetLayer({
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: 0, top: 0, ...MOVING_LAYER },
+  layer: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none', ...MOVING_LAYER },
 });

@@ -106,6 +106,7 @@ export function useTouchGesture(
 
     onTouchesCancel: ({ handlerTag, state }) => {
       'worklet';
+      if (hand.get().state === 'idle') return;
       cancelPointer();
       letGo();
       // iOS leaves a manual gesture running after the system takes its touches.

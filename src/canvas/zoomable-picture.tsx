@@ -1,4 +1,5 @@
 import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ScreenPoint, Size } from '../domain/coordinates';
 import { FIT, zoomedAbout } from '../domain/viewport';
 import { FullPicture } from './full-picture';
@@ -39,9 +40,14 @@ export function ZoomablePicture({ uri, size, label }: ZoomablePictureProps): Rea
 
   return (
     <Surface camera={camera} tool={{ onPointer }}>
-      <SheetLayer camera={camera}>
+      <SheetLayer camera={camera} style={styles.picture}>
         <FullPicture uri={uri} label={label} />
       </SheetLayer>
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({
+  // A screen reader finds the picture by touch only if touches can reach it.
+  picture: { pointerEvents: 'auto' },
+});
