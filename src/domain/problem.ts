@@ -44,3 +44,11 @@ export function databaseDamaged(): Problem {
     'The app’s database is damaged. Your photos and plans have not been removed.',
   );
 }
+
+export function openElsewhere(): Problem {
+  return new Problem(
+    'open-elsewhere',
+    'The app is open in another tab',
+    'It can be used in one tab at a time.',
+  );
+}

@@ -30,3 +30,7 @@ export interface ItemCounts {
 export interface ProjectSummary extends Project {
   counts: ItemCounts;
 }
+
+export function showCounts({ open, total }: ItemCounts): string {
+  return `${open} open / ${total}`;
+}

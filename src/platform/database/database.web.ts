@@ -1,9 +1,10 @@
 import { wrap } from 'comlink';
+import { openElsewhere } from '../../domain/problem';
 import { startWorker } from '../start-worker.web';
 import { storageName } from '../storage-name.web';
 import type { DatabaseWorker, Outcome } from './database.worker';
 import { sqliteProblem } from './sqlite-problem';
-import { holdTabLock, openElsewhere } from './tab-lock.web';
+import { holdTabLock } from './tab-lock.web';
 import type { OpenDatabase, SqlConnection, SqlRow } from './types';
 
 /** A worker that has ended never answers, so its unanswered calls are rejected here. */

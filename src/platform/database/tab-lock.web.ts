@@ -1,16 +1,8 @@
-import { Problem } from '../../domain/problem';
+import { openElsewhere } from '../../domain/problem';
 
 /** After a reload, the page that is leaving can hold its lock for a moment longer. */
 const RELOAD_GRACE_MS = 2000;
 const RETRY_MS = 50;
-
-export function openElsewhere(): Problem {
-  return new Problem(
-    'open-elsewhere',
-    'The app is open in another tab',
-    'It can be used in one tab at a time.',
-  );
-}
 
 type Release = () => void;
 

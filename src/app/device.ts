@@ -1,0 +1,30 @@
+import { openDatabase } from '../platform/database/database';
+import { DayPicker } from '../platform/day-picker/day-picker';
+import { openFileStore } from '../platform/files/files';
+import { fonts } from '../platform/fonts/fonts';
+import { createImages } from '../platform/images/images';
+import { incoming } from '../platform/incoming/incoming';
+import { installation } from '../platform/installation/installation';
+import { createPdfEngine } from '../platform/pdf/pdf';
+import { pickers } from '../platform/pickers/pickers';
+import { createSharing } from '../platform/sharing/sharing';
+import type { Device } from '../platform/types';
+
+export async function openDevice(): Promise<Device> {
+  const files = await openFileStore();
+  const pdf = createPdfEngine();
+  const pictures = createImages();
+  return {
+    openDatabase,
+    files,
+    fonts,
+    images: pictures.images,
+    incoming,
+    installation,
+    pdf: pdf.engine,
+    pickers,
+    sharing: createSharing(files),
+    DayPicker,
+    hosts: [pdf.Host, pictures.Host],
+  };
+}

@@ -1,0 +1,75 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { ItemEditorScreen } from '../screens/item-editor/item-editor-screen';
+import { PhotoViewerScreen } from '../screens/item-editor/photo-viewer-screen';
+import { ItemListScreen } from '../screens/item-list/item-list-screen';
+import { PlanEditorScreen } from '../screens/plan-editor/plan-editor-screen';
+import { PlanSetupScreen } from '../screens/plan-setup/plan-setup-screen';
+import { EditProjectScreen } from '../screens/project-form/edit-project-screen';
+import { NewProjectScreen } from '../screens/project-form/new-project-screen';
+import { ProjectHomeScreen } from '../screens/project-home/project-home-screen';
+import { ChooseProjectScreen } from '../screens/projects/choose-project-screen';
+import { ReportScreen } from '../screens/report/report-screen';
+import { ReportViewerScreen } from '../screens/report/report-viewer-screen';
+import type { Routes } from '../screens/routes';
+import { useTheme } from '../ui/theme';
+import { linking } from './addresses';
+import { IncomingFiles } from './incoming-files';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** A sideways drag on these screens pans a picture, and must not also go back. */
+const PANNING = { gestureEnabled: false };
+
+export function Navigation({ initialState }: { initialState?: InitialState }): ReactElement {
+  const theme = useTheme();
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const colors = {
+    ...base.colors,
+    background: theme.ground,
+    card: theme.surface,
+    border: theme.rule,
+  };
+  const container = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={{ ...base, colors }}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="ChooseProject" component={ChooseProjectScreen} />
+        <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
+        <Stack.Screen name="EditProject" component={EditProjectScreen} />
+        <Stack.Screen name="PlanSetup" component={PlanSetupScreen} />
+        <Stack.Screen name="PlanEditor" component={PlanEditorScreen} options={PANNING} />
+        <Stack.Screen name="ItemList" component={ItemListScreen} />
+        <Stack.Screen
+          name="ItemEditor"
+          component={ItemEditorScreen}
+          getId={({ params }) => params.itemId}
+        />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PANNING} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
+      </Stack.Navigator>
+      {ready && <IncomingFiles navigation={container} />}
+    </NavigationContainer>
+  );
+}

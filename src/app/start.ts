@@ -1,0 +1,35 @@
+import { loadAsync } from 'expo-font';
+import { nanoid } from 'nanoid';
+import type { ItemDraft } from '../domain/item';
+import type { TabOptions } from '../platform/database/types';
+import type { Device } from '../platform/types';
+import type { Services } from '../queries/services';
+import { openStore } from '../storage/store';
+import { HEADING_FONT } from '../ui/theme';
+
+export interface Started {
+  services: Services;
+  /** The item that was being written when the app last stopped. */
+  draft: ItemDraft | null;
+}
+
+export function loadHeadingFont(): Promise<void> {
+  return loadAsync(HEADING_FONT, require('@expo-google-fonts/archivo/700Bold/Archivo_700Bold.ttf'));
+}
+
+export async function start(device: Device, tab: TabOptions): Promise<Started> {
+  const { files, images, pdf } = device;
+  const store = await openStore({
+    openDatabase: () => device.openDatabase(tab),
+    files,
+    now: () => new Date(),
+    newId: () => nanoid(),
+  });
+  const media = { files, images, pdf, newId: store.newId, newFileKey: store.newFileKey };
+  return { services: { device, store, media }, draft: await store.latestDraft() };
+}
+
+/** Clears what earlier runs left. A failure loses nothing, and the next launch tries again. */
+export async function tidy({ store, device }: Services): Promise<void> {
+  await Promise.allSettled([store.sweep(), device.sharing.forget()]);
+}

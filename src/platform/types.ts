@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import type { OpenDatabase } from './database/types';
+import type { DayPicker } from './day-picker/types';
+import type { FileStore } from './files/types';
+import type { Fonts } from './fonts/types';
+import type { Images } from './images/types';
+import type { Incoming } from './incoming/types';
+import type { Installation } from './installation/types';
+import type { PdfEngine } from './pdf/types';
+import type { Pickers } from './pickers/types';
+import type { Sharing } from './sharing/types';
+
+/** Everything that the app asks of the phone or the browser. */
+export interface Device {
+  openDatabase: OpenDatabase;
+  files: FileStore;
+  fonts: Fonts;
+  images: Images;
+  incoming: Incoming;
+  installation: Installation;
+  pdf: PdfEngine;
+  pickers: Pickers;
+  sharing: Sharing;
+  DayPicker: DayPicker;
+  /** Hidden views that must be mounted for `pdf` and `images` to answer. */
+  hosts: ComponentType[];
+}

@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+import { point, type Fraction } from '../../domain/coordinates';
+import { BLANK_ITEM, type ItemDraft } from '../../domain/item';
+import { draftOf } from '../../domain/item-draft';
+import { useItemAndDraft, type ItemAndDraft } from '../../queries/item-drafts';
+import { Absent } from '../absent';
+import type { Routes, ScreenProps } from '../routes';
+import { ItemForm } from './item-form';
+
+/** What the form would hold with nothing changed. Null if there is no such item. */
+function unchanged(params: Routes['ItemEditor'], { item, draft }: ItemAndDraft): ItemDraft | null {
+  const { projectId, itemId, isNew, planId, x = 0, y = 0 } = params;
+  if (item) return draftOf(item);
+  if (!draft && !isNew) return null;
+  const placement = planId ? { planId, at: point<Fraction>(x, y) } : null;
+  return {
+    projectId,
+    itemId,
+    fields: BLANK_ITEM,
+    placement: draft ? draft.placement : placement,
+    photos: [],
+  };
+}
+
+export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
+  const latest = useItemAndDraft(route.params.itemId, route.key);
+  // The form starts from one reading, and must not be pulled away when it saves or deletes.
+  const [stored, setStored] = useState(latest);
+  if (latest && !stored) setStored(latest);
+
+  const saved = stored && unchanged(route.params, stored);
+  if (!stored || !saved) return <Absent what="item" found={stored && null} />;
+  return (
+    <ItemForm
+      item={stored.item}
+      saved={saved}
+      initial={stored.draft ?? saved}
+      resumed={!!route.params.resumed}
+    />
+  );
+}

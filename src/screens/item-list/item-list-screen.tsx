@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { showCounts } from '../../domain/project';
+import { useItemActions } from '../../queries/items';
+import { usePlans } from '../../queries/plans';
+import { useProject } from '../../queries/projects';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Absent } from '../absent';
+import type { ScreenProps } from '../routes';
+import { ItemListPane } from './item-list-pane';
+
+export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): ReactElement {
+  const { projectId } = route.params;
+  const project = useProject(projectId);
+  const firstPlan = usePlans(projectId)?.[0];
+  const { newId } = useItemActions();
+
+  if (project === null) return <Absent what="project" found={project} />;
+  return (
+    <Screen
+      fixed
+      title="Item list"
+      subtitle={project ? showCounts(project.counts) : ' '}
+      footer={
+        <Button
+          label="Add item"
+          icon="add"
+          tone="main"
+          onPress={() =>
+            navigation.isFocused() &&
+            navigation.push('ItemEditor', { projectId, itemId: newId(), isNew: true })
+          }
+        />
+      }
+    >
+      <ItemListPane
+        projectId={projectId}
+        onShow={(show, planId) => navigation.navigate('PlanEditor', { projectId, planId, show })}
+        onPlace={
+          firstPlan &&
+          ((place) => navigation.navigate('PlanEditor', { projectId, planId: firstPlan.id, place }))
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useCallback, type ReactElement } from 'react';
+import type { HeldUri } from '../platform/files/types';
+import { useHeld } from '../queries/held';
+import { Picture } from '../ui/picture';
+import { Waiting } from '../ui/progress';
+import { Text } from '../ui/text';
+
+interface Props {
+  page: number;
+  draw(page: number): Promise<HeldUri>;
+}
+
+/** A page of a PDF, drawn when it comes into view. It fills its parent. */
+export function PagePicture({ page, draw }: Props): ReactElement {
+  const { value, error } = useHeld(useCallback(() => draw(page), [draw, page]));
+  if (error) {
+    return (
+      <Text variant="note" colour="faint" centred>
+        This page can’t be shown.
+      </Text>
+    );
+  }
+  return value ? <Picture uri={value.uri} fit="contain" /> : <Waiting label="Drawing" />;
+}

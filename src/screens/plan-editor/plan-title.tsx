@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Plan } from '../../domain/plan';
+import { useDialogs } from '../../ui/dialogs';
+import { Floating } from '../../ui/floating';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { useAppNavigation } from '../routes';
+
+interface Props {
+  plan: Plan;
+  plans: Plan[];
+  onSwitch(planId: string): void;
+}
+
+/** The way back, and the plan's name, which opens the project's other plans. */
+export function PlanTitle({ plan, plans, onSwitch }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const { choose } = useDialogs();
+
+  async function switchPlan(): Promise<void> {
+    const planId = await choose(
+      { title: 'Switch plan' },
+      plans.map(({ id, name }) => ({
+        label: name,
+        value: id,
+        icon: id === plan.id ? 'check' : undefined,
+      })),
+    );
+    if (planId) onSwitch(planId);
+  }
+
+  return (
+    <View style={styles.shrink}>
+      <Floating>
+        <View style={styles.title}>
+          <IconButton label="Back" icon="back" onPress={navigation.goBack} />
+          <Text role="heading" aria-level={1} variant="strong" numberOfLines={1}>
+            {plan.name}
+          </Text>
+          {plans.length > 1 ? (
+            <IconButton label="Switch plan" icon="expand" onPress={switchPlan} />
+          ) : (
+            <View style={styles.end} />
+          )}
+        </View>
+      </Floating>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrink: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  title: { flexDirection: 'row', alignItems: 'center' },
+  end: { width: 16 },
+});

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Plan } from '../../domain/plan';
+import { Icon } from '../../ui/icon';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { CORNER, GUTTER, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { StoredPicture } from '../stored-picture';
+import { usePlanOptions } from './plan-options';
+
+interface Props {
+  projectId: string;
+  plans: Plan[];
+  onOpen(planId: string): void;
+  onAdd(): void;
+}
+
+export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactElement {
+  const theme = useTheme();
+  const showOptions = usePlanOptions(projectId, plans);
+
+  return (
+    <FlatList
+      horizontal
+      data={plans}
+      keyExtractor={(plan) => plan.id}
+      initialNumToRender={4}
+      windowSize={3}
+      style={[styles.strip, { borderColor: theme.rule }]}
+      contentContainerStyle={styles.content}
+      renderItem={({ item: plan }) => (
+        <View style={[styles.plan, { backgroundColor: theme.surface, borderColor: theme.rule }]}>
+          <Touchable label={plan.name} onPress={() => onOpen(plan.id)}>
+            <View style={styles.paper}>
+              <StoredPicture fileKey={plan.thumbnailKey} fit="contain" />
+            </View>
+            <View style={[styles.name, { borderColor: theme.rule }]}>
+              <Text variant="label" numberOfLines={2}>
+                {plan.name}
+              </Text>
+            </View>
+          </Touchable>
+          <View style={styles.options}>
+            <IconButton
+              label={`Options for ${plan.name}`}
+              icon="more"
+              colour="faint"
+              onPress={() => showOptions(plan)}
+            />
+          </View>
+        </View>
+      )}
+      ListFooterComponent={
+        <Touchable
+          label="Add plan"
+          onPress={onAdd}
+          style={[styles.add, { borderColor: theme.edge }]}
+        >
+          <Icon name="add" colour="accent" size={28} />
+          <Text variant="label" colour="accent" centred>
+            Add plan
+          </Text>
+        </Touchable>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, borderBottomWidth: 1 },
+  content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  plan: { width: 184, borderWidth: 1, borderRadius: CORNER, overflow: 'hidden' },
+  paper: { height: 116, backgroundColor: 'white' },
+  name: {
+    justifyContent: 'center',
+    minHeight: 48,
+    paddingLeft: 10,
+    paddingRight: 44,
+    borderTopWidth: 1,
+  },
+  options: { position: 'absolute', right: 0, bottom: 0 },
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    minWidth: 104,
+    height: 166,
+    padding: 8,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: CORNER,
+  },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { usePlans } from '../../queries/plans';
+import { useProject } from '../../queries/projects';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { SectionTape } from '../../ui/tape';
+import { Absent } from '../absent';
+import type { ScreenProps } from '../routes';
+import { PlansStrip } from './plans-strip';
+import { ProjectHeader } from './project-header';
+
+export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHome'>): ReactElement {
+  const { projectId } = route.params;
+  const project = useProject(projectId);
+  const plans = usePlans(projectId);
+
+  if (!project || !plans) return <Absent what="project" found={project ? undefined : project} />;
+
+  const [firstPlan] = plans;
+  const addPlan = (): void => navigation.navigate('PlanSetup', { projectId });
+  const openPlan = (planId: string): void =>
+    navigation.navigate('PlanEditor', { projectId, planId });
+
+  return (
+    <Screen
+      title={project.name}
+      footer={
+        <Button
+          label="Open plan"
+          icon="plan"
+          tone="main"
+          onPress={() => (firstPlan ? openPlan(firstPlan.id) : addPlan())}
+        />
+      }
+    >
+      <ProjectHeader project={project} />
+      <SectionTape>Plans</SectionTape>
+      <PlansStrip projectId={projectId} plans={plans} onOpen={openPlan} onAdd={addPlan} />
+      <Row
+        label="Item list"
+        icon="list"
+        onPress={() => navigation.navigate('ItemList', { projectId })}
+      />
+      <Row
+        label="Create report"
+        icon="report"
+        onPress={() => navigation.navigate('Report', { projectId })}
+      />
+      <Row
+        label="Edit project"
+        icon="edit"
+        onPress={() => navigation.navigate('EditProject', { projectId })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { showDayOf } from '../../domain/dates';
+import { showCounts, type ProjectSummary } from '../../domain/project';
+import { RowFrame } from '../../ui/row';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+
+interface Props {
+  project: ProjectSummary;
+  after?: ReactNode;
+  onPress(): void;
+}
+
+export function ProjectRow({ project, after, onPress }: Props): ReactElement {
+  const { name, address, counts, updatedAt } = project;
+  const updated = `Updated ${showDayOf(updatedAt)}`;
+  const hint = [address, `${counts.open} open of ${counts.total}`, updated].join('. ');
+  const countColour = counts.open > 0 ? 'red' : counts.total > 0 ? 'green' : 'faint';
+
+  return (
+    <RowFrame label={name} hint={hint} after={after} onPress={onPress}>
+      <Stack grow gap={2}>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        {address !== '' && (
+          <Text colour="faint" numberOfLines={1}>
+            {address}
+          </Text>
+        )}
+        <Stack across wrap gap={8}>
+          <Text variant="label" colour={countColour}>
+            {showCounts(counts)}
+          </Text>
+          <Text variant="note" colour="faint">
+            {updated}
+          </Text>
+        </Stack>
+      </Stack>
+    </RowFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+type InProject = { projectId: string };
+
+export type Routes = {
+  Tabs: undefined;
+  NewProject: undefined;
+  ChooseProject: undefined;
+  ProjectHome: InProject;
+  EditProject: InProject;
+  PlanSetup: InProject;
+  /** `show` centres on an item's pin, and `place` waits for a tap to pin an item. */
+  PlanEditor: InProject & { planId: string; show?: string; place?: string };
+  ItemList: InProject;
+  /** `isNew` starts an item, pinned at `x`, `y` if there is a `planId`. `resumed` is set at launch. */
+  ItemEditor: InProject & {
+    itemId: string;
+    isNew?: true;
+    resumed?: true;
+    planId?: string;
+    x?: number;
+    y?: number;
+  };
+  PhotoViewer: InProject & { itemId: string; photoId: string };
+  Report: InProject;
+  ReportViewer: InProject & { fileKey: string; fileName: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation();
+}
+
+/**
+ * Replaces this screen with a project's home, and opens Plan Setup over it. The two steps are
+ * apart so that a browser's history gets an entry for each.
+ */
+export function goToPlanSetup(
+  navigation: Pick<NativeStackNavigationProp<Routes>, 'replace' | 'push'>,
+  projectId: string,
+): void {
+  navigation.replace('ProjectHome', { projectId });
+  setTimeout(() => navigation.push('PlanSetup', { projectId }));
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react';
+import { useSettings, useSettingsActions, useStorageIsKept } from '../../queries/settings';
+import { Button } from '../../ui/button';
+import { useDialogs } from '../../ui/dialogs';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { SectionTape } from '../../ui/tape';
+import { Text } from '../../ui/text';
+import { useAttempt } from '../attempt';
+import { SettingsForm } from './settings-form';
+
+export function SettingsScreen(): ReactElement {
+  const settings = useSettings();
+  const storageIsKept = useStorageIsKept();
+  const { deleteAllData } = useSettingsActions();
+  const { prompt, tell } = useDialogs();
+  const attempt = useAttempt();
+  const [deletions, setDeletions] = useState(0);
+
+  async function askToDeleteAll(): Promise<void> {
+    const typed = await prompt({
+      title: 'Delete all data?',
+      detail: 'Every project, plan, photo and report goes for good, and so do these settings.',
+      label: 'Type DELETE to confirm',
+      action: 'Delete everything',
+      tone: 'danger',
+      check: (text) => (text.trim().toUpperCase() === 'DELETE' ? undefined : 'Type DELETE first.'),
+    });
+    if (typed === null) return;
+    await deleteAllData();
+    setDeletions(deletions + 1);
+    await tell({ title: 'All data deleted' });
+  }
+
+  return (
+    <Screen tab title="Settings">
+      {settings && <SettingsForm key={deletions} stored={settings} />}
+      <SectionTape>Your data</SectionTape>
+      <Stack padded>
+        <Text colour="faint">
+          Everything is kept on this device. It leaves only in what you choose to share.
+        </Text>
+        {!storageIsKept && (
+          <Notice
+            warning
+            message="This browser may clear the app’s data when the device is short of space."
+            detail="Installing the app from the browser’s menu usually stops that."
+          />
+        )}
+        <Button
+          label="Delete all data"
+          icon="delete"
+          tone="danger"
+          onPress={() => attempt(askToDeleteAll)}
+        />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { GUTTER } from './theme';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A tab has a large title and no way back. */
+  tab?: boolean;
+  actions?: ReactNode;
+  onBack?(): void;
+}
+
+export function Header({ title, subtitle, tab, actions, onBack }: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.header, tab && styles.tab]}>
+      {!tab && <IconButton label="Back" icon="back" onPress={onBack ?? navigation.goBack} />}
+      <View style={styles.titles}>
+        <Text role="heading" aria-level={1} variant={tab ? 'display' : 'title'} numberOfLines={1}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="note" colour="faint" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4 },
+  tab: { minHeight: 68, paddingLeft: GUTTER - 4 },
+  titles: { flex: 1, paddingHorizontal: 4 },
+});

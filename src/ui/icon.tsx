@@ -1,0 +1,90 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Camera from 'lucide-react-native/icons/camera';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Folders from 'lucide-react-native/icons/folders';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Images from 'lucide-react-native/icons/images';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Info from 'lucide-react-native/icons/info';
+import Layers from 'lucide-react-native/icons/layers';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ComponentType, ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import { useTheme, type Colour } from './theme';
+
+// Imported one by one: Metro would bundle all of the package's index.
+const ICONS = {
+  add: Plus,
+  back: ArrowLeft,
+  calendar: Calendar,
+  camera: Camera,
+  check: Check,
+  close: X,
+  delete: Trash,
+  draw: PencilRuler,
+  edit: Pencil,
+  expand: ChevronDown,
+  fit: Scan,
+  high: ChevronsUp,
+  inbox: Inbox,
+  info: Info,
+  list: ListChecks,
+  more: EllipsisVertical,
+  next: ChevronRight,
+  photo: ImageIcon,
+  photos: Images,
+  pin: MapPin,
+  place: MapPinPlus,
+  plan: MapIcon,
+  plans: Layers,
+  previous: ChevronLeft,
+  preview: Eye,
+  projects: Folders,
+  report: FileText,
+  search: Search,
+  settings: Settings,
+  share: Share,
+  skip: ArrowRight,
+  upload: FileUp,
+  warning: TriangleAlert,
+  zoomOut: Minus,
+};
+
+export type IconName = keyof typeof ICONS;
+
+type DrawingProps = ViewProps & { color: string; size: number };
+
+interface Props {
+  name: IconName;
+  colour?: Colour;
+  size?: number;
+}
+
+export function Icon({ name, colour = 'ink', size = 22 }: Props): ReactElement {
+  const Drawing: ComponentType<DrawingProps> = ICONS[name];
+  return <Drawing aria-hidden color={useTheme()[colour]} size={size} style={{ flexShrink: 0 }} />;
+}

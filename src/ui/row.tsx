@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Stack } from './stack';
+import { Text } from './text';
+import { GUTTER, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+interface FrameProps {
+  label: string;
+  /** What a screen reader says after the label. */
+  hint?: string;
+  children: ReactNode;
+  /** Controls of their own, on either side of the part that is tapped. */
+  before?: ReactNode;
+  after?: ReactNode;
+  onPress(): void;
+}
+
+export function RowFrame(props: FrameProps): ReactElement {
+  const { label, hint, children, before, after, onPress } = props;
+  const theme = useTheme();
+  return (
+    <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.rule }]}>
+      {before}
+      <Touchable
+        label={label}
+        accessibilityHint={hint}
+        onPress={onPress}
+        style={[styles.main, !before && { paddingLeft: GUTTER }, !after && { paddingRight: 12 }]}
+      >
+        {children}
+      </Touchable>
+      {after}
+    </View>
+  );
+}
+
+interface Props extends Pick<FrameProps, 'label' | 'after' | 'onPress'> {
+  icon: IconName;
+  detail?: string;
+}
+
+export function Row({ icon, detail, ...frame }: Props): ReactElement {
+  return (
+    <RowFrame {...frame} hint={detail}>
+      <Icon name={icon} colour="accent" size={24} />
+      <Stack grow gap={0}>
+        <Text variant="strong" numberOfLines={2}>
+          {frame.label}
+        </Text>
+        {!!detail && (
+          <Text variant="note" colour="faint">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {!frame.after && <Icon name="next" colour="faint" />}
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 60,
+    paddingVertical: 10,
+  },
+});

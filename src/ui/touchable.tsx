@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TARGET } from './theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Whatever can be tapped: it has a name, fits a thumb and shows that it was pressed. */
+export function Touchable({ label, style, role = 'button', ...rest }: Props): ReactElement {
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [
+        { minWidth: TARGET, minHeight: TARGET },
+        style,
+        { opacity: rest.disabled ? 0.4 : pressed ? 0.6 : 1 },
+      ]}
+    />
+  );
+}
