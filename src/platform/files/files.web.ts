@@ -63,7 +63,8 @@ export async function openFileStore(): Promise<FileStore> {
     write: async (key, bytes) => writeWhole(await createWriter(worker, key), bytes),
     create: (key) => createWriter(worker, key),
     async remove(keys) {
-      await Promise.all(keys.map((key) => removeIfThere(directory, key)));
+      // Two removals of one file at once would refuse each other.
+      await Promise.all([...new Set(keys)].map((key) => removeIfThere(directory, key)));
     },
     async list() {
       const keys: FileKey[] = [];

@@ -1,0 +1,103 @@
+import { allRows, copyOfData, failAt, faultyStore, reopenSound } from '../../test/support/faults';
+import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
+
+async function buildScene() {
+  const { store, folder, newPlan, newPhoto, newDraft, newExport } = await testStore();
+  const projectId = await store.createProject(PROJECT);
+  const plan = await store.addPlan(projectId, await newPlan());
+  const otherPlan = await store.addPlan(projectId, await newPlan({ fileKey: plan.fileKey }));
+  const placement = pinAt(plan.id);
+  const saved = newDraft(projectId, {}, { placement, photos: [await newPhoto()] });
+  const item = await store.saveItem(saved);
+  const draft = newDraft(projectId, {}, { placement, photos: [await newPhoto()] });
+  await store.saveDraft(draft);
+  const report = await store.addExport(await newExport(projectId));
+  const unsaved = {
+    photos: [await newPhoto()],
+    plan: await newPlan(),
+    report: await newExport(projectId),
+  };
+  await store.close();
+  return { folder, projectId, plan, otherPlan, saved, item, draft, report, unsaved };
+}
+
+const SETTINGS = { units: 'ft', defaultPreparedBy: 'Site office', photoQuality: 'standard' };
+const COMPLETE = { status: 'complete', completedAt: '2026-01-01T00:00:00.000Z' };
+
+/** Each is named after the store's method, and then its case. */
+const ACTIONS = {
+  createProject: () => [PROJECT],
+  updateProject: (s) => [s.projectId, { ...PROJECT, name: 'Unit 4', preparedBy: 'Site office' }],
+  deleteProject: (s) => [s.projectId],
+  addPlan: (s) => [s.projectId, s.unsaved.plan],
+  renamePlan: (s) => [s.plan.id, 'Roof'],
+  reorderPlans: (s) => [s.projectId, [s.otherPlan.id, s.plan.id]],
+  'deletePlan, keeping its items': (s) => [s.plan.id, 'keep-items'],
+  'deletePlan, with its items': (s) => [s.plan.id, 'delete-items'],
+  'saveItem, from a draft': (s) => [s.draft],
+  'saveItem, replacing a photo': (s) => [{ ...s.saved, photos: s.unsaved.photos }],
+  setItemStatus: (s) => [s.item.id, 'complete'],
+  restoreItemStatus: (s) => [s.item.id, COMPLETE],
+  placeItem: (s) => [s.item.id, pinAt(s.otherPlan.id)],
+  deleteItem: (s) => [s.item.id],
+  saveDraft: (s) => [{ ...s.draft, photos: s.unsaved.photos }],
+  discardDraft: (s) => [s.draft.itemId],
+  addExport: (s) => [s.unsaved.report],
+  deleteExport: (s) => [s.report.id],
+  saveSettings: () => [SETTINGS],
+  deleteAllData: () => [],
+  discardFiles: (s) => [[s.plan.fileKey, s.unsaved.plan.fileKey]],
+  sweep: () => [],
+};
+
+const methodOf = (name: string) => name.split(',')[0];
+
+let scene;
+let before;
+
+beforeAll(async () => {
+  scene = await buildScene();
+  before = await reopenSound(copyOfData(scene.folder));
+});
+
+/** Ids and dates are the same in each run, so that runs can be compared row by row. */
+async function attempt(name: string, beforeStep: (index: number, folder: string) => void) {
+  let count = 0;
+  const kit = await faultyStore(copyOfData(scene.folder), {
+    now: () => new Date('2027-02-01T00:00:00Z'),
+    newId: () => `new-${count++}`,
+  });
+  const succeeded = await kit.run(
+    () => kit.store[methodOf(name)](...ACTIONS[name](scene)),
+    (index) => beforeStep(index, kit.folder),
+  );
+  const rowsInSameRun = await allRows(kit);
+  await kit.store.close();
+  const rows = await reopenSound(kit.folder);
+  expect(rowsInSameRun).toEqual(rows);
+  return { succeeded, rows };
+}
+
+test.each(Object.keys(ACTIONS))('%s is whole or absent, whichever step fails', async (name) => {
+  const stops: string[] = [];
+  const after = await attempt(name, (_, folder) => stops.push(copyOfData(folder)));
+  expect(after.succeeded).toBe(true);
+
+  for (const [index, stop] of stops.entries()) {
+    expect([before, after.rows]).toContainEqual(await reopenSound(stop));
+
+    const { succeeded, rows } = await attempt(name, failAt(index));
+    const allowed = succeeded ? [after.rows] : [before];
+    // It alone also reports a file that it could not remove.
+    if (name === 'deleteAllData') allowed.push(after.rows);
+    expect(allowed).toContainEqual(rows);
+  }
+});
+
+test('every method that can change data is failed above', async () => {
+  const { store } = await testStore();
+  const changing = Object.keys(store).filter(
+    (name) => !/^(list|get|latest|snapshot|new|close$)/.test(name),
+  );
+  expect(new Set(Object.keys(ACTIONS).map(methodOf))).toEqual(new Set(changing));
+});
