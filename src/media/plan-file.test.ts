@@ -1,0 +1,112 @@
+import { nodeMedia } from '../../test/support/node-media';
+import { photoHeic, photoJpeg, QUARTERS } from '../../test/support/photo-fixtures';
+import * as plans from '../../test/support/plan-fixtures';
+import { readPicture } from '../../test/support/read-picture';
+import { storageFull } from '../domain/problem';
+import { openPlanDetail } from './plan-detail';
+import { openPlanFile } from './plan-file';
+
+let media;
+beforeEach(() => (media = nodeMedia()));
+afterEach(() => media.dispose());
+
+async function imported(bytes, name = 'Ground floor.pdf', page = 1) {
+  const planFile = await openPlanFile(await media.fileOf(bytes, name), media);
+  return planFile.importPage(page).finally(planFile.close);
+}
+
+const stored = async (key) => readPicture(await media.files.read(key));
+
+test('imports the chosen page of a PDF, and keeps the file as it was', async () => {
+  const bytes = plans.pagesPdf(3);
+  const file = await media.fileOf(bytes, 'Block A.PDF');
+  const planFile = await openPlanFile(file, media);
+  expect(planFile.pageCount).toBe(3);
+  const thumbnail = await planFile.drawThumbnail(2, 200);
+  const { size } = await readPicture(await media.bytesOf(thumbnail));
+  thumbnail.release();
+  expect(size).toEqual({ width: 200, height: 150 });
+
+  const plan = await planFile.importPage(2);
+  expect(plan).toMatchObject({
+    name: 'Block A, page 2',
+    source: 'pdf',
+    pdfPage: 2,
+    sheet: { x: 0, y: 0, width: 802, height: 600 },
+  });
+  expect(bytes.equals(await media.files.read(plan.fileKey))).toBe(true);
+  expect((await stored(plan.pictureKey)).size.width).toBe(3508);
+  expect((await stored(plan.thumbnailKey)).size.width).toBe(960);
+
+  expect(file.releases).toBe(0);
+  await planFile.close();
+  expect(file.releases).toBe(1);
+});
+
+test.each([
+  ['is named as a picture', '', '', 'Site.JPG'],
+  ['has junk before its header', 'X-Mailer: 1\r\n'.repeat(70), '', 'Site'],
+  ['is padded at its end', '', '\0'.repeat(20_000), 'Site.pdf'],
+])('imports a PDF that %s', async (_name, before, after, fileName) => {
+  const bytes = Buffer.concat([Buffer.from(before), plans.pagesPdf(1), Buffer.from(after)]);
+  expect(await imported(bytes, fileName)).toMatchObject({ name: 'Site', source: 'pdf' });
+});
+
+test('stores a large picture at 6000 px, with a smaller base picture', async () => {
+  const plan = await imported(await photoJpeg({ width: 7000, height: 700, orientation: 8 }));
+  expect(plan).toMatchObject({ source: 'image', sheet: { width: 6000, height: 600 } });
+  const keys = [plan.fileKey, plan.pictureKey, plan.thumbnailKey];
+  expect(await Promise.all(keys.map(stored))).toMatchObject(
+    [6000, 4096, 960].map((width) => ({ size: { width }, quarters: QUARTERS })),
+  );
+});
+
+test('stores a small picture once, and has nothing sharper to show', async () => {
+  const plan = await imported(photoHeic(), 'IMG_0001.HEIC');
+  expect(plan).toMatchObject({ name: 'IMG_0001', pictureKey: plan.fileKey, pdfPage: null });
+  expect(await openPlanDetail(plan, media)).toBeNull();
+});
+
+test.each([
+  ['PDF', () => plans.crosshairPdf(90)],
+  ['large picture', () => plans.crosshairPng(5000, 1000)],
+])('draws a part of a %s from the stored original', async (_name, make) => {
+  const plan = await imported(await make());
+  const detail = await openPlanDetail(plan, media);
+  const { x, y } = plans.CROSSHAIRS[2];
+  const corner = { x: x * plan.sheet.width - 30, y: y * plan.sheet.height - 30 };
+  const sizePx = { width: 479.6, height: 480.2 };
+  const drawn = await detail.draw({ ...corner, width: 60, height: 60 }, sizePx);
+  const picture = await readPicture(await media.bytesOf(drawn));
+  drawn.release();
+  await detail.close();
+  expect(picture.size).toEqual({ width: 480, height: 480 });
+  expect(picture.missOfCrosshair({ x: 0.5, y: 0.5 }, 0.49)).toBeLessThan(0.01);
+});
+
+test.each([
+  ['a .docx', plans.docx, 'Only PDF or JPG plans can be used.'],
+  ['an empty file', () => Buffer.alloc(0), 'This file is empty.'],
+  ['51 MB', () => Buffer.alloc(51 * 1024 * 1024, '%PDF-'), 'This file is too large.'],
+  ['a password', plans.passwordPdf, "This PDF can't be opened."],
+  ['a truncated PDF', plans.truncatedPdf, "This PDF can't be opened."],
+  ['2,001 pages', () => plans.pagesPdf(2001), 'This PDF has too many pages.'],
+  ['3,600 megapixels', () => plans.pngClaiming(60_000, 60_000), 'This picture is too large.'],
+  ['a damaged picture', () => plans.pngClaiming(400, 400), "This picture can't be opened."],
+  ['a cut JPEG header', () => Buffer.from([255, 216, 255, 224]), "This picture can't be opened."],
+])('refuses %s, releases it and leaves no file', async (_name, make, message) => {
+  const file = await media.fileOf(await make());
+  await expect(openPlanFile(file, media)).rejects.toMatchObject({ kind: 'bad-input', message });
+  expect([file.releases, await media.files.list()]).toEqual([1, []]);
+});
+
+test.each([1, 2, 3])('leaves no file when the disk fills at file %i', async (failing) => {
+  const { create } = media.files;
+  let created = 0;
+  media.files.create = async (key) => {
+    const writer = await create(key);
+    return ++created < failing ? writer : { ...writer, write: () => Promise.reject(storageFull()) };
+  };
+  await expect(imported(plans.pagesPdf(1))).rejects.toMatchObject({ kind: 'storage-full' });
+  expect(await media.files.list()).toEqual([]);
+});
