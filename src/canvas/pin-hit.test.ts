@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PIN_HEIGHT } from '../domain/pin-mark';
 import { pinAt } from './pin-hit';
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   GestureStateManager,
   PointerType,
@@ -14,6 +15,9 @@ import type { Camera } from './use-camera';
 
 /** How far a finger may wander and still be tapping. */
 const TAP_SLOP = 8;
+
+/** iOS leaves the gesture running. Android is already ending it, and must not end it twice. */
+const OUTLIVES_CANCELLED_TOUCHES = Platform.OS === 'ios';
 
 export type PointerPhase = 'down' | 'move' | 'up' | 'cancel';
 
@@ -104,13 +108,12 @@ export function useTouchGesture(
       GestureStateManager.deactivate(handlerTag);
     },
 
-    onTouchesCancel: ({ handlerTag, state }) => {
+    onTouchesCancel: ({ handlerTag }) => {
       'worklet';
       if (hand.get().state === 'idle') return;
       cancelPointer();
       letGo();
-      // iOS leaves a manual gesture running after the system takes its touches.
-      if (state === State.BEGAN || state === State.ACTIVE) GestureStateManager.fail(handlerTag);
+      if (OUTLIVES_CANCELLED_TOUCHES) GestureStateManager.fail(handlerTag);
     },
   });
 }

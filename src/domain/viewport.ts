@@ -10,8 +10,8 @@ import {
   type Size,
 } from './coordinates';
 
-export const MIN_ZOOM = 0.5;
-export const MAX_ZOOM = 8;
+const MIN_ZOOM = 0.5;
+const MAX_ZOOM = 8;
 
 /**
  * What the user is looking at. It holds no screen size, so it survives a rotation, and as its
@@ -44,7 +44,7 @@ export interface Grip {
 }
 
 /** The part of the sheet that is on screen. */
-export interface VisiblePart {
+interface VisiblePart {
   /** In plan units. */
   readonly region: Box;
   readonly sizePx: Size;
