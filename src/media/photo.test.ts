@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { nodeMedia } from '../../test/support/node-media';
 import { photoHeic, photoJpeg, QUARTERS } from '../../test/support/photo-fixtures';

@@ -20,7 +20,7 @@ const STORED: Record<PhotoQuality, Rendition> = {
   high: { longestSidePx: 2048, quality: 0.85 },
   standard: { longestSidePx: 1280, quality: 0.8 },
 };
-const PRINT: Rendition = { longestSidePx: 900, quality: 0.7 };
+const PRINT: Rendition = { longestSidePx: 900, quality: 0.65 };
 const THUMBNAIL: Rendition = { longestSidePx: 240, quality: 0.75 };
 
 async function storePhoto(file: PickedFile, stored: Rendition, tools: MediaTools): Promise<Photo> {

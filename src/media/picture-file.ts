@@ -5,7 +5,7 @@ import type { DecodedPicture, Images, PictureFormat } from '../platform/images/t
 
 const MAX_MEGAPIXELS = 250;
 
-export interface PictureHeader extends Size {
+interface PictureHeader extends Size {
   type: PictureFormat;
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { planNameSchema } from '../domain/plan';
 import { planNameFor } from './plan-name';
 

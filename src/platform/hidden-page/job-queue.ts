@@ -5,7 +5,7 @@ import type { Bridge, Job, Jobs, Outcome, SharedSource } from './bridge';
 const SILENCE_LIMIT_MS = 60_000;
 const MAX_ATTEMPTS = 3;
 
-export interface Page {
+interface Page {
   /** Changes when the web view has to be replaced. */
   id: number;
   bridge: Bridge;

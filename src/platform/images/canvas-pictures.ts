@@ -15,7 +15,7 @@ function newCanvas({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   return context;
 }
 
-export function canvasOf(pixels: Pixels): OffscreenCanvas {
+function canvasOf(pixels: Pixels): OffscreenCanvas {
   const context = newCanvas(pixels);
   context.putImageData(new ImageData(pixels.data, pixels.width, pixels.height), 0, 0);
   return context.canvas;
@@ -25,28 +25,29 @@ export function drawOnWhite(
   picture: Picture,
   sizePx: Size,
   { x, y, width, height }: Box = { x: 0, y: 0, width: picture.width, height: picture.height },
-): OffscreenCanvasRenderingContext2D {
+): OffscreenCanvas {
   const context = newCanvas(sizePx);
   context.fillStyle = 'white';
   context.fillRect(0, 0, sizePx.width, sizePx.height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(picture, x, y, width, height, 0, 0, sizePx.width, sizePx.height);
-  return context;
+  return context.canvas;
 }
 
-export async function encodeCanvas(
-  canvas: OffscreenCanvas,
-  options: ImageEncodeOptions,
-): Promise<Uint8Array> {
-  const blob = await canvas.convertToBlob(options);
+export async function bytesOf(blob: Blob): Promise<Uint8Array> {
   return new Uint8Array(await blob.arrayBuffer());
+}
+
+/** For a drawing this reaches the screen sooner than a JPEG, or even than uncompressed pixels. */
+export function encodePng(pixels: Pixels): Promise<Blob> {
+  return canvasOf(pixels).convertToBlob({ type: 'image/png' });
 }
 
 export function encodeJpeg(canvas: OffscreenCanvas, request: JpegRequest): Promise<Uint8Array> {
   const { sizePx, quality } = request;
   const fits = canvas.width === sizePx.width && canvas.height === sizePx.height;
-  const sized = fits ? canvas : drawOnWhite(canvas, sizePx).canvas;
-  return encodeCanvas(sized, { type: 'image/jpeg', quality });
+  const sized = fits ? canvas : drawOnWhite(canvas, sizePx);
+  return sized.convertToBlob({ type: 'image/jpeg', quality }).then(bytesOf);
 }
 
 export function encodeJpegs(

@@ -23,7 +23,7 @@ export default function FlattenPage(bridge: PageProps): null {
         chunks.push((await pull(png).read(offset, length)) as BlobPart);
       }
       const bitmap = await createImageBitmap(new Blob(chunks));
-      const { canvas } = drawOnWhite(bitmap, request.sizePx);
+      const canvas = drawOnWhite(bitmap, request.sizePx);
       bitmap.close();
       return toBase64(await encodeJpeg(canvas, request));
     },

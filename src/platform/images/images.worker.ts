@@ -1,6 +1,5 @@
 import { expose } from 'comlink';
 import { shrinkTo, type Box, type Size } from '../../domain/coordinates';
-import { bmpOf } from './bmp';
 import { drawOnWhite, encodeJpeg } from './canvas-pictures';
 import type { JpegRequest, PictureFormat } from './types';
 
@@ -20,7 +19,7 @@ class PictureWorker {
     const file = await (await fetch(uri)).blob();
     const bitmap = await createImageBitmap(format === 'heic' ? await decodeHeic(file) : file);
     const sizePx = shrinkTo(bitmap, longestSidePx);
-    this.canvas = drawOnWhite(bitmap, sizePx).canvas;
+    this.canvas = drawOnWhite(bitmap, sizePx);
     bitmap.close();
     return sizePx;
   }
@@ -29,9 +28,9 @@ class PictureWorker {
     return encodeJpeg(this.canvas, request);
   }
 
-  draw(region: Box, sizePx: Size): Blob {
-    const context = drawOnWhite(this.canvas, sizePx, region);
-    return bmpOf(context.getImageData(0, 0, sizePx.width, sizePx.height));
+  draw(region: Box, sizePx: Size): Promise<Blob> {
+    const canvas = drawOnWhite(this.canvas, sizePx, region);
+    return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
   }
 }
 

@@ -1,8 +1,7 @@
 import wasmPath from '@embedpdf/pdfium/pdfium.wasm';
 import { expose } from 'comlink';
 import type { ByteSource } from '../files/types';
-import { bmpOf } from '../images/bmp';
-import { encodeJpegs } from '../images/canvas-pictures';
+import { encodeJpegs, encodePng } from '../images/canvas-pictures';
 import { openWithPdfium, type PdfiumDocument } from './pdfium';
 
 class PdfWorker {
@@ -22,7 +21,7 @@ class PdfWorker {
     this.document = await openWithPdfium(
       wasm,
       { sizeBytes, read },
-      { forScreen: async (pixels) => bmpOf(pixels), toJpegs: encodeJpegs },
+      { forScreen: encodePng, toJpegs: encodeJpegs },
     );
     return this.document.pageCount;
   }
