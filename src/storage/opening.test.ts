@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { copyOfData, failAt, reopenSound, stepByStep } from '../../test/support/faults';
+import { nodeDatabase } from '../../test/support/node-database';
 import { databaseIn, PROJECT, tempFolder, testStore } from '../../test/support/test-store';
 import { filesOfPhoto } from '../domain/photo';
 import { kyselyOn } from './kysely-driver';
@@ -23,6 +24,21 @@ test('everything opens after the data folder has moved', async () => {
   const reopened = await testStore(moved);
   expect(await reopened.store.getItem(item.id)).toEqual(item);
   expect((await reopened.files.list()).sort()).toEqual(filesOfPhoto(item.photos[0]).sort());
+});
+
+test('enforces foreign keys, and waits for the disk at each commit', async () => {
+  const { store, folder, files } = await testStore();
+  await store.close();
+  const connection = await nodeDatabase(databaseIn(folder))();
+  await connection.execute('pragma synchronous = off');
+
+  await migrate(kyselyOn(connection), files, MIGRATIONS);
+
+  const settings = await connection.execute(
+    'select * from pragma_foreign_keys, pragma_synchronous',
+  );
+  await connection.close();
+  expect(settings).toEqual([{ foreign_keys: 1, synchronous: 2 }]);
 });
 
 test('a first start that fails or stops at any step is made good by the next', async () => {

@@ -54,6 +54,8 @@ export async function testStore(folder = tempFolder(), wrap = (parts: StoreParts
       newId: randomUUID,
     }),
   );
+  // No test cuts the power, so none needs to wait for the disk.
+  await connection.execute('pragma synchronous = off');
 
   async function newFile(extension: 'jpg' | 'pdf' = 'jpg') {
     const key = store.newFileKey(extension);
