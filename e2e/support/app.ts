@@ -1,6 +1,6 @@
-import { expect, test as base, type Locator, type Page } from '@playwright/test';
+import { expect, test as base, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { sheetPoint, tapAt } from './touch';
+import { sheetBox, sheetPoint, tapAt } from './touch';
 
 export type Upload = string | { name: string; buffer: Buffer };
 export type Spot = { x: number; y: number };
@@ -75,6 +75,18 @@ export class App {
       typeof upload === 'string' ? upload : { mimeType: '', ...upload },
     );
     await (await chooser).setFiles(files as string[]);
+  }
+
+  async drop(...files: { name: string; buffer: Buffer }[]) {
+    const dataTransfer = await this.page.evaluateHandle(
+      (files) => {
+        const transfer = new DataTransfer();
+        for (const { name, bytes } of files) transfer.items.add(new File([bytes], name));
+        return transfer;
+      },
+      files.map(({ name, buffer }) => ({ name, bytes: new Uint8Array(buffer) })),
+    );
+    await this.page.dispatchEvent('body', 'drop', { dataTransfer });
   }
 
   /** From Projects to Plan Setup. */
@@ -164,10 +176,13 @@ export class App {
     });
   }
 
-  /** The middle of a pin's bottom edge, which is its tip. */
-  async tipOf(pin: Locator) {
-    const box = await pin.boundingBox();
-    return { x: box.x + box.width / 2, y: box.y + box.height };
+  /** How far a pin's tip is from a spot, as a fraction of the sheet. */
+  async missOfPin(name: string, at: Spot) {
+    const sheet = await sheetBox(this.page);
+    const pin = await this.button(name).boundingBox();
+    const x = (pin.x + pin.width / 2 - sheet.x) / sheet.width;
+    const y = (pin.y + pin.height - sheet.y) / sheet.height;
+    return Math.max(Math.abs(x - at.x), Math.abs(y - at.y));
   }
 }
 

@@ -29,6 +29,8 @@ export interface ItemCounts {
 
 export interface ProjectSummary extends Project {
   counts: ItemCounts;
+  /** The highest ever given, even if that item has been deleted. */
+  lastItemNumber: number;
 }
 
 export function showCounts({ open, total }: ItemCounts): string {

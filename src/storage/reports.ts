@@ -10,7 +10,7 @@ import { changeProject } from './visits';
 export type NewExport = Omit<ReportExport, 'id' | 'createdAt'>;
 
 export async function snapshot(db: Db, projectId: string): Promise<ProjectSnapshot> {
-  const { counts, ...project } = found(await getProject(db, projectId), 'project');
+  const { counts, lastItemNumber, ...project } = found(await getProject(db, projectId), 'project');
   return {
     project,
     plans: await listPlans(db, projectId),

@@ -39,7 +39,8 @@ export function useInputStyle(invalid = false): TextStyle {
   return {
     fontSize: TYPE.body.fontSize,
     minHeight: TARGET,
-    paddingHorizontal: 12,
+    paddingLeft: 12,
+    paddingRight: 12,
     paddingVertical: 10,
     borderWidth: 1,
     borderRadius: CORNER,

@@ -31,7 +31,7 @@ export const pickers: Pickers = {
     // Windows does not count HEIC among the images.
     const accept = 'image/*,.heic,.heif';
     const files = await askForFiles(limit > 1 ? { accept, multiple: '' } : { accept });
-    return files.slice(0, limit).map(picked);
+    return files.map(picked);
   },
 
   async takePhoto() {

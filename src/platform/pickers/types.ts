@@ -12,6 +12,7 @@ export interface PickedFile extends OpenFile {
 export interface Pickers {
   /** Offers every file: its content decides what it is. */
   pickFile(): Promise<PickedFile | null>;
+  /** A browser cannot hold the user to the limit, so there may be more. */
   choosePhotos(limit: number): Promise<PickedFile[]>;
   /** Rejects with the `camera-denied` problem. */
   takePhoto(): Promise<PickedFile | null>;

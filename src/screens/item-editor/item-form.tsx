@@ -11,6 +11,7 @@ import {
 } from '../../domain/item';
 import { useDraftActions } from '../../queries/item-drafts';
 import { usePlans } from '../../queries/plans';
+import { useProject } from '../../queries/projects';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { Notice } from '../../ui/notice';
@@ -45,6 +46,10 @@ export function ItemForm({ item, saved, initial, resumed }: Props): ReactElement
     defaultValues: initial.fields,
     mode: 'onChange',
   });
+  const project = useProject(projectId);
+  // Read once: saving a new item moves the project's counter on.
+  const [number, setNumber] = useState(item?.number);
+  if (!number && project) setNumber(project.lastItemNumber + 1);
   const actions = useDraftActions();
   const [session] = useState(() => new DraftSession(actions, saved, initial));
   const { keepError } = useSyncExternalStore(session.subscribe, session.getState);
@@ -83,7 +88,7 @@ export function ItemForm({ item, saved, initial, resumed }: Props): ReactElement
 
   return (
     <Screen
-      title={item ? `Item #${item.number}` : 'New item'}
+      title={number ? `Item #${number}` : ' '}
       subtitle={placement ? `On ${plan?.name ?? 'a plan'}` : 'No plan'}
       footer={
         <>

@@ -47,7 +47,7 @@ export function ProjectHeader({ project }: { project: ProjectSummary }): ReactEl
           >
             <Text variant="display" colour={COUNTER_COLOURS[name]} centred>
               {project.counts[name]}
-              <Text variant="note" colour="faint">{`\n${name}`}</Text>
+              <Text variant="label" colour="faint">{`\n${name}`}</Text>
             </Text>
           </View>
         ))}
