@@ -4,7 +4,7 @@ import { docx } from '../test/support/plan-fixtures';
 import { readPdf } from '../test/support/read-pdf';
 import { App, expect, test } from './support/app';
 import { readyOffline, test as hostedTest } from './support/static-host';
-import { drag, sheetBox, sheetPoint, zoomTo } from './support/touch';
+import { sheetBox, sheetPoint, withHand, zoomTo } from './support/touch';
 import { drawingSet, photo, plan } from './support/uploads';
 
 async function pinThreeItems(app: App, photos = []) {
@@ -164,7 +164,12 @@ test('12. Delete a project', async ({ app }) => {
 
   const row = await app.button('Unit 3 Entry').boundingBox();
   const y = row.y + row.height / 2;
-  await drag(app.page, { x: 300, y }, { x: 100, y });
+  await withHand(app.page, async (hand) => {
+    await hand.press({ x: 300, y });
+    await hand.slide({ x: 100, y });
+    // The finger comes to rest, or Chromium would spend the next tap on stopping a fling.
+    await app.page.waitForTimeout(200);
+  });
   await app.answer('Delete');
 
   await expect(app.text('No projects yet')).toBeVisible();

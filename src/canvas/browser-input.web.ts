@@ -42,10 +42,13 @@ export function takeBrowserInput(
     if (event.button !== 0) event.stopPropagation();
   });
 
-  // The click that follows a touch would land on whatever screen that touch has just opened.
-  listen('touchend', (event) => {
+  const keepFromBrowser = (event: Event): void => {
     if (event.cancelable) event.preventDefault();
-  });
+  };
+  // Chromium would take a quick stroke for a fling, and spend the next tap on stopping it.
+  listen('touchmove', keepFromBrowser);
+  // The click that follows a touch would land on whatever screen that touch has just opened.
+  listen('touchend', keepFromBrowser);
 
   // The gesture has dealt with a pointer, so only keyboards and screen readers may click a pin.
   listen('pointerup', (event) => {

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TARGET } from './theme';
 
-interface Props extends Omit<PressableProps, 'style' | 'aria-label'> {
+interface Props extends Omit<PressableProps, 'style' | 'aria-label' | 'onPress'> {
+  onPress(): void;
   label: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -14,6 +15,12 @@ export function Touchable({ label, style, role = 'button', ...rest }: Props): Re
       {...rest}
       role={role}
       aria-label={label}
+      onKeyDown={(event) => {
+        // In a browser, Space presses only a button, though people expect it to tick a box too.
+        if (role === 'button' || event.nativeEvent.key !== ' ' || rest.disabled) return;
+        event.preventDefault();
+        rest.onPress();
+      }}
       style={({ pressed }) => [
         { minWidth: TARGET, minHeight: TARGET },
         style,

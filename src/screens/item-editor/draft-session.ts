@@ -78,7 +78,12 @@ export class DraftSession {
   }
 
   async save(): Promise<void> {
+    const { arriving, draft } = this.state;
     await this.imports;
+    // A photo failed, and `addPhotos` has said why. Leaving now would lose it unnoticed.
+    if (this.state.draft.photos.length < draft.photos.length + arriving) {
+      throw new Problem('cancelled', 'Cancelled');
+    }
     await this.endWith(() => this.actions.save(this.state.draft));
   }
 

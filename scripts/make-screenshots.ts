@@ -1,0 +1,75 @@
+import { chromium } from '@playwright/test';
+import { writeFileSync } from 'node:fs';
+import sharp from 'sharp';
+import { App } from '../e2e/support/app';
+import { pinch } from '../e2e/support/touch';
+import { readPdf } from '../test/support/read-pdf';
+import { chromiumLaunchOptions } from './chromium.mjs';
+import { DEMO_NAME, DEMO_NOW, enterDemoProject } from './demo/project';
+import { addressOf, serveFolder } from './web-server.mjs';
+
+/** Long enough for pictures to load and for the plan to sharpen. */
+const SETTLE_MS = 1200;
+
+function save(name: string, picture: sharp.Sharp) {
+  const edge = { top: 2, bottom: 2, left: 2, right: 2, background: '#B8BDC2' };
+  return picture.extend(edge).png({ palette: true }).toFile(`docs/images/${name}.png`);
+}
+
+async function screen(app: App, name: string) {
+  await app.page.waitForTimeout(SETTLE_MS);
+  await save(name, sharp(await app.page.screenshot()));
+}
+
+async function reportPage(bytes: Uint8Array, pageNumber: number, name: string) {
+  const { data, width, height } = (await readPdf(bytes)).render(pageNumber, 1.5);
+  await save(name, sharp(data, { raw: { width, height, channels: 4 } }));
+}
+
+async function tourDemoProject(app: App) {
+  await enterDemoProject(app);
+  await pinch(app.page, { x: 195, y: 380 }, 1.55);
+  await screen(app, 'plan');
+  await app.tap('Pin 3, open');
+  await screen(app, 'item');
+  await app.backTo('Floor plan');
+  await app.tap('Item list');
+  await screen(app, 'list');
+  await app.backTo('Floor plan');
+  await app.backTo(DEMO_NAME);
+  await screen(app, 'project');
+  await app.tap('Create report');
+  const { bytes } = await app.share();
+  await screen(app, 'report');
+
+  writeFileSync('docs/sample-report.pdf', bytes);
+  await reportPage(bytes, 1, 'report-cover');
+  await reportPage(bytes, 2, 'report-plan');
+  await reportPage(bytes, 3, 'report-items');
+  await app.backTo(DEMO_NAME);
+  await app.backTo('Projects');
+}
+
+async function main() {
+  const server = await serveFolder('dist', 0);
+  const browser = await chromium.launch(chromiumLaunchOptions());
+  try {
+    const page = await browser.newPage({
+      viewport: { width: 390, height: 760 },
+      deviceScaleFactor: 2,
+      hasTouch: true,
+      isMobile: true,
+      locale: 'en-AU',
+      timezoneId: 'Australia/Brisbane',
+      serviceWorkers: 'block',
+    });
+    await page.clock.setSystemTime(DEMO_NOW);
+    await page.goto(addressOf(server.address().port));
+    await tourDemoProject(new App(page));
+  } finally {
+    await browser.close();
+    server.close().closeAllConnections();
+  }
+}
+
+void main();
