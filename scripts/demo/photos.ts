@@ -27,7 +27,7 @@ const SCENES = {
     <ellipse cx="570" cy="450" rx="170" ry="120" fill="url(#stain)"/></g>
     <circle cx="1030" cy="170" r="70" fill="#fff" stroke="#bbb" stroke-width="14"/>`,
   crackedTile: `${wall('#8fa3a6')}${crack('M250 270L430 420 570 620M430 420L560 330', 6)}${tiles}${tape(680, 400, 8)}`,
-  missingGrout: `${wall('#c8bfae')}${tiles}<path stroke="#4a4036" stroke-width="12" d="M600 330v320h260"/>${tape(330, 440, -6)}`,
+  missingGrout: `${wall('#c8bfae')}${tiles}<path fill="none" stroke="#4a4036" stroke-width="12" d="M600 330v320h260"/>${tape(330, 440, -6)}`,
   leakingTrap: `${wall('#d9d2c4')}<rect y="690" width="1200" height="210" fill="#f0ece4"/>
     <ellipse cx="560" cy="790" rx="260" ry="50" fill="url(#stain)" filter="url(#ragged)"/>
     <path d="M470 0v400a100 100 0 0 0 200 0V330q0-70 70-70h460" fill="none" stroke="#fbfbfb" stroke-width="84"/>

@@ -44,7 +44,7 @@ const DEFECTS = [
   },
   {
     title: 'Scuffed skirting',
-    at: spotAt(10.6, 5.1),
+    at: spotAt(1.4, 5.1),
     room: 'Entry',
     trade: 'Painter',
     description: 'Sand and repaint the full length.',
