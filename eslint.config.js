@@ -20,8 +20,16 @@ module.exports = defineConfig([
   expo,
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
   // TypeScript resolves imports, with the platform suffixes that this rule does not know.
-  { rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
+  {
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
   { files: ['*.js', 'scripts/**', 'plugins/**'], languageOptions: { globals: globals.node } },
+  // A mock's factory runs before any import.
+  { files: ['test/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],

@@ -42,6 +42,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      testEnvironmentOptions: { globalsCleanup: 'off' },
       testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
       // Its Node build finds its data through import.meta, which is lost in compiling.

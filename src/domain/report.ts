@@ -1,16 +1,20 @@
 import { z } from 'zod';
+import type { Company } from './company';
 import type { Instant } from './dates';
 import type { FileKey } from './file-key';
 import type { Item } from './item';
 import type { Plan } from './plan';
 import type { ItemCounts, Project } from './project';
+import { reportChoiceSchema } from './report-choice';
 import type { Units } from './settings';
+import type { Signature } from './signature';
 import { limitedText } from './text';
 
-export const reportOptionsSchema = z.object({
+export const reportOptionsSchema = reportChoiceSchema.extend({
   title: limitedText(120).min(1, 'Enter a title.'),
-  includeComplete: z.boolean(),
   photoSize: z.enum(['small', 'large']),
+  order: z.enum(['number', 'trade', 'room']),
+  paper: z.enum(['a4', 'letter']),
 });
 
 export type ReportOptions = z.infer<typeof reportOptionsSchema>;
@@ -21,6 +25,8 @@ export interface ProjectSnapshot {
   plans: Plan[];
   items: Item[];
   units: Units;
+  company: Company;
+  signatures: Signature[];
 }
 
 export interface ReportExport {

@@ -16,6 +16,8 @@ export async function snapshot(db: Db, projectId: string): Promise<ProjectSnapsh
     plans: await listPlans(db, projectId),
     items: await allItems(db, projectId),
     units: (await getSettings(db)).units,
+    company: { details: '', logo: null },
+    signatures: [],
   };
 }
 

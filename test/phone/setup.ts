@@ -21,3 +21,6 @@ jest.mock(
   () => require('./hidden-pages').FlattenPage,
 );
 jest.mock('expo-sharing', () => require('./expo-sharing'));
+
+jest.mock('expo-asset', () => require('./expo-asset'));
+jest.mock('../../src/platform/fonts/font-assets', () => require('./font-assets'));

@@ -17,8 +17,10 @@ const FILES: Record<FontName, string> = {
   symbols: 'noto-sans-symbols-2/400Regular/NotoSansSymbols2_400Regular.ttf',
 };
 
-const folder = join(__dirname, '../../node_modules/@expo-google-fonts');
+export function fontPath(name: FontName) {
+  return join(__dirname, '../../node_modules/@expo-google-fonts', FILES[name]);
+}
 
 export const nodeFonts: Fonts = {
-  read: async (name) => new Uint8Array(await readFile(join(folder, FILES[name]))),
+  read: async (name) => new Uint8Array(await readFile(fontPath(name))),
 };

@@ -60,10 +60,10 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
   const lib = await (engine ??= startEngine());
   const { pdfium } = lib;
 
-  function withMemory<T>(size: number, use: (pointer: number) => T): T {
+  function withMemory<T>(size: number, work: (pointer: number) => T): T {
     const pointer = pdfium.wasmExports.malloc(size);
     try {
-      return use(pointer);
+      return work(pointer);
     } finally {
       pdfium.wasmExports.free(pointer);
     }

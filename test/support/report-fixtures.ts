@@ -1,16 +1,21 @@
+import sharp from 'sharp';
 import { BLANK_ITEM, type Item } from '../../src/domain/item';
 import type { Photo } from '../../src/domain/photo';
 import type { Plan } from '../../src/domain/plan';
 import type { ProjectSnapshot, ReportOptions } from '../../src/domain/report';
+import { EVERY_ITEM } from '../../src/domain/report-choice';
 import type { FileStore, FileWriter } from '../../src/platform/files/types';
 import { writeReport, type ReportJob } from '../../src/report/write-report';
 import { nodeFonts } from './node-fonts';
+import { readPdf } from './read-pdf';
 
 const CREATED = '2027-01-05T02:00:00.000Z';
 
 export const REPORT_OPTIONS: ReportOptions = {
   title: 'Defect report',
-  includeComplete: true,
+  ...EVERY_ITEM,
+  order: 'number',
+  paper: 'a4',
   photoSize: 'small',
 };
 
@@ -65,7 +70,14 @@ export function aSnapshot(items: Item[], plans: Plan[] = [], fields = {}): Proje
     updatedAt: CREATED,
     ...fields,
   };
-  return { project, plans, items, units: 'm' };
+  return {
+    project,
+    plans,
+    items,
+    units: 'm',
+    company: { details: '', logo: null },
+    signatures: [],
+  };
 }
 
 /** Writes a report from files held in memory, and gives its bytes. */
@@ -90,4 +102,13 @@ export async function reportOf(
     { files, fonts: nodeFonts, output, now: new Date(2027, 0, 6, 9), ...job },
   );
   return { ...written, bytes: new Uint8Array(Buffer.concat(chunks)) };
+}
+
+export async function plainJpeg(width: number, height: number): Promise<Uint8Array> {
+  const picture = sharp({ create: { width, height, channels: 3, background: '#d8d8d8' } });
+  return new Uint8Array(await picture.jpeg().toBuffer());
+}
+
+export async function readReport(...request: Parameters<typeof reportOf>) {
+  return readPdf((await reportOf(...request)).bytes);
 }

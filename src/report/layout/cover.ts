@@ -11,6 +11,7 @@ import type { Setting } from './setting';
 
 const TAPE_STRIP =
   'M2 0 H131 L128 3.5 L132 6 L128.5 10 L131 13 L127.5 16.5 L130 20 H0 L3 16 L0 13.5 L3.5 9.5 L0.5 6.5 L3.5 3 Z';
+const TAPE_WIDTH = 131;
 const THUMBNAIL = { minHeight: 130, maxHeight: 330, padding: 10 };
 const SECTION_GAP = 20;
 const COLUMNS = 4;
@@ -38,10 +39,17 @@ function titleRows({ content: { options, project }, type, body }: Setting): Row[
   const block = (value: string, style: TextStyle): Row[] =>
     value ? paragraph(type.name(value, style, body.width), body.x, body.width) : [];
   const title = block(options.title, TYPE.coverTitle);
+  const label = type.line('Property inspection', { ...TYPE.tag, size: 10, leading: 20 });
   const longTitle = { ...TYPE.coverTitle, size: 22, leading: 28 };
 
   return [
-    { height: 68, marks: [{ kind: 'shape', x: body.x, y: 28, path: TAPE_STRIP, fill: TAPE }] },
+    {
+      height: 64,
+      marks: [
+        { kind: 'shape', x: body.x, y: 28, path: TAPE_STRIP, fill: TAPE },
+        text(label, body.x + (TAPE_WIDTH - label.width) / 2, 28),
+      ],
+    },
     ...(title.length > 2 ? block(options.title, longTitle) : title),
     gap(12),
     ...(project.name === options.title ? [] : block(project.name, TYPE.heading)),

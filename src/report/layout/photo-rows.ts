@@ -1,5 +1,5 @@
 import { fitInside } from '../../domain/coordinates';
-import { spellDay } from '../../domain/dates';
+import { spellDay, type ClockTime } from '../../domain/dates';
 import type { Item } from '../../domain/item';
 import type { Photo } from '../../domain/photo';
 import { gap, type Row } from './flow';
@@ -7,12 +7,18 @@ import { TYPE } from './look';
 import { frame, heightOf, stack, type Mark } from './marks';
 import type { Setting } from './setting';
 
-const SIZES = { small: { perRow: 4, maxHeight: 114 }, large: { perRow: 2, maxHeight: 250 } };
+const SIZES = { small: { perRow: 4, maxHeight: 120 }, large: { perRow: 2, maxHeight: 250 } };
 const GAP = 8;
 
 /** A panorama or a sliver is fitted in a more ordinary cell, so its neighbours keep their size. */
 const cellAspect = ({ widthPx, heightPx }: Photo): number =>
   Math.min(2, Math.max(0.66, widthPx / heightPx));
+
+/** With a short month, which fits under an upright photo: "30 Sep 2026, 14:05". */
+function spellTime(time: ClockTime): string {
+  const [day, month, year] = spellDay(time.slice(0, 10)).split(' ');
+  return `${day} ${month!.slice(0, 3)} ${year}, ${time.slice(11, 16)}`;
+}
 
 /** Photos side by side at one height, each whole, with when it was taken below. */
 export function photoRows({ content, type }: Setting, item: Item, x: number, width: number): Row[] {
@@ -31,13 +37,8 @@ export function photoRows({ content, type }: Setting, item: Item, x: number, wid
       const cell = { x: left, y: 0, width: height * cellAspect(photo), height };
       const shape = { width: photo.widthPx, height: photo.heightPx };
       const box = { ...fitInside(shape, cell), x: left, y: 0 };
-      const { takenAt } = photo;
-      const caption = takenAt
-        ? type.name(
-            `${spellDay(takenAt.slice(0, 10))}, ${takenAt.slice(11, 16)}`,
-            TYPE.label,
-            cell.width,
-          )
+      const caption = photo.takenAt
+        ? type.name(spellTime(photo.takenAt), TYPE.label, cell.width + GAP / 2)
         : [];
       marks.push(
         { kind: 'picture', key: photo.printKey, owner: `A photo of item ${item.number}`, ...box },

@@ -32,7 +32,7 @@ export async function paintPages(
   const paintText = textPainter(doc, fonts);
 
   for (const [index, page] of pages.entries()) {
-    doc.addPage();
+    addPage(doc, page);
     for (const mark of page) {
       if (mark.kind === 'text') paintText(mark);
       else if (mark.kind === 'shape') paintShape(doc, mark);
@@ -42,6 +42,13 @@ export async function paintPages(
     onProgress((index + 1) / pages.length);
     await breathe();
   }
+}
+
+/** Deflating is half of a phone's work, and beside a photo it saves only a few bytes in a hundred. */
+function addPage(doc: Doc, page: Page): void {
+  doc.compress = !page.some((mark) => mark.kind === 'picture');
+  doc.addPage();
+  doc.compress = true;
 }
 
 function paintShape(doc: Doc, { x, y, path, scale = 1, fill, stroke }: ShapeMark): void {

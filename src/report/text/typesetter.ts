@@ -95,9 +95,11 @@ export class Typesetter {
       for (const cluster of splitGraphemes(substring)) {
         const level = levels[offset]!;
         const last = parts.at(-1);
+        // Brackets face the other way in right-to-left text.
+        const shown = (level % 2 === 1 && this.bidi.getMirroredCharacter(cluster)) || cluster;
         if (offset >= visibleEnd) spaces.push([words.set(' ', level)]);
-        else if (last?.level === level) last.text += cluster;
-        else parts.push({ text: cluster, level });
+        else if (last?.level === level) last.text += shown;
+        else parts.push({ text: shown, level });
         offset += cluster.length;
       }
       units.push(

@@ -11,7 +11,7 @@ export const DRAWING_KEYS = keys(
   'DamagedRowsBeforeError JBIG2Globals ColorTransform',
   // Images and forms
   'Width Height ColorSpace BitsPerComponent Intent ImageMask Mask Decode Interpolate SMask Matte',
-  'FormType BBox Matrix Group S CS I G BC',
+  'SMaskInData FormType BBox Matrix Group S CS I G BC',
   // Colours
   'N Alternate Range WhitePoint BlackPoint Gamma Colorants Process Components',
   // Graphics states

@@ -1,5 +1,5 @@
 import { PdfArray, PdfDict, PdfRef, PdfStream, type PdfObject } from '@libpdf/core';
-import { bareJpeg } from './bytes';
+import { bareJpeg, bareJpeg2000 } from './bytes';
 import { Copy, type Dictionary, type Value } from './copy';
 import { DRAWING_KEYS, NAME_TABLES } from './drawing-keys';
 import type { Source } from './source';
@@ -57,6 +57,7 @@ export class ObjectCopier {
   private dataOf(stream: PdfStream): Uint8Array {
     const filters = this.source.list(this.source.get(stream, 'Filter')).map((f) => this.value(f));
     if (filters.length === 1 && filters[0] === 'DCTDecode') return bareJpeg(stream.data);
+    if (filters.length === 1 && filters[0] === 'JPXDecode') return bareJpeg2000(stream.data);
     if (filters.includes('DCTDecode') || filters.includes('JPXDecode')) {
       throw new Unsafe('an image whose metadata cannot be removed');
     }

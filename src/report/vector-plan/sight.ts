@@ -17,6 +17,10 @@ const SLACK = 4;
 const UNPAINTED = [3, 7];
 /** A fill narrower than this, in points, is a line and hides nothing. */
 const MIN_COVER = 3;
+/** Points of a line of text that a neighbouring fill may clip without hiding a word. */
+const MAX_NICK = 8;
+
+const lengthOf = (box: Bounds): number => Math.hypot(box[2] - box[0], box[3] - box[1]);
 
 interface State {
   matrix: Matrix;
@@ -193,8 +197,11 @@ export class Sight {
     const { opacity, isPatterned } = this.state;
     if (opacity < 1 || isPatterned || Math.min(box[2] - box[0], box[3] - box[1]) < MIN_COVER)
       return;
-    const isUnder = (text: Bounds): boolean =>
-      text[0] < box[2] && text[2] > box[0] && text[1] < box[3] && text[3] > box[1];
+    const isUnder = (text: Bounds): boolean => {
+      if (text[0] > box[2] || text[2] < box[0] || text[1] > box[3] || text[3] < box[1])
+        return false;
+      return lengthOf(overlap(text, box)) > Math.min(MAX_NICK, 0.6 * lengthOf(text));
+    };
     if (this.texts.some(isUnder)) throw new Unsafe('text under a box');
   }
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { reportOptionsSchema } from '../../domain/report';
+import { EVERY_ITEM } from '../../domain/report-choice';
 import { countOf } from '../../domain/text';
 import { useProject } from '../../queries/projects';
 import { Button } from '../../ui/button';
@@ -23,7 +24,13 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const run = useReportRun(projectId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(reportOptionsSchema),
-    defaultValues: { title: 'Defect report', includeComplete: true, photoSize: 'large' as const },
+    defaultValues: {
+      title: 'Defect report',
+      ...EVERY_ITEM,
+      photoSize: 'large' as const,
+      order: 'number' as const,
+      paper: 'a4' as const,
+    },
     mode: 'onChange',
   });
   const { value: includeComplete, onChange: setIncludeComplete } = useController({

@@ -1,0 +1,158 @@
+import fc from 'fast-check';
+import {
+  anItem,
+  aPhoto,
+  aPlan,
+  aSnapshot,
+  plainJpeg,
+  readReport,
+} from '../../../test/support/report-fixtures';
+
+const MARGIN = 40;
+/** Ink may overhang its line a little, and a pin on a plan's edge by half its label. */
+const OVERHANG = 6;
+const FOOTER_TOP = 790;
+const SHAPES = [
+  [40, 30],
+  [30, 40],
+  [32, 32],
+  [200, 10],
+  [10, 200],
+];
+
+const word = fc.oneof(
+  { weight: 12, arbitrary: fc.stringMatching(/^[a-zW]{1,12}$/) },
+  fc.constantFrom(
+    '\n',
+    '\n'.repeat(70),
+    '\t',
+    'W'.repeat(90),
+    'Трещина',
+    'شرخ',
+    'סדק',
+    'รอยร้าว',
+    'दरार',
+    '👍',
+    'অআ',
+  ),
+);
+const text = (limit) =>
+  fc
+    .tuple(
+      fc.array(word, { maxLength: Math.ceil(limit / 4), size: 'max' }),
+      fc.constantFrom(0, 20, limit),
+    )
+    .map(([words, length]) => [...words.join(' ')].slice(0, length).join('').trim());
+
+const project = fc.record({
+  fields: fc.record({
+    name: text(70).map((name) => `Site ${name}`),
+    address: text(200),
+    client: text(100),
+    preparedBy: text(100),
+    notes: text(1000),
+  }),
+  options: fc.record({
+    title: text(110).map((title) => `Report ${title}`),
+    includeComplete: fc.boolean(),
+    photoSize: fc.constantFrom('small', 'large'),
+  }),
+  plans: fc.array(fc.record({ name: text(70), shape: fc.constantFrom(...SHAPES.slice(0, 4)) }), {
+    maxLength: 2,
+  }),
+  items: fc.array(
+    fc.record({
+      title: text(110),
+      description: text(2000),
+      locationNote: text(200),
+      trade: text(100),
+      status: fc.constantFrom('open', 'complete'),
+      dueDate: fc.constantFrom(null, '2027-09-30'),
+      photos: fc.array(fc.constantFrom(...SHAPES), { maxLength: 4 }),
+    }),
+    { maxLength: 12, size: 'max' },
+  ),
+});
+
+function snapshotOf({ fields, plans, items }) {
+  return aSnapshot(
+    items.map((item, index) =>
+      anItem(index + 1, {
+        ...item,
+        title: `#${index + 1}# ${item.title}`,
+        completedAt: item.status === 'complete' ? '2027-09-22T12:00:00Z' : null,
+        photos: item.photos.map((shape) => aPhoto(String(shape), ...shape, '2026-09-30T20:08:00')),
+        placement: plans[index % 3]
+          ? { planId: `${index % 3}`, at: { x: index / 11, y: index % 2 } }
+          : null,
+      }),
+    ),
+    plans.map(({ name, shape: [width, height] }, index) =>
+      aPlan({ id: `${index}`, name: `Plan ${name}`, sheet: { x: 0, y: 0, width, height } }),
+    ),
+    fields,
+  );
+}
+
+/** By more than the accents of neighbouring lines, or the joined letters of one word, touch. */
+const collide = (a, b) =>
+  Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > 2 &&
+  Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y) > 2;
+
+test('any project gives a tidy report with each chosen item once', async () => {
+  const stored = { 'plan.jpg': await plainJpeg(64, 48) };
+  for (const shape of SHAPES) stored[shape] = await plainJpeg(...shape);
+
+  const isTidy = async (input) => {
+    const snapshot = snapshotOf(input);
+    const chosen = snapshot.items.filter(
+      ({ status }) => input.options.includeComplete || status === 'open',
+    );
+    const { pages } = await readReport(snapshot, stored, input.options);
+    const start = pages.findIndex((page) => page.texts[0].text === 'Items');
+    const itemPages = start < 0 ? [] : pages.slice(start);
+
+    const titles = itemPages.flatMap((page) => page.text.match(/#\d+#/g) ?? []);
+    expect(titles).toEqual(chosen.map(({ number }) => `#${number}#`));
+
+    const photos = itemPages.flatMap((page) => page.images);
+    expect(photos).toHaveLength(chosen.flatMap((item) => item.photos).length);
+    for (const { width, height, widthPx, heightPx } of photos) {
+      expect(width / height).toBeCloseTo(widthPx / heightPx, 2);
+    }
+
+    for (const page of itemPages) {
+      // Each heading has its facts, if it has any, on its own page.
+      const last = page.text.match(/#\d+#/g)?.at(-1);
+      const item = chosen.find(({ number }) => `#${number}#` === last);
+      if (item?.dueDate)
+        expect(page.text.slice(page.text.indexOf(last))).toContain('September 2027');
+    }
+
+    pages.forEach((page, index) => {
+      expect(page.text).toContain(`Page ${index + 1} of ${pages.length}`);
+      const boxes = [...page.texts, ...page.images];
+      const body = boxes.filter((box) => box.y < FOOTER_TOP && !/continued$/.test(box.text));
+      expect(body).not.toEqual([]);
+
+      const strays = boxes.filter(
+        ({ x, y, width, height }) =>
+          Math.min(x, y, page.width - x - width) < MARGIN - OVERHANG ||
+          y + height > (y < FOOTER_TOP ? FOOTER_TOP : page.height - 30),
+      );
+      expect(strays).toEqual([]);
+
+      // Only on a plan does text lie over a picture.
+      const apart = itemPages.includes(page) ? boxes : page.texts;
+      const collisions = apart.flatMap((a, at) =>
+        apart
+          .slice(at + 1)
+          .filter((b) => collide(a, b))
+          .map((b) => [a, b]),
+      );
+      expect(collisions).toEqual([]);
+    });
+  };
+
+  await fc.assert(fc.asyncProperty(project, isTidy), { seed: 6, numRuns: 25, endOnFailure: true });
+});
