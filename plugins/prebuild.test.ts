@@ -57,6 +57,10 @@ describe('the Android project', () => {
     expect(await mergedPermissions('release')).toEqual(['CAMERA']);
   });
 
+  it('needs Android 10, where the camera works without a storage permission', () => {
+    expect(read('android/gradle.properties')).toMatch(/^android.minSdkVersion=29$/m);
+  });
+
   it('can reach Metro in a debug build', async () => {
     expect(await mergedPermissions('debug')).toContain('INTERNET');
   });

@@ -1,4 +1,9 @@
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+} = require('expo/config-plugins');
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
 
@@ -36,6 +41,15 @@ function withSourceFile(config, path, text) {
 module.exports = function withAndroidPrivacy(config) {
   config = withSourceFile(config, 'release/AndroidManifest.xml', releaseManifest);
   config = withSourceFile(config, 'main/res/xml/data_extraction_rules.xml', extractionRules);
+  config = withGradleProperties(config, (mod) => {
+    // Before Android 10, expo-image-picker's camera also needs access to all shared storage.
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'android.minSdkVersion',
+      '29',
+    );
+    return mod;
+  });
   return withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';

@@ -1,10 +1,10 @@
 import { openFileStore } from '../../src/platform/files/files.web';
-import { incoming } from '../../src/platform/incoming/incoming.web';
+import { createIncoming } from '../../src/platform/incoming/incoming.web';
 import { createSharing } from '../../src/platform/sharing/sharing.web';
 import { REPORT, REPORT_BYTES } from '../../test/contracts/delivery';
 
 export { incomingContract, sharingContract } from '../../test/contracts/delivery';
-export { incoming };
+export const incoming = createIncoming();
 
 /** Headless Chromium has no share sheet. This one takes the file, or fails with `errorName`. */
 export async function withShareSheet(errorName?: string) {

@@ -15,6 +15,7 @@ const HTML = '<!doctype html><meta charset="utf-8"><script src="page.js"></scrip
  */
 export const test = base.extend({
   loadAdapters: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
     async ({}, provide) => {
       const root = mkdtempSync(join(tmpdir(), 'adapter-page-'));
       const workers = join(root, 'workers');

@@ -3,7 +3,7 @@ import { DayPicker } from '../platform/day-picker/day-picker';
 import { openFileStore } from '../platform/files/files';
 import { fonts } from '../platform/fonts/fonts';
 import { createImages } from '../platform/images/images';
-import { incoming } from '../platform/incoming/incoming';
+import { createIncoming } from '../platform/incoming/incoming';
 import { installation } from '../platform/installation/installation';
 import { createPdfEngine } from '../platform/pdf/pdf';
 import { pickers } from '../platform/pickers/pickers';
@@ -19,7 +19,7 @@ export async function openDevice(): Promise<Device> {
     files,
     fonts,
     images: pictures.images,
-    incoming,
+    incoming: createIncoming(),
     installation,
     pdf: pdf.engine,
     pickers,

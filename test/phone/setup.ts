@@ -24,3 +24,17 @@ jest.mock('expo-sharing', () => require('./expo-sharing'));
 
 jest.mock('expo-asset', () => require('./expo-asset'));
 jest.mock('../../src/platform/fonts/font-assets', () => require('./font-assets'));
+
+// React Native's own mock of Modal never reports that it was dismissed.
+jest.unmock('react-native/Libraries/Modal/Modal');
+jest.mock('react-native/Libraries/Modal/RCTModalHostViewNativeComponent', () =>
+  require('./modal-host'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+require('@shopify/flash-list/jestSetup');

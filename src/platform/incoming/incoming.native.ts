@@ -71,5 +71,3 @@ export function createIncoming(): Incoming {
     listInbox,
   };
 }
-
-export const incoming = createIncoming();

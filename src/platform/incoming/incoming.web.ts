@@ -2,7 +2,7 @@ import { Problem } from '../../domain/problem';
 import { openBlob } from '../files/open-blob.web';
 import type { Incoming } from './types';
 
-export const incoming: Incoming = {
+export const createIncoming = (): Incoming => ({
   subscribe(listener, onError) {
     const subscription = new AbortController();
     const { signal } = subscription;
@@ -39,4 +39,4 @@ export const incoming: Incoming = {
   },
 
   listInbox: async () => [],
-};
+});

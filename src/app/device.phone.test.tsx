@@ -1,0 +1,118 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Linking, Platform } from 'react-native';
+import { app, eventually, offered } from '../../test/phone/app';
+import { otherApps } from '../../test/phone/other-apps';
+import { phoneDisk } from '../../test/phone/phone-disk';
+import { phonePickers } from '../../test/phone/phone-pickers';
+import { photoJpeg } from '../../test/support/photo-fixtures';
+import { pagesPdf } from '../../test/support/plan-fixtures';
+import { showDay } from '../domain/dates';
+
+const onIos = Platform.OS === 'ios' ? test : test.skip;
+const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
+beforeEach(() => app.install());
+
+test('a denied camera is explained, with ways to the settings and the library', async () => {
+  await app.startItem();
+  phonePickers.isCameraAllowed = false;
+  await app.tap('Take photo');
+  await app.text(/needs the camera/);
+  await app.answer('Open settings');
+  await eventually(() => expect(Linking.openSettings).toHaveBeenCalled());
+
+  phonePickers.library.push([{ name: 'IMG_1.jpg', bytes: await photoJpeg() }]);
+  await app.tap('Take photo');
+  await app.answer('Choose from library');
+  await app.find('button', 'Photo 1');
+});
+
+test('a due date is picked from the calendar, as that local day, and cleared', async () => {
+  const lateEvening = new Date(2027, 1, 28, 23, 30);
+  await app.startItem();
+  if (Platform.OS === 'android') {
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation((picker) => picker.onValueChange({}, lateEvening));
+    await app.tap('Set due date');
+  } else {
+    await app.tap('Set due date');
+    await fireEvent(await app.field('Due date calendar'), 'change', {
+      nativeEvent: { timestamp: lateEvening.getTime() },
+    });
+  }
+
+  await app.find('button', `Due date: ${showDay('2027-02-28')}`);
+  await app.tap('Clear due date');
+  await app.find('button', 'Set due date');
+});
+
+test('a full disk says so, and the form saves once there is room', async () => {
+  await app.startItem();
+  await app.takePhoto(await photoJpeg());
+  phoneDisk.isFull = true;
+  await app.fill({ Title: 'Cracked tile' });
+  await app.tap('Save');
+  await app.find('heading', 'Not enough storage');
+  await app.answer('OK');
+  expect(await app.field('Title')).toHaveDisplayValue('Cracked tile');
+
+  phoneDisk.isFull = false;
+  await app.tap('Save', '#1 Cracked tile');
+  await app.find('button', 'Photo 1');
+});
+
+test('a plan opened from another app asks for its project, from a cold start too', async () => {
+  await app.startProject('Unit 1');
+  await app.relaunch(offered('Roof.pdf', pagesPdf(1)));
+  await app.find('heading', 'Add to which project?');
+  await app.tap('Unit 1');
+  await app.find('heading', 'Roof');
+});
+
+test('a plan that arrives in the middle of an item leaves the item as it was', async () => {
+  await app.startItem();
+  await app.fill({ Title: 'Half writ' });
+  await act(() => otherApps.openIn(offered('Roof.pdf', pagesPdf(1))));
+  await app.tap('Unit 1');
+  await app.find('heading', 'Roof');
+  await app.backTo('Unit 1');
+  await app.tap('Back');
+  expect(await app.field('Title')).toHaveDisplayValue('Half writ');
+});
+
+test('a kill with text typed and a photo taken comes back to that item', async () => {
+  await app.startItem();
+  await app.fill({ Title: 'Half writ' });
+  await app.takePhoto(await photoJpeg());
+  await app.relaunch();
+
+  expect(await app.field('Title')).toHaveDisplayValue('Half writ');
+  await app.find('button', 'Photo 1');
+});
+
+onIos('a file from a computer is listed in Plan Setup', async () => {
+  writeFileSync(join(phoneDisk.document, 'From the office.pdf'), pagesPdf(1));
+  await app.startProject('Unit 1');
+  await app.tap('From the office.pdf');
+  await app.find('heading', 'From the office');
+});
+
+onAndroid('a shot taken after Android ended the app joins the item that asked for it', async () => {
+  await app.startItem();
+  await app.fill({ Title: 'First' });
+  await app.tap('Save', 'Add item');
+  await app.fill({ Title: 'Second' });
+  await app.tap('Save', '#1 First', 'Take photo');
+  phonePickers.pending.push({ name: 'shot.jpg', bytes: await photoJpeg() });
+  await app.relaunch();
+
+  await app.find('button', 'Photo 1');
+  await app.find('heading', 'Item #1');
+  await app.tap('Save', '#2 Second');
+  await app.find('heading', 'Item #2');
+  expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull();
+});
