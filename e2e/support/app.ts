@@ -13,6 +13,20 @@ export interface ItemEntry {
   choices?: string[];
 }
 
+/** Runs in the page. The database's own files have no extension. */
+async function readStoredFiles() {
+  const files: File[] = [];
+  const folders = [await navigator.storage.getDirectory()];
+  for (const folder of folders) {
+    for await (const entry of folder.values()) {
+      if (entry.kind === 'directory') folders.push(entry);
+      // A file can be removed while the folder is being read.
+      else if (/\.\w{3,4}$/.test(entry.name)) files.push(await entry.getFile().catch(() => null));
+    }
+  }
+  return files.filter(Boolean);
+}
+
 /** The app as a user meets it: every step goes through the interface, by touch. */
 export class App {
   constructor(readonly page: Page) {}
@@ -157,22 +171,19 @@ export class App {
   }
 
   /** The size of each plan, photo and report that the browser holds for the app. */
-  storedFiles() {
-    return this.page.evaluate(async () => {
-      const sizes: Record<string, number> = {};
-      const folders = [await navigator.storage.getDirectory()];
-      for (const folder of folders) {
-        for await (const entry of folder.values()) {
-          if (entry.kind === 'directory') folders.push(entry);
-          else if (/\.\w{3,4}$/.test(entry.name)) {
-            sizes[entry.name] = await entry.getFile().then(
-              (file) => file.size,
-              () => 0,
-            );
-          }
-        }
-      }
-      return sizes;
+  async storedFiles() {
+    const files = await this.page.evaluateHandle(readStoredFiles);
+    return files.evaluate((files) =>
+      Object.fromEntries(files.map(({ name, size }) => [name, size])),
+    );
+  }
+
+  async storedPictureSizes() {
+    const files = await this.page.evaluateHandle(readStoredFiles);
+    return files.evaluate(async (files) => {
+      const pictures = files.filter(({ name }) => name.endsWith('.jpg'));
+      const bitmaps = await Promise.all(pictures.map((file) => createImageBitmap(file)));
+      return bitmaps.map(({ width, height }) => [width, height]);
     });
   }
 

@@ -21,6 +21,8 @@ export interface ReadPage {
   /** Each stretch of text that was painted in one go, apart from a vector plan's. */
   texts: TextBox[];
   images: ImageBox[];
+  /** Lines and shapes, apart from a vector plan's. */
+  paths: Box[];
   /** How many vector plans the page shows. */
   formCount: number;
 }
@@ -43,7 +45,7 @@ export interface ReadPdf {
   decompressed(): string;
 }
 
-const [TEXT, IMAGE, FORM] = [1, 3, 5];
+const [TEXT, PATH, IMAGE, FORM] = [1, 2, 3, 5];
 const WITH_ANNOTATIONS_AS_RGBA = 0x01 | 0x10;
 
 let engine: Promise<WrappedPdfiumModule> | undefined;
@@ -69,12 +71,12 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
     }
   }
 
-  function withDocument<T>(use: (document: number) => T): T {
+  function withDocument<T>(work: (document: number) => T): T {
     return withMemory(bytes.length, (pointer) => {
       pdfium.HEAPU8.set(bytes, pointer);
       const document = lib.FPDF_LoadMemDocument(pointer, bytes.length, '');
       if (!document) throw new Error(`PDFium error ${lib.FPDF_GetLastError()}`);
-      const result = use(document);
+      const result = work(document);
       lib.FPDF_CloseDocument(document);
       return result;
     });
@@ -106,6 +108,7 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
       text: text.replaceAll('\r\n', '\n').replaceAll('\ufffe', '-\n'),
       texts: [],
       images: [],
+      paths: [],
       formCount: 0,
     };
 
@@ -117,6 +120,7 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
       );
       const box = { x: left, y: read.height - top, width: right - left, height: top - bottom };
       if (type === FORM) read.formCount++;
+      if (type === PATH) read.paths.push(box);
       if (type === TEXT) {
         const own = string((...buffer) => lib.FPDFTextObj_GetText(object, textPage, ...buffer));
         if (own.trim()) read.texts.push({ text: own.trim(), ...box });
