@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { docx } from '../test/support/plan-fixtures';
 import { readPdf } from '../test/support/read-pdf';
 import { App, expect, test } from './support/app';
+import { stroke, touch } from './support/five-room-home';
 import { readyOffline, test as hostedTest } from './support/static-host';
 import { sheetBox, sheetPoint, withHand, zoomTo } from './support/touch';
 import { drawingSet, photo, plan } from './support/uploads';
@@ -44,6 +45,46 @@ test('4. Reject a wrong file type', async ({ app }) => {
   await app.answer('OK');
   await app.backTo('Unit 3 Entry');
   await expect(app.button(/^Options for/)).toHaveCount(0);
+});
+
+test('5. Draw a plan', async ({ app }) => {
+  const addLabel = async () => {
+    await app.tap('Label');
+    await touch(app, [6, 7]);
+    await app.fill({ 'Label text': 'Meter box' });
+    await app.answer('Add');
+    await expect(app.text('Meter box')).toBeVisible();
+    await app.tap('Undo');
+    await expect(app.text('Meter box')).toBeHidden();
+  };
+  const reopen = async () => {
+    await app.backTo('Unit 3 Entry');
+    await app.page.reload();
+    await app.tap('Open plan', 'Sketch mode');
+    await expect(app.text(/^[46]\.00 m$/)).toHaveCount(4);
+  };
+  const corners = [
+    [3, 5],
+    [9, 5],
+    [9, 9],
+    [3, 9],
+    [3, 5],
+  ];
+  await app.startProject('Unit 3 Entry');
+  await app.tap('Draw a plan', 'Wall');
+  for (let side = 0; side < 4; side++) await stroke(app, corners[side], corners[side + 1], 0);
+  await app.tap('Door');
+  await touch(app, [4, 9]);
+  await expect(app.button('Flip')).toBeVisible();
+
+  await addLabel();
+  await reopen();
+  await expect(app.text('Meter box')).toBeHidden();
+
+  await addLabel();
+  await app.tap('Redo');
+  await reopen();
+  await expect(app.text('Meter box')).toBeVisible();
 });
 
 test('6. Pins keep their position at any zoom', async ({ app }) => {

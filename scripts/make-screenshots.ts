@@ -2,6 +2,7 @@ import { chromium } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { App } from '../e2e/support/app';
+import { drawFiveRoomHome, touch } from '../e2e/support/five-room-home';
 import { pinch } from '../e2e/support/touch';
 import { readPdf } from '../test/support/read-pdf';
 import { chromiumLaunchOptions } from './chromium.mjs';
@@ -50,6 +51,17 @@ async function tourDemoProject(app: App) {
   await app.backTo('Projects');
 }
 
+async function tourSketch(app: App) {
+  await app.startProject('Measured by tape');
+  await drawFiveRoomHome(app);
+  await app.tap('Select');
+  await touch(app, [8.6, 6.5]);
+  await screen(app, 'sketch');
+  await app.backTo('Measured by tape');
+  await app.tap('Create report');
+  await reportPage((await app.share()).bytes, 2, 'sketch-report');
+}
+
 async function main() {
   const server = await serveFolder('dist', 0);
   const browser = await chromium.launch(chromiumLaunchOptions());
@@ -66,6 +78,7 @@ async function main() {
     await page.clock.setSystemTime(DEMO_NOW);
     await page.goto(addressOf(server.address().port));
     await tourDemoProject(new App(page));
+    await tourSketch(new App(page));
   } finally {
     await browser.close();
     server.close().closeAllConnections();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { app, eventually, picturesOnDisk } from '../../test/phone/app';
 import { phonePickers } from '../../test/phone/phone-pickers';
-import { layOutCanvas, sheetPoint, tapAt } from '../../test/phone/touch';
+import { layOutCanvas, sheetPoint, tapAt, touch } from '../../test/phone/touch';
 import { photoJpeg } from '../../test/support/photo-fixtures';
 import { crosshairPdf, docx, pagesPdf } from '../../test/support/plan-fixtures';
 import { readPdf } from '../../test/support/read-pdf';
@@ -43,6 +43,53 @@ test('4. Reject a wrong file type, and 3. Import a PDF plan', async () => {
   await app.backTo('Unit 3 Entry');
   await app.find('button', 'Set, page 2');
   expect(screen.getAllByRole('button', { name: /^Options for/ })).toHaveLength(1);
+});
+
+test('5. Draw a plan', async () => {
+  const spot = (x, y) => sheetPoint({ x: x / 12, y: y / 16 });
+  const isDrawn = (text) => screen.root.queryAll(({ props }) => props.content === text).length > 0;
+  const addLabelAndUndo = async () => {
+    await app.tap('Label');
+    await tapAt(spot(6, 7));
+    await app.fill({ 'Label text': 'Meter box' });
+    await app.answer('Add');
+    await eventually(() => expect(isDrawn('Meter box')).toBe(true));
+    await app.tap('Undo');
+    expect(isDrawn('Meter box')).toBe(false);
+  };
+  const reopen = async () => {
+    await app.backTo('Unit 3 Entry');
+    await app.relaunch();
+    await app.tap('Unit 3 Entry', 'Open plan', 'Sketch mode');
+    await layOutCanvas();
+    expect([isDrawn('6.00 m'), isDrawn('4.00 m')]).toEqual([true, true]);
+  };
+  const corners = [
+    [3, 5],
+    [9, 5],
+    [9, 9],
+    [3, 9],
+    [3, 5],
+  ];
+  await app.startProject('Unit 3 Entry');
+  await app.tap('Draw a plan', 'Wall');
+  await layOutCanvas();
+  for (let side = 0; side < 4; side++) {
+    await touch('down', [spot(...corners[side])]);
+    await touch('move', [spot(...corners[side + 1])]);
+    await touch('up', [spot(...corners[side + 1])]);
+  }
+  await app.tap('Door');
+  await tapAt(spot(4, 9));
+  await app.find('button', 'Flip');
+
+  await addLabelAndUndo();
+  await reopen();
+  expect(isDrawn('Meter box')).toBe(false);
+  await addLabelAndUndo();
+  await app.tap('Redo');
+  await reopen();
+  expect(isDrawn('Meter box')).toBe(true);
 });
 
 test('6. Pins keep their position at any zoom', async () => {

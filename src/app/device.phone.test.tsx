@@ -1,9 +1,9 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Linking, Platform } from 'react-native';
 import { app, eventually, offered } from '../../test/phone/app';
+import androidCalendar from '../../test/phone/android-calendar';
 import { otherApps } from '../../test/phone/other-apps';
 import { phoneDisk } from '../../test/phone/phone-disk';
 import { phonePickers } from '../../test/phone/phone-pickers';
@@ -34,9 +34,10 @@ test('a due date is picked from the calendar, as that local day, and cleared', a
   const lateEvening = new Date(2027, 1, 28, 23, 30);
   await app.startItem();
   if (Platform.OS === 'android') {
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation((picker) => picker.onValueChange({}, lateEvening));
+    androidCalendar.open.mockResolvedValueOnce({
+      action: 'dateSetAction',
+      timestamp: lateEvening.getTime(),
+    });
     await app.tap('Set due date');
   } else {
     await app.tap('Set due date');

@@ -9,6 +9,7 @@ import {
   tapPlan,
   touch,
 } from '../../test/phone/touch';
+import { EMPTY_SCENE } from '../domain/scene';
 import { PlanCanvas } from './plan-canvas';
 
 const PIN = { itemId: 'crack', number: 3, status: 'open', at: { x: 0.5, y: 0.5 } };
@@ -21,6 +22,8 @@ async function openCanvas(overrides = {}) {
     ref: createRef(),
     sheet: { x: 0, y: 0, width: 1000, height: 500 },
     pictureUri: null,
+    drawShapes: () => EMPTY_SCENE,
+    drawAids: () => EMPTY_SCENE,
     pins: [PIN],
     insets: { top: 0, bottom: 0, left: 0, right: 0 },
     onTap: jest.fn(),

@@ -1,18 +1,23 @@
 import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Fraction, Sheet } from '../domain/coordinates';
+import type { Fraction, PlanPoint, Sheet } from '../domain/coordinates';
 import type { Pin } from '../domain/item';
 import { FIT, zoomed, type Insets } from '../domain/viewport';
 import { DetailLayer, type DrawDetail } from './detail-layer';
 import { FullPicture } from './full-picture';
+import { Magnifier } from './magnifier';
 import { PinLayer } from './pin-layer';
+import { SceneLayer, type DrawScene } from './scene-layer';
 import { SheetLayer } from './sheet-layer';
 import { Surface } from './surface';
 import { useCamera } from './use-camera';
+import { usePen, type Pen } from './use-pen';
 import { usePinMoves } from './use-pin-moves';
 import { usePinTool } from './use-pin-tool';
 
 const FOCUS_ZOOM = 3;
+/** Android holds an SVG as a bitmap, which limits how much more than the screen it can cover. */
+const SPARE_SHAPES = 0.35;
 
 export interface PlanCanvasHandle {
   fit(): void;
@@ -22,12 +27,18 @@ export interface PlanCanvasHandle {
   centre(): Fraction;
 }
 
-interface PlanCanvasProps {
+export interface PlanCanvasProps {
   ref?: Ref<PlanCanvasHandle>;
   sheet: Sheet;
   /** The whole sheet. Without it the sheet is white paper. */
   pictureUri: string | null;
   drawDetail?: DrawDetail;
+  /** What is drawn on the plan, and over that what is in hand. */
+  drawShapes: DrawScene;
+  drawAids: DrawScene;
+  /** Takes one finger in place of the pins. */
+  pen?: Pen;
+  magnified?: PlanPoint;
   pins: readonly Pin[];
   highlightedItemId?: string;
   /** The canvas opens zoomed in on this spot. */
@@ -44,6 +55,10 @@ export function PlanCanvas({
   sheet,
   pictureUri,
   drawDetail,
+  drawShapes,
+  drawAids,
+  pen,
+  magnified,
   pins: storedPins,
   highlightedItemId,
   initialFocus,
@@ -54,6 +69,7 @@ export function PlanCanvas({
 }: PlanCanvasProps): ReactElement {
   const opening = initialFocus ? { zoom: FOCUS_ZOOM, centre: initialFocus } : FIT;
   const camera = useCamera(sheet, insets, opening);
+  const penTool = usePen(camera, sheet, pen);
 
   const stacked = useMemo(
     () => [
@@ -73,7 +89,7 @@ export function PlanCanvas({
   }));
 
   return (
-    <Surface camera={camera} tool={tool}>
+    <Surface camera={camera} tool={penTool ?? tool}>
       <SheetLayer camera={camera} testID="plan-sheet" style={styles.paper} />
       {pictureUri !== null && (
         <SheetLayer camera={camera}>
@@ -83,6 +99,7 @@ export function PlanCanvas({
       {drawDetail && camera.isMeasured && (
         <DetailLayer key={pictureUri} camera={camera} sheet={sheet} drawDetail={drawDetail} />
       )}
+      <SceneLayer camera={camera} sheet={sheet} draw={drawShapes} spare={SPARE_SHAPES} />
       <PinLayer
         camera={camera}
         pins={pins}
@@ -90,6 +107,16 @@ export function PlanCanvas({
         lifted={tool.lifted}
         onPress={onPinPress}
       />
+      <SceneLayer camera={camera} sheet={sheet} draw={drawAids} spare={0} />
+      {magnified && (
+        <Magnifier
+          camera={camera}
+          sheet={sheet}
+          pictureUri={pictureUri}
+          scenes={[drawShapes, drawAids]}
+          at={magnified}
+        />
+      )}
     </Surface>
   );
 }

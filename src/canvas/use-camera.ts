@@ -1,8 +1,8 @@
-import { startTransition, useCallback, useMemo, useState } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { Size } from '../domain/coordinates';
-import { stageFor, type Insets, type Stage, type Viewport } from '../domain/viewport';
+import type { Sheet, Size } from '../domain/coordinates';
+import { stageFor, regrown, type Insets, type Stage, type Viewport } from '../domain/viewport';
 
 /** A viewport at two speeds, so that nothing renders while fingers move. */
 export interface Camera {
@@ -18,7 +18,7 @@ export interface Camera {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-export function useCamera(shape: Size, insets: Insets, initial: Viewport): Camera {
+export function useCamera(sheet: Sheet, insets: Insets, initial: Viewport): Camera {
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<Size>();
   const [settled, setSettled] = useState(initial);
@@ -29,11 +29,11 @@ export function useCamera(shape: Size, insets: Insets, initial: Viewport): Camer
   const stage = useMemo(
     () =>
       stageFor(
-        { width: shape.width, height: shape.height },
+        { width: sheet.width, height: sheet.height },
         { width, height },
         { top, bottom, left, right },
       ),
-    [shape.width, shape.height, width, height, top, bottom, left, right],
+    [sheet.width, sheet.height, width, height, top, bottom, left, right],
   );
 
   const settle = useCallback((viewport: Viewport) => {
@@ -48,6 +48,15 @@ export function useCamera(shape: Size, insets: Insets, initial: Viewport): Camer
     },
     [live],
   );
+
+  // A sketch's sheet grows and shrinks, and the drawing must stay still on screen when it does.
+  const shown = useRef({ stage, sheet });
+  useLayoutEffect(() => {
+    const before = shown.current;
+    shown.current = { stage, sheet };
+    if (before.sheet.width === sheet.width && before.sheet.height === sheet.height) return;
+    jumpTo(regrown(live.get(), before, shown.current));
+  }, [stage, sheet, live, jumpTo]);
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A browser gives a screen no size while another one covers it.

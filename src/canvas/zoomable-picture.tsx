@@ -20,7 +20,7 @@ interface ZoomablePictureProps {
 }
 
 export function ZoomablePicture({ uri, size, label }: ZoomablePictureProps): ReactElement {
-  const camera = useCamera(size, NO_INSETS, FIT);
+  const camera = useCamera({ x: 0, y: 0, ...size }, NO_INSETS, FIT);
   const lastTap = useRef<{ at: ScreenPoint; timeMs: number }>(undefined);
 
   function onPointer(phase: PointerPhase, at: ScreenPoint): void {

@@ -7,6 +7,7 @@ import type { Plan } from './plan';
 import type { ItemCounts, Project } from './project';
 import { reportChoiceSchema } from './report-choice';
 import type { Units } from './settings';
+import type { Shape } from './shape';
 import type { Signature } from './signature';
 import { limitedText } from './text';
 
@@ -23,6 +24,8 @@ export type ReportOptions = z.infer<typeof reportOptionsSchema>;
 export interface ProjectSnapshot {
   project: Project;
   plans: Plan[];
+  /** By the plan's id. */
+  shapes: Record<string, Shape[]>;
   items: Item[];
   units: Units;
   company: Company;

@@ -5,6 +5,7 @@ import {
   pointIn,
   type Box,
   type Fraction,
+  type PlanPoint,
   type ScreenPoint,
   type Sheet,
   type Size,
@@ -90,6 +91,17 @@ export function zoomed(viewport: Viewport, factor: number): Viewport {
   'worklet';
   const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, viewport.zoom * factor));
   return { zoom, centre: viewport.centre };
+}
+
+/** The viewport that shows the same part of the drawing, at the same size, on another sheet. */
+export function regrown(
+  viewport: Viewport,
+  before: { stage: Stage; sheet: Sheet },
+  after: { stage: Stage; sheet: Sheet },
+): Viewport {
+  const pointsPerUnit = ({ stage, sheet }: typeof before): number => stage.fit.width / sheet.width;
+  const centre = fractionIn(after.sheet, pointIn<PlanPoint>(before.sheet, viewport.centre));
+  return zoomed({ ...viewport, centre }, pointsPerUnit(before) / pointsPerUnit(after));
 }
 
 export function gripOf(fingers: readonly ScreenPoint[]): Grip {

@@ -11,7 +11,13 @@ export interface PlanDetail {
   close(): Promise<void>;
 }
 
-async function openOriginal(plan: Plan, file: OpenFile, tools: MediaTools): Promise<PlanDetail> {
+type PlanFiles = Pick<Plan, 'fileKey' | 'pictureKey' | 'pdfPage'>;
+
+async function openOriginal(
+  plan: PlanFiles,
+  file: OpenFile,
+  tools: MediaTools,
+): Promise<PlanDetail> {
   const page = plan.pdfPage;
   if (page === null) return tools.images.decode(file.uri, 'jpeg', STORED_PICTURE_PX);
 
@@ -23,7 +29,10 @@ async function openOriginal(plan: Plan, file: OpenFile, tools: MediaTools): Prom
 }
 
 /** Null where the base picture is already the sharpest there is. */
-export async function openPlanDetail(plan: Plan, tools: MediaTools): Promise<PlanDetail | null> {
+export async function openPlanDetail(
+  plan: PlanFiles,
+  tools: MediaTools,
+): Promise<PlanDetail | null> {
   if (plan.fileKey === null || plan.fileKey === plan.pictureKey) return null;
 
   const file = await tools.files.open(plan.fileKey);

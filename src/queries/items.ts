@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { ItemFilter, ItemRow, Pin, Placement, Status } from '../domain/item';
+import type { ItemFilter, ItemRow, Placement, Status } from '../domain/item';
 import { useServices } from './services';
 import { useChange, useStored, useWhileSeen } from './stored';
 
@@ -38,10 +38,6 @@ export function useItemRows(projectId: string, filter: ItemFilter): ItemRows {
 
 export function useTrades(projectId: string): string[] {
   return useStored(['trades', projectId], (store) => store.listTrades(projectId)) ?? [];
-}
-
-export function usePins(planId: string): Pin[] | undefined {
-  return useStored(['pins', planId], (store) => store.listPins(planId));
 }
 
 interface ItemActions {

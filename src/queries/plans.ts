@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import type { Plan } from '../domain/plan';
+import { BLANK_PLAN } from '../domain/sketch';
 import { openPlanDetail, type PlanDetail } from '../media/plan-detail';
 import type { PlanFile } from '../media/plan-file';
 import type { PickedFile } from '../platform/pickers/types';
@@ -14,18 +15,23 @@ export function usePlans(projectId: string): Plan[] | undefined {
 }
 
 /** Undefined while the plan's file is opening, and where nothing is sharper than its picture. */
-export function usePlanDetail(plan: Plan): PlanDetail['draw'] | undefined {
+export function usePlanDetail({
+  fileKey,
+  pictureKey,
+  pdfPage,
+}: Plan): PlanDetail['draw'] | undefined {
   const { media } = useServices();
   const open = useCallback(async () => {
-    const detail = await openPlanDetail(plan, media);
+    const detail = await openPlanDetail({ fileKey, pictureKey, pdfPage }, media);
     return detail ? { draw: detail.draw, release: detail.close } : undefined;
-  }, [plan, media]);
+  }, [fileKey, pictureKey, pdfPage, media]);
   return useHeld(open).value?.draw;
 }
 
 interface PlanActions {
   openFile(file: PickedFile): Promise<PlanFile>;
   importPage(file: PlanFile, page: number): Promise<Plan>;
+  addBlank(): Promise<Plan>;
   countPins(id: string): Promise<number>;
   rename(id: string, name: string): Promise<void>;
   reorder(plans: Plan[]): Promise<void>;
@@ -41,6 +47,7 @@ export function usePlanActions(projectId: string): PlanActions {
       (await import('../media/plan-file')).openPlanFile(file, services.media),
     importPage: (file, page) =>
       change(async (store) => store.addPlan(projectId, await file.importPage(page))),
+    addBlank: () => change((store) => store.addPlan(projectId, BLANK_PLAN)),
     countPins: async (id) => (await services.store.listPins(id)).length,
     rename: (id, name) => change((store) => store.renamePlan(id, name)),
     reorder: (plans) =>

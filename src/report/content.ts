@@ -12,7 +12,7 @@ export function chooseContent(snapshot: ProjectSnapshot, options: ReportOptions)
 }
 
 /** Every text of the user's that the report prints. Fonts are loaded for these alone. */
-export function typedTexts({ project, plans, items, options }: ReportContent): string[] {
+export function typedTexts({ project, plans, shapes, items, options }: ReportContent): string[] {
   return [
     options.title,
     project.name,
@@ -20,7 +20,10 @@ export function typedTexts({ project, plans, items, options }: ReportContent): s
     project.client,
     project.preparedBy,
     project.notes,
-    ...plans.map((plan) => plan.name),
+    ...plans.flatMap(({ id, name }) => [
+      name,
+      ...(shapes[id] ?? []).map((shape) => shape.text ?? ''),
+    ]),
     ...items.flatMap((item) => [item.title, item.description, item.locationNote, item.trade]),
   ];
 }

@@ -14,7 +14,7 @@ export type Routes = {
   EditProject: InProject;
   PlanSetup: InProject;
   /** `show` centres on an item's pin, and `place` waits for a tap to pin an item. */
-  PlanEditor: InProject & { planId: string; show?: string; place?: string };
+  PlanEditor: InProject & { planId: string; show?: string; place?: string; mode?: 'sketch' };
   ItemList: InProject;
   /** `isNew` starts an item, pinned at `x`, `y` if there is a `planId`. `resumed` is set at launch. */
   ItemEditor: InProject & {

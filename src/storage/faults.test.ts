@@ -1,4 +1,5 @@
 import { allRows, copyOfData, failAt, faultyStore, reopenSound } from '../../test/support/faults';
+import { aShape } from '../../test/support/shapes';
 import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
 
 async function buildScene() {
@@ -22,6 +23,12 @@ async function buildScene() {
 }
 
 const SETTINGS = { units: 'ft', defaultPreparedBy: 'Site office', photoQuality: 'standard' };
+const GROWN = {
+  sheet: { x: -400, y: 0, width: 1600, height: 900 },
+  metresPerUnit: 0.01,
+  put: [aShape('wall')],
+  removedIds: ['gone'],
+};
 const COMPLETE = { status: 'complete', completedAt: '2026-01-01T00:00:00.000Z' };
 
 /** Each is named after the store's method, and then its case. */
@@ -34,6 +41,7 @@ const ACTIONS = {
   reorderPlans: (s) => [s.projectId, [s.otherPlan.id, s.plan.id]],
   'deletePlan, keeping its items': (s) => [s.plan.id, 'keep-items'],
   'deletePlan, with its items': (s) => [s.plan.id, 'delete-items'],
+  changeSketch: (s) => [s.plan.id, { ...GROWN, carry: { itemIds: [s.item.id], dx: 5, dy: 5 } }],
   'saveItem, from a draft': (s) => [s.draft],
   'saveItem, replacing a photo': (s) => [{ ...s.saved, photos: s.unsaved.photos }],
   setItemStatus: (s) => [s.item.id, 'complete'],

@@ -4,6 +4,7 @@ import { listPlans } from './plans';
 import { getProject } from './projects';
 import { found } from './refusals';
 import { getSettings } from './settings';
+import { listShapes } from './sketches';
 import type { Change, Db } from './tables';
 import { changeProject } from './visits';
 
@@ -11,9 +12,13 @@ export type NewExport = Omit<ReportExport, 'id' | 'createdAt'>;
 
 export async function snapshot(db: Db, projectId: string): Promise<ProjectSnapshot> {
   const { counts, lastItemNumber, ...project } = found(await getProject(db, projectId), 'project');
+  const plans = await listPlans(db, projectId);
+  const shapes: ProjectSnapshot['shapes'] = {};
+  for (const { id } of plans) shapes[id] = await listShapes(db, id);
   return {
     project,
-    plans: await listPlans(db, projectId),
+    plans,
+    shapes,
     items: await allItems(db, projectId),
     units: (await getSettings(db)).units,
     company: { details: '', logo: null },

@@ -22,6 +22,7 @@ import {
 import { createProject, deleteProject, getProject, listProjects, updateProject } from './projects';
 import { addExport, deleteExport, listExports, snapshot, type NewExport } from './reports';
 import { getSettings, saveSettings } from './settings';
+import { changeSketch, listShapes } from './sketches';
 import { sweep } from './sweep';
 import type { Change, Db } from './tables';
 
@@ -75,6 +76,8 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     renamePlan: writes(renamePlan),
     reorderPlans: writes(reorderPlans),
     deletePlan: writes(deletePlan),
+    listShapes: reads(listShapes),
+    changeSketch: writes(changeSketch),
 
     listItems: reads(listItems),
     listTrades: reads(listTrades),

@@ -7,6 +7,7 @@ import type { NewPlan } from '../domain/plan';
 import type { Project } from '../domain/project';
 import type { ReportExport } from '../domain/report';
 import type { Settings } from '../domain/settings';
+import type { Shape } from '../domain/shape';
 
 export interface PlacementColumns {
   planId: string | null;
@@ -40,6 +41,7 @@ export interface Tables {
     sheetWidth: number;
     sheetHeight: number;
   };
+  shapes: Shape & { visitId: string; planId: string };
   items: { id: string; projectId: string; number: number; createdAt: Instant };
   itemRecords: ItemFields &
     PlacementColumns & {

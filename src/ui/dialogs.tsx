@@ -1,8 +1,8 @@
-import { use, useMemo, useState, type ReactElement } from 'react';
+import { use, useMemo } from 'react';
 import { Button, type ButtonTone } from './button';
 import { DialogContext, type Wording } from './dialog-host';
 import type { IconName } from './icon';
-import { TextField } from './text-field';
+import { Prompt, type PromptField } from './prompt';
 
 export interface Choice<Value> {
   label: string;
@@ -17,13 +17,6 @@ interface Question extends Wording {
   cancel?: string;
 }
 
-interface Prompt extends Question {
-  label: string;
-  initial?: string;
-  /** Says what is wrong with the text, if anything. */
-  check(text: string): string | undefined;
-}
-
 export interface Dialogs {
   tell(wording: Wording): Promise<unknown>;
   confirm(question: Question): Promise<boolean>;
@@ -32,35 +25,8 @@ export interface Dialogs {
     wording: Wording & { cancel?: string },
     choices: (Choice<Value> | false)[],
   ): Promise<Value | null>;
-  prompt(prompt: Prompt): Promise<string | null>;
-}
-
-function PromptControls(props: Prompt & { answer(text: string | null): void }): ReactElement {
-  const { label, initial = '', action, tone = 'main', check, answer } = props;
-  const [text, setText] = useState(initial);
-  const [tried, setTried] = useState(false);
-
-  function submit(): void {
-    setTried(true);
-    if (!check(text)) answer(text);
-  }
-
-  return (
-    <>
-      <TextField
-        autoFocus
-        selectTextOnFocus
-        label={label}
-        value={text}
-        error={tried ? check(text) : undefined}
-        submitBehavior="submit"
-        onChangeText={setText}
-        onSubmitEditing={submit}
-      />
-      <Button label={action} tone={tone} onPress={submit} />
-      <Button label="Cancel" tone="plain" onPress={() => answer(null)} />
-    </>
-  );
+  /** Resolves with the text of each field. */
+  prompt(question: Question, fields: PromptField[]): Promise<string[] | null>;
 }
 
 export function useDialogs(): Dialogs {
@@ -85,7 +51,8 @@ export function useDialogs(): Dialogs {
         show(wording, (answer) => <Button label="OK" tone="main" onPress={() => answer(null)} />),
       confirm: async ({ action, tone = 'danger', ...wording }) =>
         (await choose(wording, [{ label: action, value: true, tone }])) === true,
-      prompt: (prompt) => show(prompt, (answer) => <PromptControls {...prompt} answer={answer} />),
+      prompt: (question, fields) =>
+        show(question, (answer) => <Prompt {...question} fields={fields} answer={answer} />),
     };
   }, [show]);
 }

@@ -1,12 +1,43 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
 import { CORNER, FLOATING_SHADOW, useTheme } from './theme';
 
 /** Holds controls that lie over a plan or a photo. */
-export function Floating({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[styles.panel, { backgroundColor: useTheme().surface }]}>{children}</View>;
+export function Floating({
+  children,
+  across,
+}: {
+  children: ReactNode;
+  across?: boolean;
+}): ReactElement {
+  const backgroundColor = useTheme().surface;
+  return (
+    <View style={[styles.panel, across && styles.across, { backgroundColor }]}>{children}</View>
+  );
+}
+
+/** Panels at the two ends of a line. Touches between them reach what is underneath. */
+export function FloatingBar({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+export function FloatingHint({ children }: { children: string }): ReactElement {
+  return (
+    <View style={styles.hintPlace}>
+      <Floating>
+        <View role="status" style={styles.hint}>
+          <Text centred>{children}</Text>
+        </View>
+      </Floating>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderRadius: CORNER, boxShadow: FLOATING_SHADOW },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  bar: { flexDirection: 'row', justifyContent: 'space-between', gap: 8, pointerEvents: 'box-none' },
+  hintPlace: { alignItems: 'center', pointerEvents: 'none' },
+  hint: { paddingHorizontal: 14, paddingVertical: 8 },
 });

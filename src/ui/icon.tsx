@@ -32,6 +32,17 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import Square from 'lucide-react-native/icons/square';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Type from 'lucide-react-native/icons/type';
+import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ComponentType, ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { useTheme, type Colour } from './theme';
@@ -72,6 +83,17 @@ const ICONS = {
   upload: FileUp,
   warning: TriangleAlert,
   zoomOut: Minus,
+  wall: BrickWall,
+  room: Square,
+  door: DoorOpen,
+  window: Columns2,
+  label: Type,
+  select: MousePointer2,
+  undo: Undo2,
+  redo: Redo2,
+  flip: FlipHorizontal2,
+  scale: Ruler,
+  grid: Grid3x3,
 };
 
 export type IconName = keyof typeof ICONS;

@@ -38,3 +38,15 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 require('@shopify/flash-list/jestSetup');
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
+  require('./android-calendar'),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () =>
+  require('./android-calendar'),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () =>
+  require('./android-calendar'),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () =>
+  require('./android-calendar'),
+);

@@ -74,6 +74,7 @@ export function aSnapshot(items: Item[], plans: Plan[] = [], fields = {}): Proje
     project,
     plans,
     items,
+    shapes: {},
     units: 'm',
     company: { details: '', logo: null },
     signatures: [],

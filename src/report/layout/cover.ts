@@ -2,11 +2,13 @@ import { fitInside } from '../../domain/coordinates';
 import { spellDay } from '../../domain/dates';
 import type { Plan } from '../../domain/plan';
 import { countItems } from '../../domain/report';
+import { shownPart } from '../../domain/sketch';
 import type { TextStyle } from '../text/typesetter';
 import { factRows, labelled } from './facts';
 import { Flow, gap, paragraph, totalHeight, type Row } from './flow';
 import { FAINT, INK, TAPE, TYPE } from './look';
 import { frame, rule, text, type Mark, type Page } from './marks';
+import { drawnMarks, scaleBarMarks } from './plan-picture';
 import type { Setting } from './setting';
 
 const TAPE_STRIP =
@@ -115,26 +117,30 @@ function countRows({ content: { items, options }, type, body }: Setting): Row[] 
   ];
 }
 
-function thumbnailRows({ type, body }: Setting, plan: Plan, room: number): Row[] {
+function thumbnailRows(setting: Setting, plan: Plan, room: number): Row[] {
+  const { content, type, body } = setting;
+  const region = shownPart(plan, content.shapes[plan.id] ?? [], []);
   const { minHeight, maxHeight, padding } = THUMBNAIL;
   const captionHeight = TYPE.label.leading + 4;
   const width = body.width - 2 * padding;
   const height = Math.min(
-    (width * plan.sheet.height) / plan.sheet.width,
+    (width * region.height) / region.width,
     maxHeight,
     Math.max(minHeight, Math.floor(room) - captionHeight - 2 * padding - 1),
   );
-  const box = fitInside(plan.sheet, { x: body.x + padding, y: padding, width, height });
+  const box = fitInside(region, { x: body.x + padding, y: padding, width, height });
   // The stored thumbnail spares a mail preview from drawing a whole CAD sheet.
-  const picture: Mark = plan.thumbnailKey
-    ? { kind: 'picture', key: plan.thumbnailKey, owner: `The plan "${plan.name}"`, ...box }
-    : { kind: 'plan', plan, ...box };
+  const picture: Mark[] = plan.thumbnailKey
+    ? [{ kind: 'picture', key: plan.thumbnailKey, owner: `The plan "${plan.name}"`, ...box }]
+    : [];
   const frameHeight = height + 2 * padding;
 
   const marks = [
-    picture,
+    ...picture,
+    ...drawnMarks(setting, { plan, region, box }),
     frame({ x: body.x, y: 0, width: body.width, height: frameHeight }),
-    text(type.line(plan.name, TYPE.label, body.width), body.x, frameHeight + 4),
+    text(type.line(plan.name, TYPE.label, body.width - 140), body.x, frameHeight + 4),
+    ...scaleBarMarks(setting, { plan, region, box }, frameHeight),
   ];
   return [{ height: frameHeight + captionHeight, marks }];
 }

@@ -12,6 +12,8 @@ export interface TextMark {
   x: number;
   y: number;
   line: Line;
+  /** Degrees clockwise, about the start of the baseline. */
+  angle?: number;
 }
 
 /** An SVG path whose origin is at `x`, `y`. */
@@ -23,7 +25,7 @@ export interface ShapeMark {
   scale?: number;
   fill?: string;
   /** Painted under the fill, so that it does not blunt a pin's tip. */
-  stroke?: { colour: string; width: number };
+  stroke?: { colour: string; width: number; square?: boolean };
 }
 
 /** A stored JPEG. `owner` names it to the user if it cannot be read. */
@@ -38,8 +40,11 @@ export interface PlanMark extends Box {
   plan: Plan;
 }
 
+/** Marks between these two are cut off at the box's edge. */
+type ClipMark = ({ kind: 'clip' } & Box) | { kind: 'unclip'; y: number };
+
 /** Something to paint, in points from the top left of its page or row. */
-export type Mark = TextMark | ShapeMark | PictureMark | PlanMark;
+export type Mark = TextMark | ShapeMark | PictureMark | PlanMark | ClipMark;
 
 /** A page's marks, in reading order. */
 export type Page = Mark[];

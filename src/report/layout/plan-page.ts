@@ -1,12 +1,14 @@
-import { fitInside, pointIn, type PdfPoint } from '../../domain/coordinates';
+import { fitInside, pointIn, type PlanPoint } from '../../domain/coordinates';
 import { STATUS_LABELS, type Item, type Placement } from '../../domain/item';
 import { pinMark } from '../../domain/pin-mark';
 import type { Plan } from '../../domain/plan';
 import { countItems } from '../../domain/report';
+import { shownPart } from '../../domain/sketch';
 import { Flow, gap } from './flow';
 import { TYPE } from './look';
 import { frame, pin, textEndingAt, type Mark, type Page } from './marks';
 import { planKey } from './plan-key';
+import { drawnMarks, onPage, SCALE_BAR_HEIGHT, scaleBarMarks } from './plan-picture';
 import { pageHeading, type Setting } from './setting';
 
 export type PinnedItem = Item & { placement: Placement };
@@ -24,14 +26,25 @@ export function layOutPlanPage(
 ): Page {
   const { type, body } = setting;
   const heading = pageHeading(setting, plan.name, legend(setting, items));
-  const room = Math.floor(body.height - heading.height - HEADROOM);
-  const box = { ...fitInside(plan.sheet, { ...body, height: room }), y: 0 };
+  const barHeight = plan.metresPerUnit ? SCALE_BAR_HEIGHT : 0;
+  const room = Math.floor(body.height - heading.height - HEADROOM) - barHeight;
+  const spots = items.map(({ placement }) => placement.at);
+  const region = shownPart(plan, setting.content.shapes[plan.id] ?? [], spots);
+  const box = { ...fitInside(region, { ...body, height: room }), y: 0 };
+  const window = { plan, region, box };
+  const sheet: Mark[] = plan.source === 'sketch' ? [] : [{ kind: 'plan', plan, ...box }];
+  const drawing = [
+    ...sheet,
+    ...drawnMarks(setting, window),
+    frame(box),
+    ...scaleBarMarks(setting, window, box.height),
+  ];
 
   // Lower pins are painted later, so that no tail crosses a number.
   const pins = [...items]
     .sort((a, b) => a.placement.at.y - b.placement.at.y)
     .flatMap((item) => {
-      const { x, y } = pointIn<PdfPoint>(box, item.placement.at);
+      const { x, y } = onPage(window, pointIn<PlanPoint>(plan.sheet, item.placement.at));
       return pin(type, item, { x, y, scale: PIN_SCALE });
     });
 
@@ -39,7 +52,7 @@ export function layOutPlanPage(
   flow.add([
     heading,
     gap(HEADROOM),
-    { height: box.height, marks: [{ kind: 'plan', plan, ...box }, frame(box), ...pins] },
+    { height: box.height + barHeight, marks: [...drawing, ...pins] },
     gap(KEY_GAP),
     planKey(setting, items, pageOfItem, room - box.height - KEY_GAP),
   ]);

@@ -37,6 +37,9 @@ export async function paintPages(
       if (mark.kind === 'text') paintText(mark);
       else if (mark.kind === 'shape') paintShape(doc, mark);
       else if (mark.kind === 'picture') await pictures.paint(mark);
+      else if (mark.kind === 'clip')
+        doc.save().rect(mark.x, mark.y, mark.width, mark.height).clip();
+      else if (mark.kind === 'unclip') doc.restore();
       else await plans.paint(mark);
     }
     onProgress((index + 1) / pages.length);
@@ -55,6 +58,7 @@ function paintShape(doc: Doc, { x, y, path, scale = 1, fill, stroke }: ShapeMark
   doc.save().transform(scale, 0, 0, scale, x, y);
   if (stroke) {
     if (fill) doc.lineJoin('round');
+    if (stroke.square) doc.lineCap('square').miterLimit(4);
     doc.lineWidth(stroke.width).strokeColor(stroke.colour).path(path).stroke();
   }
   if (fill) doc.fillColor(fill).path(path).fill();

@@ -14,7 +14,7 @@ function channelsOf(colour: string): string {
 export function textPainter(doc: Doc, fonts: ReadonlyMap<Face, Ref>): (mark: TextMark) => void {
   const colours = new Map<string, string>();
 
-  return ({ x, y, line: { runs, style } }) => {
+  return ({ x, y, angle, line: { runs, style } }) => {
     if (runs.length === 0) return;
     const { size, colour, weight } = style;
     if (!colours.has(colour)) colours.set(colour, channelsOf(colour));
@@ -45,6 +45,8 @@ export function textPainter(doc: Doc, fonts: ReadonlyMap<Face, Ref>): (mark: Tex
 
     // The page is upside down, so that y grows downwards; the text matrix turns glyphs back.
     const start = `q ${channels} rg BT 1 0 0 -1 ${round(x)} ${round(y)} Tm`;
+    if (angle) doc.save().rotate(angle, { origin: [x, y] });
     doc.addContent(`${start} ${shown.replaceAll('><', '')}]TJ ET${marks} Q`);
+    if (angle) doc.restore();
   };
 }

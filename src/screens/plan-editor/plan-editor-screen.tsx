@@ -1,35 +1,42 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePlans } from '../../queries/plans';
+import { useSettings } from '../../queries/settings';
+import { usePinnedPlan } from '../../queries/sketches';
 import { useTheme } from '../../ui/theme';
 import { Absent } from '../absent';
 import { ItemListPane } from '../item-list/item-list-pane';
 import type { ScreenProps } from '../routes';
 import { PlanView } from './plan-view';
+import { useSketchEditor } from './sketch-editor';
 
 /** From this width there is room for the list beside the plan. */
 const WIDE = 960;
 
 export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'>): ReactElement {
-  const { projectId, planId, show, place } = route.params;
+  const { projectId, planId } = route.params;
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWindowDimensions().width >= WIDE;
-  const plans = usePlans(projectId);
-  const plan = plans?.find(({ id }) => id === planId);
+  const pinned = usePinnedPlan(planId);
+  const editor = useSketchEditor(planId);
+  const units = useSettings()?.units;
 
-  if (!plans || !plan) return <Absent what="plan" found={plans && null} />;
+  if (pinned?.plan === null) return <Absent what="plan" found={null} />;
   return (
     <View role="main" style={[styles.screen, { backgroundColor: theme.desk }]}>
-      <PlanView
-        key={plan.id}
-        plan={plan}
-        plans={plans}
-        shownItemId={show}
-        itemIdToPlace={place}
-        onChange={(params) => navigation.setParams(params)}
-      />
+      {pinned && editor && units ? (
+        <PlanView
+          key={planId}
+          plan={pinned.plan}
+          pins={pinned.pins}
+          editor={editor}
+          units={units}
+          params={route.params}
+        />
+      ) : (
+        <View style={styles.screen} />
+      )}
       {wide && (
         <View
           style={[
@@ -46,7 +53,9 @@ export function PlanEditorScreen({ route, navigation }: ScreenProps<'PlanEditor'
             onShow={(item, planId) =>
               navigation.setParams({ planId, show: item, place: undefined })
             }
-            onPlace={(item) => navigation.setParams({ place: item, show: undefined })}
+            onPlace={(item) =>
+              navigation.setParams({ place: item, show: undefined, mode: undefined })
+            }
           />
         </View>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Plan } from '../../domain/plan';
+import { usePlans } from '../../queries/plans';
 import { useDialogs } from '../../ui/dialogs';
 import { Floating } from '../../ui/floating';
 import { IconButton } from '../../ui/icon-button';
@@ -9,13 +10,13 @@ import { useAppNavigation } from '../routes';
 
 interface Props {
   plan: Plan;
-  plans: Plan[];
   onSwitch(planId: string): void;
 }
 
 /** The way back, and the plan's name, which opens the project's other plans. */
-export function PlanTitle({ plan, plans, onSwitch }: Props): ReactElement {
+export function PlanTitle({ plan, onSwitch }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const plans = usePlans(plan.projectId) ?? [];
   const { choose } = useDialogs();
 
   async function switchPlan(): Promise<void> {
@@ -32,18 +33,16 @@ export function PlanTitle({ plan, plans, onSwitch }: Props): ReactElement {
 
   return (
     <View style={styles.shrink}>
-      <Floating>
-        <View style={styles.title}>
-          <IconButton label="Back" icon="back" onPress={navigation.goBack} />
-          <Text role="heading" aria-level={1} variant="strong" numberOfLines={1}>
-            {plan.name}
-          </Text>
-          {plans.length > 1 ? (
-            <IconButton label="Switch plan" icon="expand" onPress={switchPlan} />
-          ) : (
-            <View style={styles.end} />
-          )}
-        </View>
+      <Floating across>
+        <IconButton label="Back" icon="back" onPress={navigation.goBack} />
+        <Text role="heading" aria-level={1} variant="strong" numberOfLines={1}>
+          {plan.name}
+        </Text>
+        {plans.length > 1 ? (
+          <IconButton label="Switch plan" icon="expand" onPress={switchPlan} />
+        ) : (
+          <View style={styles.end} />
+        )}
       </Floating>
     </View>
   );
@@ -51,6 +50,5 @@ export function PlanTitle({ plan, plans, onSwitch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   shrink: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
-  title: { flexDirection: 'row', alignItems: 'center' },
   end: { width: 16 },
 });

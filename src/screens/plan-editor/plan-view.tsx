@@ -1,55 +1,57 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PlanCanvas, type PlanCanvasHandle } from '../../canvas/plan-canvas';
+import type { PlanCanvasHandle } from '../../canvas/plan-canvas';
 import type { Fraction } from '../../domain/coordinates';
+import type { Pin } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
-import { useFileUri } from '../../queries/held';
-import { useItemActions, usePins } from '../../queries/items';
-import { usePlanDetail } from '../../queries/plans';
-import { Button } from '../../ui/button';
-import { Floating } from '../../ui/floating';
-import { IconButton } from '../../ui/icon-button';
-import { Text } from '../../ui/text';
+import type { Units } from '../../domain/settings';
+import { useItemActions } from '../../queries/items';
+import type { Editor } from '../../sketch/editor';
+import { Floating, FloatingBar } from '../../ui/floating';
+import { ToolButton } from '../../ui/tool-button';
 import { useAttempt } from '../attempt';
-import { useAppNavigation } from '../routes';
+import { useAppNavigation, type Routes } from '../routes';
+import { PinControls } from './pin-controls';
+import { PlanSurface } from './plan-surface';
 import { PlanTitle } from './plan-title';
+import { SketchControls } from './sketch-controls';
+import { useSketchQuestions } from './sketch-questions';
 
 const MARGIN = 8;
 const BAR_HEIGHT = 48 + 2 * MARGIN;
-const ZOOM_STEP = 2;
+const TOOLS_HEIGHT = 56 + MARGIN;
 
 interface Props {
   plan: Plan;
-  plans: Plan[];
-  shownItemId?: string;
-  itemIdToPlace?: string;
-  onChange(params: { planId?: string; show?: string; place?: string }): void;
+  pins: Pin[];
+  editor: Editor;
+  units: Units;
+  params: Routes['PlanEditor'];
 }
 
-export function PlanView(props: Props): ReactElement {
-  const { plan, plans, shownItemId, itemIdToPlace, onChange } = props;
-  const { projectId, id: planId } = plan;
+export function PlanView({ plan, pins, editor, units, params }: Props): ReactElement {
+  const { projectId, planId, show, place, mode } = params;
   const navigation = useAppNavigation();
   const safe = useSafeAreaInsets();
   const canvas = useRef<PlanCanvasHandle>(null);
-  const pins = usePins(planId);
-  const pictureUri = useFileUri(plan.pictureKey);
-  const drawDetail = usePlanDetail(plan);
   const items = useItemActions();
+  const questions = useSketchQuestions(editor, units);
   const attempt = useAttempt();
+  const isSketching = mode === 'sketch';
+  const isDrawn = plan.source === 'sketch';
 
-  const shownAt = pins?.find((pin) => pin.itemId === shownItemId)?.at;
+  const shownAt = pins.find((pin) => pin.itemId === show)?.at;
   const centreOnShown = useEffectEvent(() => shownAt && canvas.current?.centreOn(shownAt));
-  useEffect(() => centreOnShown(), [shownItemId]);
+  useEffect(() => centreOnShown(), [show]);
 
   function pinAt(at: Fraction): void {
     // A second tap can arrive while the first one's screen is still opening.
     if (!navigation.isFocused()) return;
-    if (itemIdToPlace) {
+    if (place) {
       void attempt(async () => {
-        await items.place(itemIdToPlace, { planId, at });
-        onChange({ place: undefined });
+        await items.place(place, { planId, at });
+        navigation.setParams({ place: undefined });
       });
     } else {
       const { x, y } = at;
@@ -64,79 +66,73 @@ export function PlanView(props: Props): ReactElement {
     }
   }
 
-  const hint = itemIdToPlace
-    ? 'Tap the plan where this item is'
-    : pins?.length === 0 && 'Tap the plan to pin a defect';
+  const openItem = useCallback(
+    (itemId: string) => navigation.navigate('ItemEditor', { projectId, itemId }),
+    [navigation, projectId],
+  );
 
   return (
     <View style={styles.view}>
-      {pins && (
-        <PlanCanvas
-          ref={canvas}
-          sheet={plan.sheet}
-          pictureUri={pictureUri}
-          drawDetail={drawDetail}
-          pins={pins}
-          highlightedItemId={shownItemId}
-          initialFocus={shownAt}
-          insets={{ ...safe, top: safe.top + BAR_HEIGHT, bottom: safe.bottom + BAR_HEIGHT }}
-          onTap={pinAt}
-          onPinPress={(itemId) => navigation.navigate('ItemEditor', { projectId, itemId })}
-          onPinMove={(itemId, at) => attempt(() => items.place(itemId, { planId, at }))}
-        />
-      )}
+      <PlanSurface
+        ref={canvas}
+        plan={plan}
+        pins={pins}
+        editor={editor}
+        units={units}
+        isSketching={isSketching}
+        highlightedItemId={show}
+        initialFocus={shownAt}
+        // The same in both modes, so that the plan stays still when the mode changes.
+        insets={{
+          ...safe,
+          top: safe.top + BAR_HEIGHT,
+          bottom: safe.bottom + BAR_HEIGHT + (isDrawn ? TOOLS_HEIGHT : 0),
+        }}
+        onQuestion={(question) => attempt(() => questions.answer(question))}
+        onTap={pinAt}
+        onPinPress={openItem}
+        onPinMove={(itemId, at) => attempt(() => items.place(itemId, { planId, at }))}
+      />
       <View style={[styles.controls, safe]}>
-        <View style={styles.bar}>
+        <FloatingBar>
           <PlanTitle
             plan={plan}
-            plans={plans}
-            onSwitch={(planId) => onChange({ planId, show: undefined })}
+            onSwitch={(planId) => navigation.setParams({ planId, show: undefined })}
           />
-          <Floating>
-            <IconButton
-              label="Item list"
-              icon="list"
-              onPress={() => navigation.navigate('ItemList', { projectId })}
+          <Floating across>
+            <ToolButton
+              bare
+              label="Pin mode"
+              icon="pin"
+              pressed={!isSketching}
+              onPress={() => navigation.setParams({ mode: undefined })}
+            />
+            <ToolButton
+              bare
+              label="Sketch mode"
+              icon="draw"
+              pressed={isSketching}
+              onPress={() => navigation.setParams({ mode: 'sketch', place: undefined })}
             />
           </Floating>
-        </View>
-        <View style={styles.hintPlace}>
-          {hint && (
-            <Floating>
-              <View role="status" style={styles.hint}>
-                <Text>{hint}</Text>
-              </View>
-            </Floating>
-          )}
-        </View>
-        <View style={styles.bar}>
-          <Floating>
-            <View style={styles.group}>
-              <IconButton
-                label="Zoom out"
-                icon="zoomOut"
-                onPress={() => canvas.current?.zoomBy(1 / ZOOM_STEP)}
-              />
-              <IconButton label="Fit" icon="fit" onPress={() => canvas.current?.fit()} />
-              <IconButton
-                label="Zoom in"
-                icon="add"
-                onPress={() => canvas.current?.zoomBy(ZOOM_STEP)}
-              />
-            </View>
-          </Floating>
-          <Floating>
-            {itemIdToPlace ? (
-              <Button label="Cancel" tone="plain" onPress={() => onChange({ place: undefined })} />
-            ) : (
-              <IconButton
-                label="Pin the middle of the view"
-                icon="place"
-                onPress={() => canvas.current && pinAt(canvas.current.centre())}
-              />
-            )}
-          </Floating>
-        </View>
+        </FloatingBar>
+        <View style={styles.between} />
+        {isSketching ? (
+          <SketchControls
+            editor={editor}
+            canSetScale={!isDrawn}
+            onRetype={(shape) => attempt(() => questions.retype(shape))}
+            onFit={() => canvas.current?.fit()}
+          />
+        ) : (
+          <PinControls
+            canvas={canvas}
+            hasPins={pins.length > 0}
+            onPin={pinAt}
+            onList={() => navigation.navigate('ItemList', { projectId })}
+            onCancelPlacing={place ? () => navigation.setParams({ place: undefined }) : undefined}
+          />
+        )}
       </View>
     </View>
   );
@@ -145,13 +141,5 @@ export function PlanView(props: Props): ReactElement {
 const styles = StyleSheet.create({
   view: { flex: 1, overflow: 'hidden' },
   controls: { position: 'absolute', padding: MARGIN, gap: MARGIN, pointerEvents: 'box-none' },
-  bar: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: MARGIN,
-    pointerEvents: 'box-none',
-  },
-  group: { flexDirection: 'row' },
-  hintPlace: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'none' },
-  hint: { paddingHorizontal: 14, paddingVertical: 8 },
+  between: { flex: 1, pointerEvents: 'none' },
 });

@@ -55,6 +55,13 @@ export function PlanSetupScreen({ route, navigation }: ScreenProps<'PlanSetup'>)
       }
     });
 
+  const draw = (): Promise<void> =>
+    attempt(async () => {
+      setBusy(true);
+      const plan = await plans.addBlank().finally(() => setBusy(false));
+      navigation.replace('PlanEditor', { projectId, planId: plan.id, mode: 'sketch' });
+    });
+
   const { waiting, arrivals } = useArrivals();
   const ready = useIsFocused() && !busy;
   const takeArrival = useEffectEvent(() => importFrom(async () => arrivals.take()));
@@ -110,6 +117,12 @@ export function PlanSetupScreen({ route, navigation }: ScreenProps<'PlanSetup'>)
         />
       ))}
       <SectionTape>No file?</SectionTape>
+      <Row
+        label="Draw a plan"
+        detail="Rooms, doors and windows, true to size"
+        icon="draw"
+        onPress={draw}
+      />
       <Row
         label="Photograph a paper plan"
         detail="Lay it flat and fill the frame"

@@ -12,14 +12,11 @@ export function usePlanOptions(projectId: string, plans: Plan[]): (plan: Plan) =
   const attempt = useAttempt();
 
   async function rename(plan: Plan): Promise<void> {
-    const name = await prompt({
-      title: 'Rename plan',
-      label: 'Plan name',
-      initial: plan.name,
-      action: 'Save',
-      check: (text) => planNameSchema.safeParse(text).error?.issues[0]?.message,
-    });
-    if (name !== null) await actions.rename(plan.id, planNameSchema.parse(name));
+    const check = (text: string): string | undefined =>
+      planNameSchema.safeParse(text).error?.issues[0]?.message;
+    const field = { label: 'Plan name', initial: plan.name, check };
+    const [name] = (await prompt({ title: 'Rename plan', action: 'Save' }, [field])) ?? [];
+    if (name) await actions.rename(plan.id, planNameSchema.parse(name));
   }
 
   async function remove(plan: Plan): Promise<void> {

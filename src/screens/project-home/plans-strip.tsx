@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { SketchThumbnail } from '../../canvas/sketch-thumbnail';
 import type { Plan } from '../../domain/plan';
+import { useSettings } from '../../queries/settings';
+import { useShapes } from '../../queries/sketches';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
@@ -14,6 +17,17 @@ interface Props {
   plans: Plan[];
   onOpen(planId: string): void;
   onAdd(): void;
+}
+
+function PlanThumbnail({ plan }: { plan: Plan }): ReactElement {
+  const shapes = useShapes(plan.id);
+  const units = useSettings()?.units;
+  return (
+    <>
+      <StoredPicture fileKey={plan.thumbnailKey} fit="contain" />
+      {units && !!shapes?.length && <SketchThumbnail plan={plan} shapes={shapes} units={units} />}
+    </>
+  );
 }
 
 export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactElement {
@@ -33,7 +47,7 @@ export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactEle
         <View style={[styles.plan, { backgroundColor: theme.surface, borderColor: theme.rule }]}>
           <Touchable label={plan.name} onPress={() => onOpen(plan.id)}>
             <View style={styles.paper}>
-              <StoredPicture fileKey={plan.thumbnailKey} fit="contain" />
+              <PlanThumbnail plan={plan} />
             </View>
             <View style={[styles.name, { borderColor: theme.rule }]}>
               <Text variant="label" numberOfLines={2}>

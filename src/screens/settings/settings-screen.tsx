@@ -19,14 +19,21 @@ export function SettingsScreen(): ReactElement {
   const [deletions, setDeletions] = useState(0);
 
   async function askToDeleteAll(): Promise<void> {
-    const typed = await prompt({
-      title: 'Delete all data?',
-      detail: 'Every project, plan, photo and report goes for good, and so do these settings.',
-      label: 'Type DELETE to confirm',
-      action: 'Delete everything',
-      tone: 'danger',
-      check: (text) => (text.trim().toUpperCase() === 'DELETE' ? undefined : 'Type DELETE first.'),
-    });
+    const typed = await prompt(
+      {
+        title: 'Delete all data?',
+        detail: 'Every project, plan, photo and report goes for good, and so do these settings.',
+        action: 'Delete everything',
+        tone: 'danger',
+      },
+      [
+        {
+          label: 'Type DELETE to confirm',
+          check: (text) =>
+            text.trim().toUpperCase() === 'DELETE' ? undefined : 'Type DELETE first.',
+        },
+      ],
+    );
     if (typed === null) return;
     await deleteAllData();
     setDeletions(deletions + 1);

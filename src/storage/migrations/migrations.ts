@@ -2,8 +2,9 @@ import { files } from './1/files';
 import { items } from './1/items';
 import { plans } from './1/plans';
 import { projects } from './1/projects';
+import { shapes } from './1/shapes';
 
 /** The statements that lead to each format version, from 1 on. A released version never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
-  [...files, ...projects, ...plans, ...items],
+  [...files, ...projects, ...plans, ...shapes, ...items],
 ];

@@ -1,0 +1,62 @@
+import type { ReactElement, RefObject } from 'react';
+import type { PlanCanvasHandle } from '../../canvas/plan-canvas';
+import type { Fraction } from '../../domain/coordinates';
+import { Button } from '../../ui/button';
+import { Floating, FloatingBar, FloatingHint } from '../../ui/floating';
+import { IconButton } from '../../ui/icon-button';
+
+const ZOOM_STEP = 2;
+
+interface Props {
+  canvas: RefObject<PlanCanvasHandle | null>;
+  hasPins: boolean;
+  onPin(at: Fraction): void;
+  onList(): void;
+  /** Given while an item from the list waits for its spot. */
+  onCancelPlacing?(): void;
+}
+
+export function PinControls({
+  canvas,
+  hasPins,
+  onPin,
+  onList,
+  onCancelPlacing,
+}: Props): ReactElement {
+  return (
+    <>
+      {onCancelPlacing ? (
+        <FloatingHint>Tap the plan where this item is</FloatingHint>
+      ) : (
+        !hasPins && <FloatingHint>Tap the plan to pin a defect</FloatingHint>
+      )}
+      <FloatingBar>
+        <Floating across>
+          <IconButton
+            label="Zoom out"
+            icon="zoomOut"
+            onPress={() => canvas.current?.zoomBy(1 / ZOOM_STEP)}
+          />
+          <IconButton label="Fit" icon="fit" onPress={() => canvas.current?.fit()} />
+          <IconButton
+            label="Zoom in"
+            icon="add"
+            onPress={() => canvas.current?.zoomBy(ZOOM_STEP)}
+          />
+        </Floating>
+        <Floating across>
+          {onCancelPlacing ? (
+            <Button label="Cancel" tone="plain" onPress={onCancelPlacing} />
+          ) : (
+            <IconButton label="Item list" icon="list" onPress={onList} />
+          )}
+          <IconButton
+            label="Pin the middle of the view"
+            icon="place"
+            onPress={() => canvas.current && onPin(canvas.current.centre())}
+          />
+        </Floating>
+      </FloatingBar>
+    </>
+  );
+}

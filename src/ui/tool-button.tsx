@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { CORNER, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  pressed: boolean;
+  /** Shows the icon alone. */
+  bare?: boolean;
+  onPress(): void;
+}
+
+/** A mode or a tool, which stays down while it is in use. */
+export function ToolButton({ label, icon, pressed, bare, onPress }: Props): ReactElement {
+  const theme = useTheme();
+  const colour = pressed ? 'onTape' : 'ink';
+  // Phones have no pressed state, and browsers allow no selected state on a button.
+  const state = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: pressed };
+  return (
+    <Touchable
+      {...state}
+      label={label}
+      onPress={onPress}
+      style={[styles.button, !bare && styles.named, pressed && { backgroundColor: theme.tape }]}
+    >
+      <Icon name={icon} colour={colour} size={24} />
+      {!bare && (
+        <Text variant="label" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER },
+  named: { flexGrow: 1, minHeight: 56, gap: 2 },
+});
