@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Linking, Platform } from 'react-native';
-import { app, eventually, offered } from '../../test/phone/app';
+import { app, eventually, offered, picturesOnDisk } from '../../test/phone/app';
 import androidCalendar from '../../test/phone/android-calendar';
 import { otherApps } from '../../test/phone/other-apps';
 import { phoneDisk } from '../../test/phone/phone-disk';
-import { phonePickers } from '../../test/phone/phone-pickers';
+import { copyToCache, phonePickers } from '../../test/phone/phone-pickers';
 import { photoJpeg } from '../../test/support/photo-fixtures';
 import { pagesPdf } from '../../test/support/plan-fixtures';
 import { showDay } from '../domain/dates';
@@ -116,4 +116,32 @@ onAndroid('a shot taken after Android ended the app joins the item that asked fo
   await app.tap('Save', '#2 Second');
   await app.find('heading', 'Item #2');
   expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull();
+});
+
+test('a backup goes to the share sheet, and is restored on a new phone through "Open in"', async () => {
+  await app.startItem();
+  await app.fill({ Title: 'Cracked tile' });
+  await app.takePhoto(await photoJpeg());
+  await app.tap('Save');
+  await app.find('button', '#1 Cracked tile');
+  await app.tap('Back');
+  const { name, bytes } = await app.handedOver(() => app.tap('Back up'));
+  await app.text(/^Last backed up/);
+
+  await screen.unmount();
+  phoneDisk.wipe();
+  await app.launch(offered(name, bytes));
+  await app.answer('Restore');
+  await app.text('Restored 1 project');
+  await app.answer('OK');
+  await app.tap('Unit 1', 'Item list', '#1 Cracked tile');
+  await app.find('button', 'Photo 1');
+});
+
+test('a photo that a picker left in the cache is gone after the next launch', async () => {
+  await app.text('No projects yet');
+  copyToCache('ImagePicker', { name: 'left.jpg', bytes: await photoJpeg() });
+  await app.relaunch();
+  await app.text('No projects yet');
+  expect(picturesOnDisk()).toEqual([]);
 });

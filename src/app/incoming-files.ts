@@ -3,9 +3,12 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import type { PickedFile } from '../platform/pickers/types';
 import { useArrivals } from '../queries/arrivals';
+import { useBackupActions } from '../queries/backups';
 import { useDevice } from '../queries/services';
 import { useAttempt } from '../screens/attempt';
+import { useBackups } from '../screens/backup/backups';
 import type { Routes } from '../screens/routes';
+import { useDialogs } from '../ui/dialogs';
 
 /** Screens that take a file themselves. Only a browser drops photos on an item. */
 const TAKERS = ['PlanSetup', ...(Platform.OS === 'web' ? ['ItemEditor'] : [])];
@@ -20,10 +23,19 @@ export function IncomingFiles({
 }): null {
   const { incoming } = useDevice();
   const { arrivals } = useArrivals();
+  const { isBackup } = useBackupActions();
+  const { restore } = useBackups();
+  const { confirm } = useDialogs();
   const attempt = useAttempt();
 
   useEffect(() => {
-    function receive(file: PickedFile): void {
+    async function receive(file: PickedFile): Promise<void> {
+      if (await isBackup(file)) {
+        const question = { title: 'Restore this backup?', detail: file.name, action: 'Restore' };
+        if (await confirm({ ...question, tone: 'main' })) await restore(async () => file);
+        else file.release();
+        return;
+      }
       const screen = navigation.getCurrentRoute()?.name ?? '';
       // A plan is imported one at a time, so only the last of several is kept.
       if (screen !== 'ItemEditor' || !TAKERS.includes(screen)) arrivals.clear();
@@ -32,8 +44,13 @@ export function IncomingFiles({
         navigation.dispatch(StackActions.push('ChooseProject'));
       }
     }
-    return incoming.subscribe(receive, (error) => attempt(() => Promise.reject(error)));
-  }, [incoming, arrivals, attempt, navigation]);
+    // One after another, so that photos keep the order in which they were dropped.
+    let last = Promise.resolve();
+    const queue = (file: PickedFile): void => {
+      last = last.then(() => attempt(() => receive(file)));
+    };
+    return incoming.subscribe(queue, (error) => attempt(() => Promise.reject(error)));
+  }, [incoming, arrivals, attempt, navigation, isBackup, confirm, restore]);
 
   useEffect(
     () =>

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { isProblem } from '../domain/problem';
 import { Arrivals, ArrivalsContext } from '../queries/arrivals';
 import { ServicesContext } from '../queries/services';
 import { createQueryClient } from '../queries/stored';
@@ -12,15 +13,19 @@ import { tidy, type Started } from './start';
 /** Long enough for the first screen to have read what it shows. */
 const TIDY_AFTER_MS = 2000;
 
-export function RunningApp({ services, draft }: Started): ReactElement {
+export function RunningApp({
+  services,
+  draft,
+  onDamaged,
+}: Started & { onDamaged(error: unknown): void }): ReactElement {
   const [client] = useState(createQueryClient);
   const [arrivals] = useState(() => new Arrivals());
   const [initialState, setInitialState] = useState(draft ? launchState(draft) : undefined);
 
   useEffect(() => {
-    const timer = setTimeout(() => tidy(services), TIDY_AFTER_MS);
+    const timer = setTimeout(() => tidy(services).catch(onDamaged), TIDY_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [services]);
+  }, [services, onDamaged]);
 
   function backToProjects(): void {
     client.clear();
@@ -35,6 +40,7 @@ export function RunningApp({ services, draft }: Started): ReactElement {
             <Host key={index} />
           ))}
           <ErrorBoundary
+            onError={(error) => isProblem(error, 'database-damaged') && onDamaged(error)}
             onReset={backToProjects}
             fallbackRender={({ error, resetErrorBoundary }) => (
               <StoppedScreen

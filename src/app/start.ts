@@ -1,6 +1,7 @@
 import { loadAsync } from 'expo-font';
 import { nanoid } from 'nanoid';
 import type { ItemDraft } from '../domain/item';
+import { isProblem } from '../domain/problem';
 import type { TabOptions } from '../platform/database/types';
 import type { Device } from '../platform/types';
 import type { Services } from '../queries/services';
@@ -26,10 +27,19 @@ export async function start(device: Device, tab: TabOptions): Promise<Started> {
     newId: () => nanoid(),
   });
   const media = { files, images, pdf, newId: store.newId, newFileKey: store.newFileKey };
-  return { services: { device, store, media }, draft: await store.latestDraft() };
+  await device.sharing.forget().catch(() => {});
+  const draft = await store.latestDraft();
+  // With a draft, one of the copies may be a photo that Android is about to hand back.
+  if (!draft) await device.pickers.forget().catch(() => {});
+  return { services: { device, store, media }, draft };
 }
 
-/** Clears what earlier runs left. A failure loses nothing, and the next launch tries again. */
-export async function tidy({ store, device }: Services): Promise<void> {
-  await Promise.allSettled([store.sweep(), device.sharing.forget()]);
+/**
+ * Clears what earlier runs left. It rejects only if it finds the database damaged: any other
+ * failure loses nothing, and the next launch tries again.
+ */
+export async function tidy({ store }: Services): Promise<void> {
+  await store.sweep().catch((error: unknown) => {
+    if (isProblem(error, 'database-damaged')) throw error;
+  });
 }

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { calendarDaySchema, type Instant } from './dates';
 import { limitedText } from './text';
 
+export const MAX_PROJECT_NAME_CHARACTERS = 80;
 export const preparedBySchema = limitedText(100);
 
 export const projectFieldsSchema = z.object({
-  name: limitedText(80).min(1, 'Enter a name.'),
+  name: limitedText(MAX_PROJECT_NAME_CHARACTERS).min(1, 'Enter a name.'),
   address: limitedText(200),
   client: limitedText(100),
   preparedBy: preparedBySchema,
@@ -31,6 +32,7 @@ export interface ProjectSummary extends Project {
   counts: ItemCounts;
   /** The highest ever given, even if that item has been deleted. */
   lastItemNumber: number;
+  backedUpAt: Instant | null;
 }
 
 export function showCounts({ open, total }: ItemCounts): string {

@@ -18,8 +18,12 @@ async function buildScene() {
     plan: await newPlan(),
     report: await newExport(projectId),
   };
+  const goneId = await store.createProject(PROJECT);
+  await store.saveItem(newDraft(goneId, {}, { photos: saved.photos }));
+  const archive = await store.getArchive(goneId);
+  await store.deleteProject(goneId);
   await store.close();
-  return { folder, projectId, plan, otherPlan, saved, item, draft, report, unsaved };
+  return { archive, folder, projectId, plan, otherPlan, saved, item, draft, report, unsaved };
 }
 
 const SETTINGS = { units: 'ft', defaultPreparedBy: 'Site office', photoQuality: 'standard' };
@@ -53,6 +57,8 @@ const ACTIONS = {
   addExport: (s) => [s.unsaved.report],
   deleteExport: (s) => [s.report.id],
   saveSettings: () => [SETTINGS],
+  addArchive: (s) => [s.archive],
+  markBackedUp: (s) => [[s.projectId], COMPLETE.completedAt],
   deleteAllData: () => [],
   discardFiles: (s) => [[s.plan.fileKey, s.unsaved.plan.fileKey]],
   sweep: () => [],

@@ -11,7 +11,10 @@ import { changeProject } from './visits';
 export type NewExport = Omit<ReportExport, 'id' | 'createdAt'>;
 
 export async function snapshot(db: Db, projectId: string): Promise<ProjectSnapshot> {
-  const { counts, lastItemNumber, ...project } = found(await getProject(db, projectId), 'project');
+  const { counts, lastItemNumber, backedUpAt, ...project } = found(
+    await getProject(db, projectId),
+    'project',
+  );
   const plans = await listPlans(db, projectId);
   const shapes: ProjectSnapshot['shapes'] = {};
   for (const { id } of plans) shapes[id] = await listShapes(db, id);

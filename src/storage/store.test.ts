@@ -28,7 +28,13 @@ test('keeps a project with its counts, and refuses fields that break the rules',
   await expect(store.updateProject(id, { ...fields, name: '' })).rejects.toThrow('Enter a name.');
   await expect(store.updateProject('gone', fields)).rejects.toMatchObject({ kind: 'not-found' });
   expect(await store.listProjects()).toMatchObject([
-    { ...fields, id, counts: { total: 3, open: 2, complete: 1 }, lastItemNumber: 3 },
+    {
+      ...fields,
+      id,
+      counts: { total: 3, open: 2, complete: 1 },
+      lastItemNumber: 3,
+      backedUpAt: null,
+    },
   ]);
   expect(await store.getProject('gone')).toBeNull();
 });

@@ -3,6 +3,7 @@ import type { NewPlan } from '../domain/plan';
 import type { OpenDatabase, SqlConnection } from '../platform/database/types';
 import type { FileStore } from '../platform/files/types';
 import { ActionQueue } from './action-queue';
+import { addArchive, getArchive, markBackedUp } from './archive';
 import { deleteAllData } from './delete-all';
 import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
 import { deleteItem, placeItem, restoreItemStatus, saveItem, setItemStatus } from './item-changes';
@@ -98,6 +99,10 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     listExports: reads(listExports),
     addExport: (report: NewExport) => writes(addExport)(report).catch(discarding([report.fileKey])),
     deleteExport: writes(deleteExport),
+
+    getArchive: reads(getArchive),
+    addArchive: writes(addArchive),
+    markBackedUp: writes(markBackedUp),
 
     getSettings: reads(getSettings),
     saveSettings: writes(saveSettings),

@@ -20,7 +20,10 @@ export interface Tables {
   files: { key: FileKey; referenceCount: number; isVerified: 0 | 1 };
   foundFiles: { fileKey: FileKey };
   settings: Settings & { id: 1 };
-  projects: Omit<Project, 'inspectionDate' | 'preparedBy'> & { lastItemNumber: Generated<number> };
+  projects: Omit<Project, 'inspectionDate' | 'preparedBy'> & {
+    lastItemNumber: Generated<number>;
+    backedUpAt: Generated<Instant | null>;
+  };
   visits: {
     id: string;
     projectId: string;

@@ -9,7 +9,7 @@ export interface Wording {
 
 /** Shows a dialog, and resolves with its answer, or null if cancelled, once it has closed. */
 export type ShowDialog = <Answer>(
-  wording: Wording,
+  wording: Wording & { /** Back and a tap outside do not close it. */ isFirm?: boolean },
   controls: (answer: (value: Answer | null) => void) => ReactNode,
 ) => Promise<Answer | null>;
 
@@ -50,7 +50,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
         }
 
         Keyboard.dismiss();
-        const cancel = (): void => answer(null);
+        const cancel = (): void => (wording.isFirm ? undefined : answer(null));
         const dialog = { ...wording, key, controls: controls(answer), closing: false };
         setQueue((dialogs) => [...dialogs, { ...dialog, cancel, finish }]);
       }),

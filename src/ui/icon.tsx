@@ -43,6 +43,8 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ComponentType, ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { useTheme, type Colour } from './theme';
@@ -83,6 +85,8 @@ const ICONS = {
   upload: FileUp,
   warning: TriangleAlert,
   zoomOut: Minus,
+  backUp: Archive,
+  restore: ArchiveRestore,
   wall: BrickWall,
   room: Square,
   door: DoorOpen,

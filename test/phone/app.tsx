@@ -10,7 +10,7 @@ import { phoneDisk } from './phone-disk';
 import { phonePickers } from './phone-pickers';
 import { tapPlan } from './touch';
 
-const PATIENCE = { timeout: 20_000, interval: 20 };
+const PATIENCE = { timeout: 20_000, interval: 100 };
 
 export const eventually = (check: () => unknown) => waitFor(check, PATIENCE);
 

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, Paths } from 'expo-file-system';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -67,6 +68,13 @@ export const pickers: Pickers = {
   async recoverPhotos() {
     const result = await getPendingResultAsync();
     return result && 'assets' in result ? photosOf(result) : [];
+  },
+
+  async forget() {
+    for (const name of ['ImagePicker', 'DocumentPicker']) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
   },
 
   openSystemSettings: () => Linking.openSettings(),

@@ -45,5 +45,6 @@ export const pickers: Pickers = {
   },
 
   recoverPhotos: async () => [],
+  forget: async () => {},
   openSystemSettings: null,
 };

@@ -18,6 +18,8 @@ export interface Pickers {
   takePhoto(): Promise<PickedFile | null>;
   /** Android can end the app while a picker is open. This gives what was picked, once. */
   recoverPhotos(): Promise<PickedFile[]>;
+  /** Deletes the copies that the pickers left when the app was ended. */
+  forget(): Promise<void>;
   /** Null in a browser, which has no link to its settings. */
   openSystemSettings: (() => Promise<void>) | null;
 }

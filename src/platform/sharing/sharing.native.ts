@@ -9,7 +9,7 @@ const copiesFolder = (): Directory => new Directory(Paths.cache, 'outgoing');
 
 export function createSharing(files: FileStore): Sharing {
   /** Other apps see a file's own name, and a stored file is named by its key. */
-  async function namedCopy({ key, name }: OutgoingFile): Promise<File> {
+  async function namedCopy({ key, name, isTemporary }: OutgoingFile): Promise<File> {
     const stored = await files.open(key);
     const folder = new Directory(copiesFolder(), key);
     // Joining would leave brackets unescaped, and Android then throws on the address.
@@ -19,7 +19,8 @@ export function createSharing(files: FileStore): Sharing {
       if (copy.exists && copy.size === stored.sizeBytes) return copy;
       await noticingFullDisk(() => {
         folder.create({ intermediates: true, idempotent: true });
-        return new File(stored.uri).copy(copy, { overwrite: true });
+        // A backup can be as large as the free space, so it is not held twice.
+        return new File(stored.uri)[isTemporary ? 'move' : 'copy'](copy, { overwrite: true });
       });
       return copy;
     } catch (error) {

@@ -1,3 +1,4 @@
+import type { FileKey } from '../../domain/file-key';
 import type { FileStore } from '../files/types';
 import type { OutgoingFile, Sharing } from './types';
 
@@ -15,6 +16,7 @@ async function offerToApps(file: File): Promise<boolean> {
 export function createSharing(files: FileStore): Sharing {
   // Safari reads a download's address some time after the click, so it stays valid until `forget`.
   const downloadUrls: string[] = [];
+  const temporaryKeys: FileKey[] = [];
 
   async function named({ key, name, mimeType }: OutgoingFile): Promise<File> {
     const stored = await files.open(key);
@@ -35,12 +37,14 @@ export function createSharing(files: FileStore): Sharing {
 
   return {
     async share(outgoing) {
+      if (outgoing.isTemporary) temporaryKeys.push(outgoing.key);
       const file = await named(outgoing);
       if (!(await offerToApps(file))) download(file);
     },
     preview: null,
     async forget() {
       for (const url of downloadUrls.splice(0)) URL.revokeObjectURL(url);
+      await files.remove(temporaryKeys.splice(0));
     },
   };
 }

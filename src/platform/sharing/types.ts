@@ -5,6 +5,8 @@ export interface OutgoingFile {
   /** What the receiver sees, with its extension. It must be safe as a file name. */
   name: string;
   mimeType: string;
+  /** No row names it, so it goes when the copies do. */
+  isTemporary?: boolean;
 }
 
 export interface Sharing {

@@ -9,7 +9,7 @@ export function EditProjectScreen({ route, navigation }: ScreenProps<'EditProjec
   const { update } = useProjectActions();
 
   if (!project) return <Absent what="project" found={project} />;
-  const { id, counts, lastItemNumber, createdAt, updatedAt, ...fields } = project;
+  const { id, counts, lastItemNumber, backedUpAt, createdAt, updatedAt, ...fields } = project;
   return (
     <ProjectForm
       title="Edit project"

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { showDayOf } from '../../domain/dates';
+import type { ProjectSummary } from '../../domain/project';
 import { usePlans } from '../../queries/plans';
 import { useProject } from '../../queries/projects';
 import { Button } from '../../ui/button';
@@ -6,14 +8,21 @@ import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionTape } from '../../ui/tape';
 import { Absent } from '../absent';
+import { useBackups } from '../backup/backups';
 import type { ScreenProps } from '../routes';
 import { PlansStrip } from './plans-strip';
 import { ProjectHeader } from './project-header';
+
+function backupState({ backedUpAt, updatedAt }: ProjectSummary): string {
+  if (!backedUpAt) return 'Never backed up';
+  return `Last backed up ${showDayOf(backedUpAt)}${updatedAt > backedUpAt ? ', and changed since' : ''}`;
+}
 
 export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHome'>): ReactElement {
   const { projectId } = route.params;
   const project = useProject(projectId);
   const plans = usePlans(projectId);
+  const { backUp } = useBackups();
 
   if (!project || !plans) return <Absent what="project" found={project ? undefined : project} />;
 
@@ -51,6 +60,12 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
         label="Edit project"
         icon="edit"
         onPress={() => navigation.navigate('EditProject', { projectId })}
+      />
+      <Row
+        label="Back up"
+        detail={backupState(project)}
+        icon="backUp"
+        onPress={() => backUp(projectId)}
       />
     </Screen>
   );

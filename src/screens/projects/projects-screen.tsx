@@ -4,6 +4,7 @@ import type { ProjectSummary } from '../../domain/project';
 import { findProjects, type ProjectOrder } from '../../domain/project-list';
 import { countOf } from '../../domain/text';
 import { useProjectActions, useProjects } from '../../queries/projects';
+import { useDevice } from '../../queries/services';
 import { Button } from '../../ui/button';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { useDialogs } from '../../ui/dialogs';
@@ -14,6 +15,7 @@ import { SearchField } from '../../ui/search-field';
 import { Stack } from '../../ui/stack';
 import { SwipeToDelete } from '../../ui/swipe-to-delete';
 import { useAttempt } from '../attempt';
+import { useBackups } from '../backup/backups';
 import { useAppNavigation } from '../routes';
 import { ProjectRow } from './project-row';
 import { UpdateNotice } from './update-notice';
@@ -23,9 +25,18 @@ export function ProjectsScreen(): ReactElement {
   const projects = useProjects();
   const { remove } = useProjectActions();
   const { choose, confirm } = useDialogs();
+  const { pickers } = useDevice();
+  const { restore } = useBackups();
   const attempt = useAttempt();
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<ProjectOrder>('updated');
+
+  const hasProjects = !!projects?.length;
+  const restoring = {
+    label: 'Restore a backup',
+    icon: 'restore',
+    onPress: () => restore(pickers.pickFile),
+  } as const;
 
   async function askToDelete({ id, name, counts }: ProjectSummary): Promise<void> {
     const sure = await confirm({
@@ -50,6 +61,7 @@ export function ProjectsScreen(): ReactElement {
       tab
       fixed
       title="Projects"
+      actions={hasProjects && <IconButton {...restoring} colour="accent" />}
       footer={
         <Button
           label="New project"
@@ -65,9 +77,11 @@ export function ProjectsScreen(): ReactElement {
           icon="plan"
           title="No projects yet"
           detail="Start one for each property. Pin its defects on the plan, add photos and send a PDF report."
-        />
+        >
+          <Button {...restoring} tone="plain" />
+        </EmptyState>
       )}
-      {!!projects?.length && (
+      {projects && hasProjects && (
         <>
           <Stack padded gap={4}>
             <SearchField label="Search projects" value={search} onChange={setSearch} />

@@ -8,6 +8,7 @@ import { Stack } from '../../ui/stack';
 import { SectionTape } from '../../ui/tape';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../attempt';
+import { useBackups } from '../backup/backups';
 import { SettingsForm } from './settings-form';
 
 export function SettingsScreen(): ReactElement {
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
   const storageIsKept = useStorageIsKept();
   const { deleteAllData } = useSettingsActions();
   const { prompt, tell } = useDialogs();
+  const { backUp } = useBackups();
   const attempt = useAttempt();
   const [deletions, setDeletions] = useState(0);
 
@@ -46,15 +48,17 @@ export function SettingsScreen(): ReactElement {
       <SectionTape>Your data</SectionTape>
       <Stack padded>
         <Text colour="faint">
-          Everything is kept on this device. It leaves only in what you choose to share.
+          Everything is kept on this device. Back it all up to one zip file, and keep that somewhere
+          else.
         </Text>
         {!storageIsKept && (
           <Notice
             warning
             message="This browser may clear the app’s data when the device is short of space."
-            detail="Installing the app from the browser’s menu usually stops that."
+            detail="Installing the app from the browser’s menu usually stops that. Back up often."
           />
         )}
+        <Button label="Back up" icon="backUp" onPress={() => backUp(null)} />
         <Button
           label="Delete all data"
           icon="delete"

@@ -16,7 +16,8 @@ export const projects = [
     notes text not null,
     lastItemNumber integer not null default 0 check (lastItemNumber >= 0),
     createdAt text not null,
-    updatedAt text not null
+    updatedAt text not null,
+    backedUpAt text
   ) strict`,
 
   `create table visits (

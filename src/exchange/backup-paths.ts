@@ -1,0 +1,63 @@
+import type { FileKey } from '../domain/file-key';
+import { safeFileName } from '../domain/file-name';
+import { foldName } from '../domain/text';
+import type { Archive } from '../storage/archive';
+import { filesOf } from './manifest';
+
+const extensionOf = (key: FileKey): string => key.slice(key.lastIndexOf('.') + 1);
+
+/**
+ * Names that a person can find a photo by, such as `Unit 3/Photos/12.1 - Cracked tile.jpg`.
+ * Files that only the app needs go in a folder of their own.
+ */
+export function backupPaths(archive: Archive): Map<FileKey, string> {
+  const paths = new Map<FileKey, string>();
+  const taken = new Set(['app files']);
+
+  /** Windows and macOS ignore case, so names must differ in more than that. */
+  function unused(make: (suffix: string) => string): string {
+    for (let copy = 1; ; copy++) {
+      const name = make(copy === 1 ? '' : String(copy));
+      if (taken.has(foldName(name))) continue;
+      taken.add(foldName(name));
+      return name;
+    }
+  }
+
+  for (const {
+    projects = [],
+    itemRecords = [],
+    photos = [],
+    planRevisions = [],
+    reportExports = [],
+  } of archive.projects) {
+    const folder = unused((suffix) =>
+      safeFileName([String(projects[0]?.name), suffix], '').slice(0, -1),
+    );
+    const place = (key: unknown, kind: string, parts: unknown[]): void => {
+      if (typeof key !== 'string' || paths.has(key)) return;
+      // Short enough that Windows can unpack the whole path.
+      const words = parts.map((part) => [...String(part)].slice(0, 50).join(''));
+      paths.set(
+        key,
+        unused(
+          (suffix) => `${folder}/${kind}/${safeFileName([...words, suffix], extensionOf(key))}`,
+        ),
+      );
+    };
+
+    const records = new Map(
+      itemRecords.map((record) => [`${record.itemId} ${record.visitId}`, record]),
+    );
+    for (const { itemId, visitId, fileKey, sortOrder, takenAt } of photos) {
+      const { number, title } = records.get(`${itemId} ${visitId}`)!;
+      const day = takenAt ? String(takenAt).slice(0, 10) : '';
+      place(fileKey, 'Photos', [`${number}.${Number(sortOrder) + 1}`, title, day]);
+    }
+    for (const { fileKey, name } of planRevisions) place(fileKey, 'Plans', [name]);
+    for (const { fileKey, createdAt } of reportExports)
+      place(fileKey, 'Reports', [String(createdAt).slice(0, 10)]);
+  }
+  for (const key of filesOf(archive)) if (!paths.has(key)) paths.set(key, `App files/${key}`);
+  return paths;
+}

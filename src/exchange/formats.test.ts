@@ -1,0 +1,40 @@
+import { unzipSync } from 'fflate';
+import fs from 'node:fs';
+import { dirname, join } from 'node:path';
+import { contentsOf } from '../../test/support/full-store';
+import { sourceOf } from '../../test/support/byte-source';
+import { tempFolder, testStore } from '../../test/support/test-store';
+import { MIGRATIONS } from '../storage/migrations/migrations';
+import { restoreBackup } from './restore-backup';
+
+describe.each(MIGRATIONS.map((_, index) => index + 1))(
+  'what format version %i stored',
+  (version) => {
+    const read = (name) => fs.readFileSync(join('test/formats', String(version), name));
+    const contents = () => JSON.parse(read('contents.json').toString());
+
+    test('opens whole, draft included, and loses no file to the sweep', async () => {
+      const folder = tempFolder();
+      for (const [path, bytes] of Object.entries(unzipSync(read('data-folder.zip')))) {
+        fs.mkdirSync(dirname(join(folder, path)), { recursive: true });
+        fs.writeFileSync(join(folder, path), bytes);
+      }
+      const kit = await testStore(folder);
+      const before = await kit.files.list();
+      await kit.store.sweep();
+
+      expect(await contentsOf(kit)).toMatchObject(contents());
+      expect(await kit.store.latestDraft()).toMatchObject({
+        fields: { title: 'Half writ' },
+        photos: [{}],
+      });
+      expect(await kit.files.list()).toEqual(before);
+    });
+
+    test('is restored whole from its backup', async () => {
+      const kit = await testStore();
+      await restoreBackup(kit, sourceOf(read('backup.zip')));
+      expect(await contentsOf(kit)).toMatchObject(contents());
+    });
+  },
+);

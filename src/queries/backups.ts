@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import type { Restored } from '../exchange/restore-backup';
+import type { Watcher, WrittenBackup } from '../exchange/write-backup';
+import type { PickedFile } from '../platform/pickers/types';
+import type { OutgoingFile } from '../platform/sharing/types';
+import type { Device } from '../platform/types';
+import { useServices } from './services';
+import { useChange } from './stored';
+
+const ZIP = { mimeType: 'application/zip', isTemporary: true };
+
+interface BackupActions {
+  /** One project, or with null everything. */
+  write(projectId: string | null, watcher: Watcher): Promise<WrittenBackup>;
+  share(backup: WrittenBackup): Promise<void>;
+  isBackup(file: PickedFile): Promise<boolean>;
+  restore(file: PickedFile, watcher: Watcher): Promise<Restored>;
+}
+
+export function useBackupActions(): BackupActions {
+  const { store, device } = useServices();
+  const change = useChange();
+  return useMemo(() => {
+    const { files, sharing } = device;
+    return {
+      async write(projectId, watcher) {
+        const { writeBackup } = await import('./backup-engine');
+        return writeBackup({ store, files, now: new Date() }, projectId, watcher);
+      },
+      async share({ key, name, projectIds, createdAt }) {
+        await sharing.share({ ...ZIP, key, name });
+        await change(() => store.markBackedUp(projectIds, createdAt));
+      },
+      isBackup: async (file) => (await import('./backup-engine')).isBackup(file),
+      async restore(file, watcher) {
+        const { restoreBackup } = await import('./backup-engine');
+        return change(() => restoreBackup({ store, files }, file, watcher));
+      },
+    };
+  }, [store, device, change]);
+}
+
+export async function rescueFiles(device: Device, watcher: Watcher): Promise<OutgoingFile> {
+  const { writeRescue } = await import('./backup-engine');
+  return { ...ZIP, key: await writeRescue(device, watcher), name: 'Defect Checklist files.zip' };
+}
