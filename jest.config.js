@@ -1,7 +1,7 @@
 /** Packages that ship only ES modules, which Jest must compile to load. */
 const esModules = [
   'image-dimensions',
-  'kysely',
+  'hucre', 'kysely',
   'nanoid',
   '@libpdf',
   '@noble',

@@ -23,6 +23,8 @@ const config = {
     ItemEditor: { path: `${project}/items/:itemId`, parse: { x: Number, y: Number } },
     PhotoViewer: `${project}/items/:itemId/photos/:photoId`,
     Report: `${project}/report`,
+    ReadyReports: `${project}/report/ready`,
+    Sign: `${project}/report/sign`,
     ReportViewer: `${project}/report/:fileKey`,
   },
 } satisfies { screens: Record<keyof Routes, unknown> };
@@ -35,13 +37,16 @@ interface Place {
 /** A screen with those that lead to it, so that Back works after a launch or a reload. */
 function stackTo(place: Place): Place[] {
   const { projectId, itemId, planId } = (place.params ?? {}) as Partial<Routes['ItemEditor']>;
+  const report = { name: 'Report', params: { projectId } };
   const parents: Partial<Record<string, Place>> = {
     ProjectHome: { name: 'Tabs' },
     ItemEditor: planId
       ? { name: 'PlanEditor', params: { projectId, planId } }
       : { name: 'ItemList', params: { projectId } },
     PhotoViewer: { name: 'ItemEditor', params: { projectId, itemId } },
-    ReportViewer: { name: 'Report', params: { projectId } },
+    ReportViewer: report,
+    ReadyReports: report,
+    Sign: report,
   };
   if (place.name === 'Tabs') return [place];
   const home = projectId ? { name: 'ProjectHome', params: { projectId } } : { name: 'Tabs' };

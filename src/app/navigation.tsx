@@ -17,8 +17,10 @@ import { EditProjectScreen } from '../screens/project-form/edit-project-screen';
 import { NewProjectScreen } from '../screens/project-form/new-project-screen';
 import { ProjectHomeScreen } from '../screens/project-home/project-home-screen';
 import { ChooseProjectScreen } from '../screens/projects/choose-project-screen';
+import { ReadyReportsScreen } from '../screens/report/ready-reports-screen';
 import { ReportScreen } from '../screens/report/report-screen';
 import { ReportViewerScreen } from '../screens/report/report-viewer-screen';
+import { SignScreen } from '../screens/report/sign-screen';
 import type { Routes } from '../screens/routes';
 import { useTheme } from '../ui/theme';
 import { linking } from './addresses';
@@ -27,7 +29,7 @@ import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** A sideways drag on these screens pans a picture, and must not also go back. */
+/** A sideways drag on these screens pans or draws, and must not also go back. */
 const PANNING = { gestureEnabled: false };
 
 export function Navigation({ initialState }: { initialState?: InitialState }): ReactElement {
@@ -67,6 +69,8 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
         />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PANNING} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="ReadyReports" component={ReadyReportsScreen} />
+        <Stack.Screen name="Sign" component={SignScreen} options={PANNING} />
         <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
       </Stack.Navigator>
       {ready && <IncomingFiles navigation={container} />}

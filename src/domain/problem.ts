@@ -32,9 +32,14 @@ export function storageFull(): Problem {
   );
 }
 
+/** The user chose to stop, so there is nothing to tell them. */
+export function cancelled(): Problem {
+  return new Problem('cancelled', 'Cancelled');
+}
+
 /** Hermes's AbortSignal has no `throwIfAborted`. */
 export function stopIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Problem('cancelled', 'Cancelled');
+  if (signal?.aborted) throw cancelled();
 }
 
 export function databaseDamaged(): Problem {

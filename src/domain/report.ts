@@ -6,8 +6,8 @@ import type { Item } from './item';
 import type { Plan } from './plan';
 import type { ItemCounts, Project } from './project';
 import { reportChoiceSchema } from './report-choice';
-import type { Units } from './settings';
 import type { Shape } from './shape';
+import { settingsSchema, type Units } from './settings';
 import type { Signature } from './signature';
 import { limitedText } from './text';
 
@@ -15,7 +15,7 @@ export const reportOptionsSchema = reportChoiceSchema.extend({
   title: limitedText(120).min(1, 'Enter a title.'),
   photoSize: z.enum(['small', 'large']),
   order: z.enum(['number', 'trade', 'room']),
-  paper: z.enum(['a4', 'letter']),
+  paper: settingsSchema.shape.paper,
 });
 
 export type ReportOptions = z.infer<typeof reportOptionsSchema>;
@@ -37,6 +37,8 @@ export interface ReportExport {
   projectId: string;
   fileKey: FileKey;
   fileName: string;
+  /** Such as "Painter report". Empty for a report that is the only one of its kind. */
+  label: string;
   sizeBytes: number;
   itemCount: number;
   includedComplete: boolean;

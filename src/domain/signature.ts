@@ -17,3 +17,23 @@ export interface Signature extends SignatureFields {
   id: string;
   signedOn: CalendarDay;
 }
+
+/** The points that a finger passed through, in the pad's units. */
+export type Stroke = readonly { x: number; y: number }[];
+
+function spell(x: number, y: number): string {
+  const within = (value: number, max: number): string =>
+    Math.min(max, Math.max(0, value)).toFixed(1);
+  return `${within(x, SIGNATURE_PAD.width)} ${within(y, SIGNATURE_PAD.height)}`;
+}
+
+/** Curves through the middles between points, which hides how coarsely a screen samples a finger. */
+export function pathOfStroke(stroke: Stroke): string {
+  const steps = stroke.map(({ x, y }, index) => {
+    const start = index === 0 ? `M${spell(x, y)}` : '';
+    const next = stroke[index + 1];
+    if (!next) return `${start}L${spell(x, y)}`;
+    return `${start}Q${spell(x, y)} ${spell((x + next.x) / 2, (y + next.y) / 2)}`;
+  });
+  return steps.join('');
+}

@@ -1,67 +1,84 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { calendarDayOf } from '../domain/dates';
 import type { FileKey } from '../domain/file-key';
-import { safeFileName } from '../domain/file-name';
-import { Problem } from '../domain/problem';
-import type { ReportExport, ReportOptions } from '../domain/report';
+import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/report';
+import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
 import type { PdfDocument } from '../platform/pdf/types';
 import { useHeld, type Held } from './held';
+import {
+  BYTES_PER_MEGABYTE,
+  writeList,
+  writeReports,
+  type ReportRequest,
+  type WrittenReport,
+} from './report-writing';
 import { useServices } from './services';
-import { useChange, useDeletion, useStored } from './stored';
+import { useChange, useDeletion, useStored, useWhileSeen } from './stored';
 
 export function useExports(projectId: string): ReportExport[] | undefined {
   return useStored(['exports', projectId], (store) => store.listExports(projectId));
 }
 
-/** A finished PDF that is not yet listed as an export. */
-export type WrittenReport = Omit<ReportExport, 'id' | 'createdAt'>;
+export function useSnapshot(projectId: string): ProjectSnapshot | undefined {
+  return useStored(['snapshot', projectId], (store) => store.snapshot(projectId));
+}
 
-export interface ReportWatcher {
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
-  /** Whether to go on, although no font has these characters. */
-  acceptUnprintable(characters: string[]): Promise<boolean>;
+export interface Estimate {
+  sizeBytes: number;
+  /** How many parts it would take to email. 1 if it fits whole. */
+  partCount: number;
+}
+
+/** Undefined until it is known. A report can be made without it. */
+export function useEstimate(
+  snapshot: ProjectSnapshot,
+  options: ReportOptions,
+  limitMegabytes: number,
+): Estimate | undefined {
+  const { files, fonts } = useServices().device;
+  return useQuery({
+    queryKey: [
+      'estimate',
+      snapshot.project.id,
+      snapshot.project.updatedAt,
+      { ...options, title: '' },
+      limitMegabytes,
+    ],
+    queryFn: async () => {
+      const { estimateReport } = await import('./report-engine');
+      const job = {
+        files,
+        fonts,
+        now: new Date(),
+        limitBytes: limitMegabytes * BYTES_PER_MEGABYTE,
+      };
+      const { sizeBytes, parts } = await estimateReport(snapshot, options, job);
+      return { sizeBytes, partCount: Math.max(1, parts.length) };
+    },
+    staleTime: 'static',
+    placeholderData: keepPreviousData,
+    enabled: useWhileSeen(),
+    throwOnError: false,
+  }).data;
 }
 
 interface ReportActions {
-  write(options: ReportOptions, watcher: ReportWatcher): Promise<WrittenReport>;
-  keep(report: WrittenReport): Promise<unknown>;
+  write(request: Omit<ReportRequest, 'projectId'>): Promise<WrittenReport[]>;
+  writeList(options: ReportOptions, format: SpreadsheetFormat): Promise<WrittenReport>;
+  /** Lists them as exports. */
+  keep(reports: WrittenReport[]): Promise<ReportExport[]>;
   removeExport(id: string): Promise<void>;
 }
 
 export function useReportActions(projectId: string): ReportActions {
-  const { store, device } = useServices();
-  const { files, fonts } = device;
+  const services = useServices();
   const change = useChange();
   const deletion = useDeletion();
-
   return {
-    async write(options, { signal, onProgress, acceptUnprintable }) {
-      const [{ writeReport, findUnprintable }, snapshot] = await Promise.all([
-        import('./report-engine'),
-        store.snapshot(projectId),
-      ]);
-      const unprintable = await findUnprintable(snapshot, options, fonts);
-      if (unprintable.length > 0 && !(await acceptUnprintable(unprintable))) {
-        throw new Problem('cancelled', 'Cancelled');
-      }
-
-      const now = new Date();
-      const fileKey = store.newFileKey('pdf');
-      const output = await files.create(fileKey);
-      const tools = { files, fonts, output, now, signal, onProgress };
-      const { itemCount, sizeBytes } = await writeReport(snapshot, options, tools);
-      return {
-        projectId,
-        fileKey,
-        fileName: safeFileName([snapshot.project.name, calendarDayOf(now)], 'pdf'),
-        sizeBytes,
-        itemCount,
-        includedComplete: options.includeComplete,
-      };
-    },
-    keep: (report) => change(() => store.addExport(report)),
-    removeExport: (id) => deletion(() => store.deleteExport(id)),
+    write: (request) => writeReports(services, { ...request, projectId }),
+    writeList: (options, format) => writeList(services, projectId, options, format),
+    keep: (reports) => change((store) => Promise.all(reports.map(store.addExport))),
+    removeExport: (id) => deletion((store) => store.deleteExport(id)),
   };
 }
 

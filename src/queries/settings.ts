@@ -16,7 +16,7 @@ export function useStorageIsKept(): boolean {
 }
 
 interface SettingsActions {
-  save(settings: Settings): Promise<void>;
+  save(changes: Partial<Settings>): Promise<void>;
   deleteAllData(): Promise<void>;
 }
 
@@ -24,7 +24,7 @@ export function useSettingsActions(): SettingsActions {
   const change = useChange();
   const deletion = useDeletion();
   return {
-    save: (settings) => change((store) => store.saveSettings(settings)),
+    save: (changes) => change((store) => store.saveSettings(changes)),
     deleteAllData: () => deletion((store) => store.deleteAllData()),
   };
 }

@@ -27,6 +27,9 @@ export type Routes = {
   };
   PhotoViewer: InProject & { itemId: string; photoId: string };
   Report: InProject;
+  /** `ids` are those of exports, joined by commas. */
+  ReadyReports: InProject & { ids: string };
+  Sign: InProject;
   ReportViewer: InProject & { fileKey: string; fileName: string };
 };
 

@@ -16,9 +16,10 @@ export const PROJECT_TABLES = {
   itemRecords: OF_VISITS,
   photos: 'itemId in (select id from items where projectId = ?)',
   reportExports: 'projectId = ?',
+  signatures: OF_VISITS,
 } satisfies Partial<Record<keyof Tables, string>>;
 
-export const APP_TABLES = ['settings'] as const satisfies (keyof Tables)[];
+export const APP_TABLES = ['settings', 'logos'] as const satisfies (keyof Tables)[];
 
 export type Rows = Record<string, SqlRow[]>;
 

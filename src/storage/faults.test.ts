@@ -2,6 +2,8 @@ import { allRows, copyOfData, failAt, faultyStore, reopenSound } from '../../tes
 import { aShape } from '../../test/support/shapes';
 import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
 
+const SIGNATURE = { name: 'Site office', path: 'M1 1L9 9' };
+
 async function buildScene() {
   const { store, folder, newPlan, newPhoto, newDraft, newExport } = await testStore();
   const projectId = await store.createProject(PROJECT);
@@ -13,7 +15,12 @@ async function buildScene() {
   const draft = newDraft(projectId, {}, { placement, photos: [await newPhoto()] });
   await store.saveDraft(draft);
   const report = await store.addExport(await newExport(projectId));
+  await store.addSignature(projectId, SIGNATURE);
+  const [signature] = await store.listSignatures(projectId);
+  const newLogo = async () => ({ fileKey: (await newPhoto()).fileKey, widthPx: 4, heightPx: 3 });
+  await store.setLogo(await newLogo());
   const unsaved = {
+    logo: await newLogo(),
     photos: [await newPhoto()],
     plan: await newPlan(),
     report: await newExport(projectId),
@@ -23,7 +30,7 @@ async function buildScene() {
   const archive = await store.getArchive(goneId);
   await store.deleteProject(goneId);
   await store.close();
-  return { archive, folder, projectId, plan, otherPlan, saved, item, draft, report, unsaved };
+  return { archive, folder, projectId, plan, otherPlan, saved, item, draft, report, signature, unsaved };
 }
 
 const SETTINGS = { units: 'ft', defaultPreparedBy: 'Site office', photoQuality: 'standard' };
@@ -59,6 +66,9 @@ const ACTIONS = {
   saveSettings: () => [SETTINGS],
   addArchive: (s) => [s.archive],
   markBackedUp: (s) => [[s.projectId], COMPLETE.completedAt],
+  setLogo: (s) => [s.unsaved.logo],
+  addSignature: (s) => [s.projectId, SIGNATURE],
+  deleteSignature: (s) => [s.projectId, s.signature.id],
   deleteAllData: () => [],
   discardFiles: (s) => [[s.plan.fileKey, s.unsaved.plan.fileKey]],
   sweep: () => [],

@@ -1,10 +1,12 @@
 import type { ProjectSnapshot, ReportExport } from '../domain/report';
 import { allItems } from './item-queries';
+import { getLogo } from './logo';
 import { listPlans } from './plans';
 import { getProject } from './projects';
 import { found } from './refusals';
 import { getSettings } from './settings';
 import { listShapes } from './sketches';
+import { listSignatures } from './signatures';
 import type { Change, Db } from './tables';
 import { changeProject } from './visits';
 
@@ -18,22 +20,32 @@ export async function snapshot(db: Db, projectId: string): Promise<ProjectSnapsh
   const plans = await listPlans(db, projectId);
   const shapes: ProjectSnapshot['shapes'] = {};
   for (const { id } of plans) shapes[id] = await listShapes(db, id);
+  const settings = await getSettings(db);
   return {
     project,
     plans,
     shapes,
     items: await allItems(db, projectId),
-    units: (await getSettings(db)).units,
-    company: { details: '', logo: null },
-    signatures: [],
+    units: settings.units,
+    company: { details: settings.companyDetails, logo: await getLogo(db) },
+    signatures: await listSignatures(db, projectId),
   };
 }
 
 export async function addExport(change: Change, report: NewExport): Promise<ReportExport> {
-  const { projectId, fileKey, fileName, sizeBytes, itemCount, includedComplete } = report;
+  const { projectId, fileKey, fileName, label, sizeBytes, itemCount, includedComplete } = report;
   await changeProject(change, projectId);
   const id = change.newId();
-  const row = { id, projectId, fileKey, fileName, sizeBytes, itemCount, createdAt: change.now };
+  const row = {
+    id,
+    projectId,
+    fileKey,
+    fileName,
+    label,
+    sizeBytes,
+    itemCount,
+    createdAt: change.now,
+  };
   await change.db
     .insertInto('reportExports')
     .values({ ...row, includedComplete: includedComplete ? 1 : 0 })

@@ -1,3 +1,4 @@
+import type { Logo } from '../domain/company';
 import type { FileKey, NewFileKey } from '../domain/file-key';
 import type { NewPlan } from '../domain/plan';
 import type { OpenDatabase, SqlConnection } from '../platform/database/types';
@@ -9,6 +10,7 @@ import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
 import { deleteItem, placeItem, restoreItemStatus, saveItem, setItemStatus } from './item-changes';
 import { getItem, listItems, listPins, listTrades } from './item-queries';
 import { kyselyOn } from './kysely-driver';
+import { getLogo, setLogo } from './logo';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations/migrations';
 import {
@@ -24,6 +26,7 @@ import { createProject, deleteProject, getProject, listProjects, updateProject }
 import { addExport, deleteExport, listExports, snapshot, type NewExport } from './reports';
 import { getSettings, saveSettings } from './settings';
 import { changeSketch, listShapes } from './sketches';
+import { addSignature, deleteSignature, listSignatures } from './signatures';
 import { sweep } from './sweep';
 import type { Change, Db } from './tables';
 
@@ -99,6 +102,9 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     listExports: reads(listExports),
     addExport: (report: NewExport) => writes(addExport)(report).catch(discarding([report.fileKey])),
     deleteExport: writes(deleteExport),
+    listSignatures: reads(listSignatures),
+    addSignature: writes(addSignature),
+    deleteSignature: writes(deleteSignature),
 
     getArchive: reads(getArchive),
     addArchive: writes(addArchive),
@@ -106,6 +112,9 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
 
     getSettings: reads(getSettings),
     saveSettings: writes(saveSettings),
+    getLogo: reads(getLogo),
+    setLogo: (logo: Logo | null) =>
+      writes(setLogo)(logo).catch(discarding(logo ? [logo.fileKey] : [])),
     deleteAllData: () => deleteAllData(queue, files),
 
     newId,

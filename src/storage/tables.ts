@@ -1,4 +1,5 @@
 import type { Generated, Kysely } from 'kysely';
+import type { Logo } from '../domain/company';
 import type { CalendarDay, Instant } from '../domain/dates';
 import type { FileKey } from '../domain/file-key';
 import type { ItemFields } from '../domain/item';
@@ -8,6 +9,7 @@ import type { Project } from '../domain/project';
 import type { ReportExport } from '../domain/report';
 import type { Settings } from '../domain/settings';
 import type { Shape } from '../domain/shape';
+import type { Signature } from '../domain/signature';
 
 export interface PlacementColumns {
   planId: string | null;
@@ -24,6 +26,8 @@ export interface Tables {
     lastItemNumber: Generated<number>;
     backedUpAt: Generated<Instant | null>;
   };
+  logos: Logo & { id: 1 };
+  signatures: Signature & { sequence: Generated<number>; visitId: string };
   visits: {
     id: string;
     projectId: string;

@@ -1,4 +1,10 @@
 import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -37,6 +43,17 @@ export function Checkbox({ label, checked, bare, onChange }: Props): ReactElemen
       {!bare && <Text>{label}</Text>}
     </Touchable>
   );
+}
+
+interface FormProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, boolean>;
+  label: string;
+}
+
+export function FormCheckbox<Values extends FieldValues>(props: FormProps<Values>): ReactElement {
+  const { value, onChange } = useController(props).field;
+  return <Checkbox label={props.label} checked={value} onChange={onChange} />;
 }
 
 const styles = StyleSheet.create({

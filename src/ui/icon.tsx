@@ -21,6 +21,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Sheet from 'lucide-react-native/icons/sheet';
+import Signature from 'lucide-react-native/icons/signature';
+import Users from 'lucide-react-native/icons/users';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
@@ -57,10 +63,12 @@ const ICONS = {
   camera: Camera,
   check: Check,
   close: X,
+  collapse: ChevronUp,
   delete: Trash,
   draw: PencilRuler,
   edit: Pencil,
   expand: ChevronDown,
+  filter: ListFilter,
   fit: Scan,
   high: ChevronsUp,
   inbox: Inbox,
@@ -81,6 +89,10 @@ const ICONS = {
   search: Search,
   settings: Settings,
   share: Share,
+  sign: Signature,
+  spreadsheet: Sheet,
+  trades: Users,
+  layout: LayoutTemplate,
   skip: ArrowRight,
   upload: FileUp,
   warning: TriangleAlert,

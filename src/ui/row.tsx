@@ -14,11 +14,13 @@ interface FrameProps {
   /** Controls of their own, on either side of the part that is tapped. */
   before?: ReactNode;
   after?: ReactNode;
+  /** For a row that unfolds. */
+  expanded?: boolean;
   onPress(): void;
 }
 
 export function RowFrame(props: FrameProps): ReactElement {
-  const { label, hint, children, before, after, onPress } = props;
+  const { label, hint, children, before, after, expanded, onPress } = props;
   const theme = useTheme();
   return (
     <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.rule }]}>
@@ -26,6 +28,7 @@ export function RowFrame(props: FrameProps): ReactElement {
       <Touchable
         label={label}
         accessibilityHint={hint}
+        aria-expanded={expanded}
         onPress={onPress}
         style={[styles.main, !before && { paddingLeft: GUTTER }, !after && { paddingRight: 12 }]}
       >
@@ -36,12 +39,13 @@ export function RowFrame(props: FrameProps): ReactElement {
   );
 }
 
-interface Props extends Pick<FrameProps, 'label' | 'after' | 'onPress'> {
+interface Props extends Pick<FrameProps, 'label' | 'after' | 'expanded' | 'onPress'> {
   icon: IconName;
   detail?: string;
 }
 
 export function Row({ icon, detail, ...frame }: Props): ReactElement {
+  const arrow = frame.expanded === undefined ? 'next' : frame.expanded ? 'collapse' : 'expand';
   return (
     <RowFrame {...frame} hint={detail}>
       <Icon name={icon} colour="accent" size={24} />
@@ -55,7 +59,7 @@ export function Row({ icon, detail, ...frame }: Props): ReactElement {
           </Text>
         )}
       </Stack>
-      {!frame.after && <Icon name="next" colour="faint" />}
+      {!frame.after && <Icon name={arrow} colour="faint" />}
     </RowFrame>
   );
 }

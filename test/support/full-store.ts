@@ -92,8 +92,10 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
   );
   await store.deleteItem((await store.saveItem(draft({}))).id);
   await store.saveDraft(draft({ title: 'Half writ' }, { photos: [await newPhoto('In a draft')] }));
-  const report = { fileName: 'Report.pdf', sizeBytes: 8, itemCount: 2, includedComplete: true };
+  const report = { fileName: 'Report.pdf', label: 'Tiler report', sizeBytes: 8, itemCount: 2, includedComplete: true };
   await store.addExport({ ...report, projectId, fileKey: await newFile('pdf', 'A report') });
+  await store.addSignature(projectId, { name: 'The tenant', path: 'M1.5 1Q2 2 3 3L9 9' });
+  await store.setLogo({ fileKey: await newFile('jpg', 'A logo'), widthPx: 600, heightPx: 200 });
   return projectId;
 }
 

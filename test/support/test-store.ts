@@ -92,6 +92,7 @@ export async function testStore(folder = tempFolder(), wrap = (parts: StoreParts
     newExport: async (projectId: string) => ({
       projectId,
       fileKey: await newFile('pdf'),
+      label: '',
       fileName: 'Unit 3 Entry.pdf',
       sizeBytes: 40,
       itemCount: 2,

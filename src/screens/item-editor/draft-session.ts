@@ -1,7 +1,7 @@
 import type { ItemDraft, ItemFields } from '../../domain/item';
 import { hasChanges } from '../../domain/item-draft';
 import { MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
-import { Problem } from '../../domain/problem';
+import { cancelled, Problem } from '../../domain/problem';
 import type { PickedFile } from '../../platform/pickers/types';
 import type { DraftActions } from '../../queries/item-drafts';
 
@@ -82,7 +82,7 @@ export class DraftSession {
     await this.imports;
     // A photo failed, and `addPhotos` has said why. Leaving now would lose it unnoticed.
     if (this.state.draft.photos.length < draft.photos.length + arriving) {
-      throw new Problem('cancelled', 'Cancelled');
+      throw cancelled();
     }
     await this.endWith(() => this.actions.save(this.state.draft));
   }

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { clockTimeOf, showClockTime } from '../../domain/dates';
 import type { ReportExport } from '../../domain/report';
-import { countOf, showBytes } from '../../domain/text';
 import { useExports, useReportActions } from '../../queries/reports';
 import { useDialogs } from '../../ui/dialogs';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { SectionTape } from '../../ui/tape';
 import { useAttempt } from '../attempt';
-import { useReportFile } from './report-file';
+import { summaryOf, useReportFile } from './report-file';
 
 const madeAt = (report: ReportExport): string =>
   showClockTime(clockTimeOf(new Date(report.createdAt)));
-
-function summaryOf({ itemCount, includedComplete, sizeBytes }: ReportExport): string {
-  return `${countOf(itemCount, includedComplete ? 'item' : 'open item')} · ${showBytes(sizeBytes)}`;
-}
 
 export function PastExports({ projectId }: { projectId: string }): ReactElement | null {
   const exports = useExports(projectId);
@@ -48,7 +43,7 @@ export function PastExports({ projectId }: { projectId: string }): ReactElement 
           key={report.id}
           icon="report"
           label={madeAt(report)}
-          detail={summaryOf(report)}
+          detail={[report.label, summaryOf(report)].filter(Boolean).join(' · ')}
           onPress={() => attempt(() => file.open(report))}
           after={
             <IconButton

@@ -1,18 +1,30 @@
+import { countOf, showBytes } from '../../domain/text';
 import type { OutgoingFile } from '../../platform/sharing/types';
-import { useDropPreview, type WrittenReport } from '../../queries/reports';
+import type { WrittenReport } from '../../queries/report-writing';
+import { useDropPreview } from '../../queries/reports';
 import { useDevice } from '../../queries/services';
 import { useAppNavigation } from '../routes';
+
+const PDF = 'application/pdf';
+const SPREADSHEETS: Record<string, string> = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+const outgoing = ({ fileKey, fileName }: WrittenReport): OutgoingFile => ({
+  key: fileKey,
+  name: fileName,
+  mimeType: SPREADSHEETS[fileKey.split('.').pop()!] ?? PDF,
+});
+
+export function summaryOf({ itemCount, includedComplete, sizeBytes }: WrittenReport): string {
+  return `${countOf(itemCount, includedComplete ? 'item' : 'open item')} · ${showBytes(sizeBytes)}`;
+}
 
 interface ReportFile {
   open(report: WrittenReport): Promise<void>;
   share(report: WrittenReport): Promise<void>;
 }
-
-const outgoing = ({ fileKey, fileName }: WrittenReport): OutgoingFile => ({
-  key: fileKey,
-  name: fileName,
-  mimeType: 'application/pdf',
-});
 
 export function useReportFile(): ReportFile {
   const { sharing } = useDevice();
@@ -23,8 +35,9 @@ export function useReportFile(): ReportFile {
     share: (report) => sharing.share(outgoing(report)),
     async open(report) {
       const { projectId, fileKey, fileName } = report;
-      if (sharing.preview)
-        await sharing.preview(outgoing(report)).finally(() => dropPreview(fileKey));
+      const file = outgoing(report);
+      if (sharing.preview) await sharing.preview(file).finally(() => dropPreview(fileKey));
+      else if (file.mimeType !== PDF) await sharing.share(file);
       else navigation.navigate('ReportViewer', { projectId, fileKey, fileName });
     },
   };

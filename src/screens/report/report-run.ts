@@ -1,31 +1,39 @@
 import { useEffect, useRef, useState } from 'react';
 import type { ReportOptions } from '../../domain/report';
-import { useReportActions, type WrittenReport } from '../../queries/reports';
+import { showBytes } from '../../domain/text';
+import type { ReportRequest, WrittenReport } from '../../queries/report-writing';
+import { useReportActions } from '../../queries/reports';
 import { useDialogs } from '../../ui/dialogs';
 import { useAttempt } from '../attempt';
+import { useAppNavigation } from '../routes';
 import { useReportFile } from './report-file';
+
+type Start = (options: ReportOptions) => Promise<void>;
 
 interface ReportRun {
   /** Null unless a report is being made. */
   fraction: number | null;
-  preview(options: ReportOptions): Promise<void>;
-  share(options: ReportOptions): Promise<void>;
+  preview: Start;
+  share: Start;
+  shareByTrade: Start;
+  shareList: Start;
   cancel(): void;
 }
 
 const MAX_NAMED_CHARACTERS = 20;
 
-/** Makes a report, with progress. Leaving the screen cancels it. */
-export function useReportRun(projectId: string): ReportRun {
+/** Makes reports, one request at a time and with progress. Leaving the screen cancels it. */
+export function useReportRun(projectId: string, limitMegabytes: number): ReportRun {
+  const navigation = useAppNavigation();
   const reports = useReportActions(projectId);
   const file = useReportFile();
-  const { confirm } = useDialogs();
+  const { choose, confirm } = useDialogs();
   const attempt = useAttempt();
   const [fraction, setFraction] = useState<number | null>(null);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  const acceptUnprintable = (characters: string[]): Promise<boolean> =>
+  const acceptUnprintable: ReportRequest['acceptUnprintable'] = (characters) =>
     confirm({
       title: 'Some characters can’t be printed',
       detail:
@@ -36,27 +44,62 @@ export function useReportRun(projectId: string): ReportRun {
       tone: 'main',
     });
 
-  async function write(options: ReportOptions): Promise<WrittenReport> {
-    running.current = new AbortController();
-    const { signal } = running.current;
-    const onProgress = (done: number): void => setFraction(Math.floor(done * 100) / 100);
-    setFraction(0);
+  const acceptParts: ReportRequest['acceptParts'] = ({ sizeBytes, fileCount }) =>
+    choose(
+      {
+        title: 'Too large to email',
+        detail:
+          `A report of about ${showBytes(sizeBytes)} is over your limit of ${limitMegabytes} MB. ` +
+          'It can go in numbered parts, each with its own cover and plans.',
+      },
+      [
+        { label: `Split into ${fileCount} files`, value: true, tone: 'main' },
+        { label: 'Keep whole', value: false },
+      ],
+    );
+
+  async function write(
+    request: Pick<ReportRequest, 'options' | 'byTrade' | 'acceptParts'>,
+  ): Promise<WrittenReport[]> {
+    running.current?.abort();
+    const run = (running.current = new AbortController());
+    const show = (done: number | null): void => {
+      if (running.current === run) setFraction(done && Math.floor(done * 100) / 100);
+    };
+    show(0);
     try {
-      return await reports.write(options, { signal, onProgress, acceptUnprintable });
+      return await reports.write({
+        ...request,
+        signal: run.signal,
+        onProgress: show,
+        acceptUnprintable,
+      });
     } finally {
-      setFraction(null);
+      show(null);
     }
+  }
+
+  async function send(written: WrittenReport[]): Promise<void> {
+    const kept = await reports.keep(written);
+    if (kept.length === 1) return file.share(kept[0]!);
+    navigation.navigate('ReadyReports', { projectId, ids: kept.map(({ id }) => id).join() });
+  }
+
+  async function shareList(options: ReportOptions): Promise<void> {
+    const format = await choose({ title: 'Spreadsheet' }, [
+      { label: 'Excel (XLSX)', value: 'xlsx', tone: 'main' },
+      { label: 'CSV', value: 'csv' },
+    ]);
+    if (format) await send([await reports.writeList(options, format)]);
   }
 
   return {
     fraction,
     cancel: () => running.current?.abort(),
-    preview: (options) => attempt(async () => file.open(await write(options))),
-    share: (options) =>
-      attempt(async () => {
-        const report = await write(options);
-        await reports.keep(report);
-        await file.share(report);
-      }),
+    preview: (options) => attempt(async () => file.open((await write({ options }))[0]!)),
+    share: (options) => attempt(async () => send(await write({ options, acceptParts }))),
+    shareByTrade: (options) =>
+      attempt(async () => send(await write({ options, acceptParts, byTrade: true }))),
+    shareList: (options) => attempt(() => shareList(options)),
   };
 }

@@ -11,6 +11,7 @@ import { PagePicture } from '../page-picture';
 import type { ScreenProps } from '../routes';
 
 const GAP = 8;
+/** A4. A Letter page, which is shorter, is centred in it. */
 const PAGE_SHAPE = 297 / 210;
 /** Enough for small print to stay legible when the browser is pinched. */
 const MIN_WIDTH_PX = 1400;

@@ -1,10 +1,11 @@
 import { files } from './1/files';
 import { items } from './1/items';
+import { letterhead } from './1/letterhead';
 import { plans } from './1/plans';
 import { projects } from './1/projects';
 import { shapes } from './1/shapes';
 
 /** The statements that lead to each format version, from 1 on. A released version never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
-  [...files, ...projects, ...plans, ...shapes, ...items],
+  [...files, ...projects, ...plans, ...shapes, ...items, ...letterhead],
 ];

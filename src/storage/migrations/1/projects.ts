@@ -5,7 +5,10 @@ export const projects = [
     id integer primary key check (id = 1),
     units text not null check (units in ('m', 'ft')),
     defaultPreparedBy text not null,
-    photoQuality text not null check (photoQuality in ('high', 'standard'))
+    photoQuality text not null check (photoQuality in ('high', 'standard')),
+    companyDetails text not null,
+    paper text not null check (paper in ('a4', 'letter')),
+    emailLimitMegabytes real not null check (emailLimitMegabytes > 0)
   ) strict`,
 
   `create table projects (
@@ -40,6 +43,7 @@ export const projects = [
     projectId text not null references projects on delete cascade,
     fileKey text not null,
     fileName text not null,
+    label text not null,
     sizeBytes integer not null check (sizeBytes >= 0),
     itemCount integer not null check (itemCount >= 0),
     includedComplete integer not null check (includedComplete in (0, 1)),

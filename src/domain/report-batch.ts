@@ -1,0 +1,58 @@
+import { calendarDayOf } from './dates';
+import { safeFileName } from './file-name';
+import type { ProjectSnapshot, ReportOptions } from './report';
+import { chooseItems, groupItems, NO_NAME } from './report-choice';
+
+export interface ReportPart {
+  number: number;
+  of: number;
+  itemIds: string[];
+}
+
+/** One file to make. */
+export interface ReportOrder {
+  options: ReportOptions;
+  part?: ReportPart;
+}
+
+/** One for each trade that has a chosen item, and one for the chosen items that have no trade. */
+export function ordersByTrade(
+  { items }: ProjectSnapshot,
+  options: ReportOptions,
+  now: Date,
+): ReportOrder[] {
+  return groupItems(chooseItems(items, options, calendarDayOf(now)), 'trade').map(({ name }) => ({
+    options: { ...options, trades: [name] },
+  }));
+}
+
+export function splitOrder({ options }: ReportOrder, parts: string[][]): ReportOrder[] {
+  if (parts.length < 2) return [{ options }];
+  return parts.map((itemIds, index) => ({
+    options,
+    part: { number: index + 1, of: parts.length, itemIds },
+  }));
+}
+
+function namesOf({ options: { trades }, part }: ReportOrder): { trade: string; part: string } {
+  return {
+    trade: trades.length === 1 ? trades[0] || NO_NAME.trade : '',
+    part: part ? `part ${part.number} of ${part.of}` : '',
+  };
+}
+
+/** What tells it from the others made with it, such as "Painter report, part 1 of 2". */
+export function labelOf(order: ReportOrder): string {
+  const { trade, part } = namesOf(order);
+  return [trade && `${trade} report`, part].filter(Boolean).join(', ');
+}
+
+export function fileNameOf(
+  order: ReportOrder,
+  projectName: string,
+  now: Date,
+  extension: string,
+): string {
+  const { trade, part } = namesOf(order);
+  return safeFileName([projectName, trade, calendarDayOf(now), part], extension);
+}

@@ -1,0 +1,56 @@
+import { colToLetter, writeXlsx } from 'hucre/xlsx';
+import Papa from 'papaparse';
+import type { ItemTable } from './item-table';
+
+export type SpreadsheetFormat = 'xlsx' | 'csv';
+
+/**
+ * Text that a spreadsheet would run as a formula, which gets an apostrophe in front. Text that
+ * already has such an apostrophe gets another, so that taking one off always restores it.
+ */
+const FORMULA = /^'*[=+\-@\t\r]/;
+
+function toCsv({ columns, rows }: ItemTable): Uint8Array {
+  const fields = columns.map((column) => column.heading);
+  // Without the byte order mark, Excel reads the file in the system's old encoding.
+  const text = `\ufeff${Papa.unparse([fields, ...rows], { escapeFormulae: FORMULA })}\r\n`;
+  return new TextEncoder().encode(text);
+}
+
+function toXlsx({ columns, rows }: ItemTable): Promise<Uint8Array> {
+  const alignment = { vertical: 'top', horizontal: 'left', wrapText: true } as const;
+  const styles = columns.map(({ isDay }) => ({
+    alignment,
+    numFmt: isDay ? 'd mmm yyyy' : undefined,
+  }));
+  const cells = new Map();
+  columns.forEach(({ heading, isDay }, column) => {
+    cells.set(`0,${column}`, { value: heading, style: { font: { bold: true } } });
+    rows.forEach((row, index) => {
+      const value = row[column];
+      if (value === null || value === '') return;
+      // A sheet's dates have no time zone, and the library reads a Date in UTC.
+      const typed = isDay ? new Date(`${value}T00:00:00Z`) : value;
+      cells.set(`${index + 1},${column}`, { value: typed, style: styles[column] });
+    });
+  });
+
+  return writeXlsx({
+    sheets: [
+      {
+        name: 'Items',
+        columns: columns.map(({ width }) => ({ width })),
+        cells,
+        freezePane: { rows: 1 },
+        autoFilter: { range: `A1:${colToLetter(columns.length - 1)}${rows.length + 1}` },
+      },
+    ],
+  });
+}
+
+export async function writeSpreadsheet(
+  table: ItemTable,
+  format: SpreadsheetFormat,
+): Promise<Uint8Array> {
+  return format === 'csv' ? toCsv(table) : toXlsx(table);
+}

@@ -1,0 +1,130 @@
+import type { FileKey } from '../domain/file-key';
+import { cancelled } from '../domain/problem';
+import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/report';
+import {
+  fileNameOf,
+  labelOf,
+  ordersByTrade,
+  splitOrder,
+  type ReportOrder,
+} from '../domain/report-batch';
+import { itemTable } from '../exchange/item-table';
+import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
+import type { Services } from './services';
+
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
+/** A finished file that is not yet listed as an export. */
+export type WrittenReport = Omit<ReportExport, 'id' | 'createdAt'>;
+
+export interface ReportRequest {
+  projectId: string;
+  options: ReportOptions;
+  byTrade?: boolean;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+  /** Whether to go on, although no font has these characters. */
+  acceptUnprintable(characters: string[]): Promise<boolean>;
+  /** Whether to split what is too large to email, or null to give up. Left out, nothing is split. */
+  acceptParts?(offer: { sizeBytes: number; fileCount: number }): Promise<boolean | null>;
+}
+
+function describe(
+  { project }: ProjectSnapshot,
+  order: ReportOrder,
+  now: Date,
+  file: { fileKey: FileKey; sizeBytes: number; itemCount: number },
+): WrittenReport {
+  return {
+    ...file,
+    projectId: project.id,
+    fileName: fileNameOf(order, project.name, now, file.fileKey.split('.').pop()!),
+    label: labelOf(order),
+    includedComplete: order.options.includeComplete,
+  };
+}
+
+async function offerParts(
+  { store, device: { files, fonts } }: Services,
+  snapshot: ProjectSnapshot,
+  orders: ReportOrder[],
+  { acceptParts, now }: Pick<ReportRequest, 'acceptParts'> & { now: Date },
+): Promise<ReportOrder[]> {
+  if (!acceptParts) return orders;
+  const { estimateReport } = await import('./report-engine');
+  const limitBytes = (await store.getSettings()).emailLimitMegabytes * BYTES_PER_MEGABYTE;
+  const split: ReportOrder[] = [];
+  let sizeBytes = 0;
+  for (const order of orders) {
+    const estimate = await estimateReport(snapshot, order.options, {
+      files,
+      fonts,
+      now,
+      limitBytes,
+    });
+    split.push(...splitOrder(order, estimate.parts));
+    sizeBytes = Math.max(sizeBytes, estimate.sizeBytes);
+  }
+  if (split.length === orders.length) return orders;
+
+  const wanted = await acceptParts({ sizeBytes, fileCount: split.length });
+  if (wanted === null) throw cancelled();
+  return wanted ? split : orders;
+}
+
+/** Writes every PDF that the request needs, or none. */
+export async function writeReports(
+  services: Services,
+  request: ReportRequest,
+): Promise<WrittenReport[]> {
+  const { store, device } = services;
+  const { files, fonts } = device;
+  const { projectId, options, byTrade, signal, acceptParts } = request;
+  const [{ writeReport, findUnprintable }, snapshot] = await Promise.all([
+    import('./report-engine'),
+    store.snapshot(projectId),
+  ]);
+  const unprintable = await findUnprintable(snapshot, options, fonts);
+  if (unprintable.length > 0 && !(await request.acceptUnprintable(unprintable))) throw cancelled();
+
+  const now = new Date();
+  const whole = byTrade ? ordersByTrade(snapshot, options, now) : [{ options }];
+  const orders = await offerParts(services, snapshot, whole, { acceptParts, now });
+  const written: WrittenReport[] = [];
+  try {
+    for (const [index, order] of orders.entries()) {
+      const fileKey = store.newFileKey('pdf');
+      const { itemCount, sizeBytes } = await writeReport(snapshot, order.options, {
+        files,
+        fonts,
+        now,
+        signal,
+        part: order.part,
+        output: await files.create(fileKey),
+        onProgress: (done) => request.onProgress((index + done) / orders.length),
+      });
+      written.push(describe(snapshot, order, now, { fileKey, sizeBytes, itemCount }));
+    }
+  } catch (error) {
+    await store.discardFiles(written.map((report) => report.fileKey));
+    throw error;
+  }
+  return written;
+}
+
+export async function writeList(
+  { store, device }: Services,
+  projectId: string,
+  options: ReportOptions,
+  format: SpreadsheetFormat,
+): Promise<WrittenReport> {
+  const { writeSpreadsheet } = await import('../exchange/write-spreadsheet');
+  const snapshot = await store.snapshot(projectId);
+  const now = new Date();
+  const table = itemTable(snapshot, options, now);
+  const bytes = await writeSpreadsheet(table, format);
+  const fileKey = store.newFileKey(format);
+  await device.files.write(fileKey, bytes);
+  const file = { fileKey, sizeBytes: bytes.length, itemCount: table.rows.length };
+  return { ...describe(snapshot, { options }, now, file), label: `${format.toUpperCase()} list` };
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import type { ReportOptions } from '../../domain/report';
+import { useSettingsActions } from '../../queries/settings';
+import { Field } from '../../ui/field';
+import { Fold } from '../../ui/fold';
+import { FormSegmented, Segmented } from '../../ui/segmented';
+import { Stack } from '../../ui/stack';
+import { useAttempt } from '../attempt';
+
+const ORDERS = { number: 'By number', trade: 'By trade', room: 'By room' };
+const PAPERS = { a4: 'A4', letter: 'Letter' };
+
+export function LayoutFold({ control }: { control: Control<ReportOptions> }): ReactElement {
+  const order = useWatch({ control, name: 'order' });
+  const { value: paper, onChange: setPaper } = useController({ control, name: 'paper' }).field;
+  const settings = useSettingsActions();
+  const attempt = useAttempt();
+
+  return (
+    <Fold label="Order and paper" icon="layout" detail={`${ORDERS[order]} · ${PAPERS[paper]}`}>
+      <Stack padded>
+        <FormSegmented control={control} name="order" label="Order" options={ORDERS} />
+        <Field label="Paper" hint="Later reports use this too.">
+          <Segmented
+            label="Paper"
+            options={PAPERS}
+            value={paper}
+            onChange={(paper) => {
+              setPaper(paper);
+              void attempt(() => settings.save({ paper }));
+            }}
+          />
+        </Field>
+      </Stack>
+    </Fold>
+  );
+}

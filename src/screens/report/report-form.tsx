@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { calendarDayOf } from '../../domain/dates';
+import { reportOptionsSchema, type ProjectSnapshot, type ReportOptions } from '../../domain/report';
+import { chooseItems, describeChoice, EVERY_ITEM, groupItems } from '../../domain/report-choice';
+import type { Settings } from '../../domain/settings';
+import { countOf, showBytes } from '../../domain/text';
+import { useEstimate } from '../../queries/reports';
+import { Button } from '../../ui/button';
+import { FormCheckbox } from '../../ui/checkbox';
+import { Fold } from '../../ui/fold';
+import { Notice } from '../../ui/notice';
+import { Progress } from '../../ui/progress';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { FormSegmented } from '../../ui/segmented';
+import { Stack } from '../../ui/stack';
+import { SectionTape } from '../../ui/tape';
+import { FormTextField } from '../../ui/text-field';
+import { ItemChoice } from './item-choice';
+import { LayoutFold } from './layout-fold';
+import { PastExports } from './past-exports';
+import { useReportRun } from './report-run';
+import { SignaturesFold } from './signatures-fold';
+
+interface Props {
+  snapshot: ProjectSnapshot;
+  settings: Settings;
+}
+
+export function ReportForm({ snapshot, settings }: Props): ReactElement {
+  const { project, plans, items } = snapshot;
+  const { paper, emailLimitMegabytes } = settings;
+  const run = useReportRun(project.id, emailLimitMegabytes);
+  const { control, handleSubmit } = useForm<ReportOptions>({
+    resolver: zodResolver(reportOptionsSchema),
+    defaultValues: {
+      ...EVERY_ITEM,
+      title: 'Defect report',
+      photoSize: 'large',
+      order: 'number',
+      paper,
+    },
+    mode: 'onChange',
+  });
+  const options = useWatch({ control, compute: (values: ReportOptions) => values });
+  const chosen = useMemo(
+    () => chooseItems(items, options, calendarDayOf(new Date())),
+    [items, options],
+  );
+  const tradeCount = useMemo(() => groupItems(chosen, 'trade').length, [chosen]);
+  const estimate = useEstimate(snapshot, options, emailLimitMegabytes);
+  const size = estimate ? ` · about ${showBytes(estimate.sizeBytes)}` : '';
+
+  return (
+    <Screen
+      title="Report"
+      subtitle={`${countOf(chosen.length, 'item')}${size}`}
+      footer={
+        run.fraction === null ? (
+          <Stack across wrap gap={8}>
+            <Button grow label="Preview" icon="preview" onPress={handleSubmit(run.preview)} />
+            <Button grow label="Share" icon="share" tone="main" onPress={handleSubmit(run.share)} />
+          </Stack>
+        ) : (
+          <Progress label="Making the report" fraction={run.fraction} onCancel={run.cancel} />
+        )
+      }
+    >
+      <Stack padded>
+        {chosen.length === 0 && <Notice warning message="Report has no items." />}
+        {estimate && estimate.partCount > 1 && (
+          <Notice
+            message={`Over your ${emailLimitMegabytes} MB email limit`}
+            detail={`Share offers it in ${estimate.partCount} parts that each fit.`}
+          />
+        )}
+        <FormTextField control={control} name="title" label="Cover page title" />
+        <FormSegmented
+          control={control}
+          name="photoSize"
+          label="Photo size"
+          options={{ small: 'Small', large: 'Large' }}
+        />
+        <FormCheckbox control={control} name="includeComplete" label="Include complete items" />
+      </Stack>
+      <Fold
+        label="Choose items"
+        icon="filter"
+        detail={describeChoice(options, plans).join(' · ') || 'Every item'}
+      >
+        <ItemChoice control={control} snapshot={snapshot} />
+      </Fold>
+      <LayoutFold control={control} />
+      <SignaturesFold projectId={project.id} />
+      {chosen.length > 0 && <SectionTape>Other ways to send</SectionTape>}
+      {tradeCount > 1 && (
+        <Row
+          label="One report per trade"
+          detail={`${tradeCount} reports, each with only that trade’s items`}
+          icon="trades"
+          onPress={handleSubmit(run.shareByTrade)}
+        />
+      )}
+      {chosen.length > 0 && (
+        <Row
+          label="Spreadsheet"
+          detail="The same items as XLSX or CSV, without photos"
+          icon="spreadsheet"
+          onPress={handleSubmit(run.shareList)}
+        />
+      )}
+      <PastExports projectId={project.id} />
+    </Screen>
+  );
+}
