@@ -1,3 +1,4 @@
+import type { Cell } from 'hucre';
 import { colToLetter, writeXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
 import type { ItemTable } from './item-table';
@@ -17,21 +18,28 @@ function toCsv({ columns, rows }: ItemTable): Uint8Array {
   return new TextEncoder().encode(text);
 }
 
+function contentOf(value: string | number, isDay: boolean | undefined): Partial<Cell> {
+  if (typeof value === 'number') return { value };
+  // A sheet's dates have no time zone, and the library reads a Date in UTC.
+  if (isDay) return { value: new Date(`${value}T00:00:00Z`) };
+  // Excel would read "_x0041_" as "A", and the library would write a plain "#N/A" as an error.
+  const text = value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  return text.startsWith('#') ? { richText: [{ text }] } : { value: text };
+}
+
 function toXlsx({ columns, rows }: ItemTable): Promise<Uint8Array> {
   const alignment = { vertical: 'top', horizontal: 'left', wrapText: true } as const;
   const styles = columns.map(({ isDay }) => ({
     alignment,
     numFmt: isDay ? 'd mmm yyyy' : undefined,
   }));
-  const cells = new Map();
+  const cells = new Map<string, Partial<Cell>>();
   columns.forEach(({ heading, isDay }, column) => {
     cells.set(`0,${column}`, { value: heading, style: { font: { bold: true } } });
     rows.forEach((row, index) => {
-      const value = row[column];
-      if (value === null || value === '') return;
-      // A sheet's dates have no time zone, and the library reads a Date in UTC.
-      const typed = isDay ? new Date(`${value}T00:00:00Z`) : value;
-      cells.set(`${index + 1},${column}`, { value: typed, style: styles[column] });
+      const value = row[column] ?? '';
+      if (value === '') return;
+      cells.set(`${index + 1},${column}`, { ...contentOf(value, isDay), style: styles[column] });
     });
   });
 

@@ -25,7 +25,7 @@ export function SettingsForm({ stored }: { stored: Settings }): ReactElement {
   const { save } = useSettingsActions();
   const attempt = useAttempt();
   const { control, subscribe } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(formSchema, undefined, { raw: true }),
     defaultValues: { ...stored, emailLimitMegabytes: String(stored.emailLimitMegabytes) },
     mode: 'onChange',
   });
