@@ -1,7 +1,8 @@
 /** Packages that ship only ES modules, which Jest must compile to load. */
 const esModules = [
   'image-dimensions',
-  'hucre', 'kysely',
+  'hucre',
+  'kysely',
   'nanoid',
   '@libpdf',
   '@noble',

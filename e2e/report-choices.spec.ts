@@ -79,7 +79,7 @@ test('a report over the email limit goes in numbered parts that each fit', async
     app,
     Array(2).fill({ name: 'Grain.jpg', buffer: await grainy.jpeg().toBuffer() }),
   );
-  await expect(app.text('Over your 1.2 MB email limit')).toBeVisible();
+  await expect(app.text('Too large for your 1.2 MB email limit')).toBeVisible();
   await app.tap('Share', /^Split into \d files$/);
 
   const parts = app.button(/^Share part \d of \d$/);

@@ -8,6 +8,7 @@ test.beforeEach(async ({ app }) => {
   await app.pinItem({ x: 0.5, y: 0.5 }, { title: 'Mark', photos: [await photo()] });
   await app.backTo(/^Unit 3/);
   await app.tap('Create report');
+  await expect(app.text(/^1 item · about/)).toBeVisible();
 });
 
 test('the title and photo size shape the PDF, whose name is safe', async ({ app }) => {

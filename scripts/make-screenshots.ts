@@ -6,7 +6,13 @@ import { drawFiveRoomHome, touch } from '../e2e/support/five-room-home';
 import { pinch } from '../e2e/support/touch';
 import { readPdf } from '../test/support/read-pdf';
 import { chromiumLaunchOptions } from './chromium.mjs';
-import { DEMO_NAME, DEMO_NOW, enterDemoProject } from './demo/project';
+import {
+  DEMO_NAME,
+  DEMO_NOW,
+  enterDemoCompany,
+  enterDemoProject,
+  signAsDemo,
+} from './demo/project';
 import { addressOf, serveFolder } from './web-server.mjs';
 
 /** Long enough for pictures to load and for the plan to sharpen. */
@@ -28,6 +34,7 @@ async function reportPage(bytes: Uint8Array, pageNumber: number, name: string) {
 }
 
 async function tourDemoProject(app: App) {
+  await enterDemoCompany(app);
   await enterDemoProject(app);
   await pinch(app.page, { x: 195, y: 380 }, 1.55);
   await screen(app, 'plan');
@@ -40,6 +47,7 @@ async function tourDemoProject(app: App) {
   await app.backTo(DEMO_NAME);
   await screen(app, 'project');
   await app.tap('Create report');
+  await signAsDemo(app);
   const { bytes } = await app.share();
   await screen(app, 'report');
 

@@ -21,7 +21,7 @@ async function readStoredFiles() {
     for await (const entry of folder.values()) {
       if (entry.kind === 'directory') folders.push(entry);
       // A file can be removed while the folder is being read.
-      else if (/\.\w{3,4}$/.test(entry.name)) files.push(await entry.getFile().catch(() => null));
+      else if (/\.\w{3,5}$/.test(entry.name)) files.push(await entry.getFile().catch(() => null));
     }
   }
   return files.filter(Boolean);

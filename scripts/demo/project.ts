@@ -1,4 +1,6 @@
+import sharp from 'sharp';
 import type { App } from '../../e2e/support/app';
+import { withHand } from '../../e2e/support/touch';
 import { demoPhoto, type Scene } from './photos';
 import { demoPlan, spotAt } from './plan';
 
@@ -75,4 +77,38 @@ export async function enterDemoProject(app: App) {
       fields: { Description: description, 'Location note': room, Trade: trade, 'Due date': due },
     });
   }
+}
+
+const LOGO = `<svg width="600" height="200"><path d="M20 180V90L110 20l90 70v90z" fill="#14202A"/>
+  <path d="M70 115l30 30 55-60" fill="none" stroke="#29B6F2" stroke-width="20"/>
+  <text x="225" y="145" font-family="sans-serif" font-weight="bold" font-size="76" fill="#14202A">Example</text></svg>`;
+
+/** From Projects, and back to it. */
+export async function enterDemoCompany(app: App) {
+  await app.openTab('Settings');
+  await app.pick('Choose logo', {
+    name: 'logo.png',
+    buffer: await sharp(Buffer.from(LOGO)).png().toBuffer(),
+  });
+  await app.button('Remove logo').waitFor();
+  await app.fill({
+    'Company and contact details': 'Example Inspections\noffice@example.com\n+61 7 5550 0000',
+  });
+  await app.openTab('Projects');
+}
+
+/** From Report, and back to it. */
+export async function signAsDemo(app: App) {
+  await app.tap('Signatures', 'Add signature');
+  await app.fill({ Name: 'Site office' });
+  const pad = await app.page.getByRole('img', { name: 'Signature pad' }).boundingBox();
+  const at = (step: number) => ({
+    x: pad.x + 50 + step * 4 + 20 * Math.cos(step / 1.5),
+    y: pad.y + 100 - Math.sin(step / 1.5) * (52 - step * 0.7),
+  });
+  await withHand(app.page, async (hand) => {
+    await hand.press(at(0));
+    for (let step = 1; step < 60; step++) await hand.slide(at(step));
+  });
+  await app.tap('Save', 'Signatures');
 }

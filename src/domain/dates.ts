@@ -56,7 +56,7 @@ const MONTHS =
   );
 
 /** For reports: with the month as a word, so that no reader can swap it with the day. */
-export function spellDay(day: CalendarDay): string {
+export function spellDay(day: CalendarDay, month: 'long' | 'short' = 'long'): string {
   const date = noonOf(day);
-  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+  return `${date.getDate()} ${MONTHS[date.getMonth()]!.slice(0, month === 'short' ? 3 : undefined)} ${date.getFullYear()}`;
 }

@@ -4,4 +4,4 @@
  */
 export type FileKey = string;
 
-export type NewFileKey = (extension: 'jpg' | 'png' | 'pdf' | 'zip' | 'csv' | 'xlsx') => FileKey;
+export type NewFileKey = (extension: 'jpg' | 'tiles' | 'pdf' | 'zip' | 'csv' | 'xlsx') => FileKey;

@@ -52,7 +52,7 @@ export function least<T>(
 }
 
 /** There must be at least one point. */
-export function boxAround(points: readonly PlanPoint[]): Box {
+export function boxAround(points: readonly { x: number; y: number }[]): Box {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of points) {
     [left, top] = [Math.min(left, x), Math.min(top, y)];

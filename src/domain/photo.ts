@@ -9,6 +9,7 @@ export interface Photo {
   fileKey: FileKey;
   /** The size that a report embeds as it is. */
   printKey: FileKey;
+  printBytes: number;
   thumbnailKey: FileKey;
   /** Of `fileKey`. */
   widthPx: number;

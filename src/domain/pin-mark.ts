@@ -8,6 +8,9 @@ export const PIN_COLOURS: Record<Status, string> = { open: '#C8231A', complete: 
  */
 export interface PinMark {
   path: string;
+  /** Without the tail, for a label that has moved aside on a leader line. */
+  headPath: string;
+  headHeight: number;
   colour: string;
   label: string;
   fontSize: number;
@@ -37,16 +40,18 @@ export function pinMark({ number, status }: Pick<Pin, 'number' | 'status'>): Pin
   const shoulder = status === 'open' && side - radius < TAIL_HALF_WIDTH ? bottom - 1 : bottom;
   const foot = Math.max(TAIL_HALF_WIDTH, side - radius);
 
-  const path = [
-    `M0 0 L${-TAIL_HALF_WIDTH} ${shoulder} H${-foot}`,
-    `${corner(-side, bottom - radius)} V${top + radius}`,
-    `${corner(-side + radius, top)} H${side - radius}`,
-    `${corner(side, top + radius)} V${bottom - radius}`,
-    `${corner(foot, shoulder)} H${TAIL_HALF_WIDTH} Z`,
-  ].join(' ');
+  const outline = (footX: number, footY: number): string =>
+    [
+      `${corner(-side, bottom - radius)} V${top + radius}`,
+      `${corner(-side + radius, top)} H${side - radius}`,
+      `${corner(side, top + radius)} V${bottom - radius}`,
+      corner(footX, footY),
+    ].join(' ');
 
   return {
-    path,
+    path: `M0 0 L${-TAIL_HALF_WIDTH} ${shoulder} H${-foot} ${outline(foot, shoulder)} H${TAIL_HALF_WIDTH} Z`,
+    headPath: `M${radius - side} ${bottom} ${outline(side - radius, bottom)} Z`,
+    headHeight: HEAD_HEIGHT,
     colour: PIN_COLOURS[status],
     label,
     fontSize: 14,

@@ -24,6 +24,8 @@ export interface NewPlan {
 export interface Plan extends NewPlan {
   id: string;
   projectId: string;
+  /** For close-ups. Null until the plan has an item. */
+  tilesKey: FileKey | null;
   sortOrder: number;
   createdAt: Instant;
 }

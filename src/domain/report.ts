@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { Company } from './company';
-import type { Instant } from './dates';
+import type { CalendarDay, Instant } from './dates';
 import type { FileKey } from './file-key';
 import type { Item } from './item';
 import type { Plan } from './plan';
 import type { ItemCounts, Project } from './project';
-import { reportChoiceSchema } from './report-choice';
+import { chooseItems, groupItems, reportChoiceSchema } from './report-choice';
 import type { Shape } from './shape';
 import { settingsSchema, type Units } from './settings';
 import type { Signature } from './signature';
@@ -43,6 +43,16 @@ export interface ReportExport {
   itemCount: number;
   includedComplete: boolean;
   createdAt: Instant;
+}
+
+export function itemsInOrder(
+  items: readonly Item[],
+  options: ReportOptions,
+  today: CalendarDay,
+): Item[] {
+  const chosen = chooseItems(items, options, today);
+  const { order } = options;
+  return order === 'number' ? chosen : groupItems(chosen, order).flatMap((group) => group.items);
 }
 
 export function countItems(items: readonly Pick<Item, 'status'>[]): ItemCounts {

@@ -1,7 +1,6 @@
 import { calendarDayOf } from '../domain/dates';
 import { PRIORITY_LABELS, STATUS_LABELS, type Item } from '../domain/item';
-import type { ProjectSnapshot, ReportOptions } from '../domain/report';
-import { chooseItems, groupItems } from '../domain/report-choice';
+import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
 
 export interface Column {
   heading: string;
@@ -41,9 +40,6 @@ export function itemTable(snapshot: ProjectSnapshot, options: ReportOptions, now
     { heading: 'Photos', width: 9, read: (item) => item.photos.length },
   ];
 
-  const chosen = chooseItems(snapshot.items, options, calendarDayOf(now));
-  const { order } = options;
-  const items =
-    order === 'number' ? chosen : groupItems(chosen, order).flatMap((group) => group.items);
+  const items = itemsInOrder(snapshot.items, options, calendarDayOf(now));
   return { columns, rows: items.map((item) => columns.map((column) => column.read(item))) };
 }

@@ -66,7 +66,7 @@ function standsAlone(project: Rows): boolean {
 const manifestSchema = z.object({
   createdAt: z.iso.datetime(),
   /** Where in the zip each stored file is, by its key. */
-  files: z.record(z.string().regex(/^[\w-]+\.(jpg|png|pdf|csv|xlsx)$/), z.string()),
+  files: z.record(z.string().regex(/^[\w-]+\.(jpg|tiles|pdf|csv|xlsx)$/), z.string()),
   projects: z.array(rowsSchema.refine(standsAlone)),
   app: rowsSchema,
 });

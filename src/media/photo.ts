@@ -1,5 +1,4 @@
 import { shrinkTo } from '../domain/coordinates';
-import type { FileKey } from '../domain/file-key';
 import type { Photo } from '../domain/photo';
 import { Problem } from '../domain/problem';
 import type { PhotoQuality } from '../domain/settings';
@@ -45,15 +44,15 @@ async function storePhoto(file: PickedFile, stored: Rendition, tools: MediaTools
   const picture = await decodePicture(file.uri, header, stored.longestSidePx, tools.images);
   try {
     return await writeTogether(tools, async ({ writeJpeg }) => {
-      const write = async ({ longestSidePx, quality }: Rendition): Promise<FileKey> =>
-        writeJpeg(
-          await picture.toJpeg({ sizePx: shrinkTo(picture.sizePx, longestSidePx), quality }),
-        );
+      const encode = ({ longestSidePx, quality }: Rendition): Promise<Uint8Array> =>
+        picture.toJpeg({ sizePx: shrinkTo(picture.sizePx, longestSidePx), quality });
+      const print = await encode(PRINT);
       return {
         id: tools.newId(),
-        fileKey: await write(stored),
-        printKey: await write(PRINT),
-        thumbnailKey: await write(THUMBNAIL),
+        fileKey: await writeJpeg(await encode(stored)),
+        printKey: await writeJpeg(print),
+        printBytes: print.length,
+        thumbnailKey: await writeJpeg(await encode(THUMBNAIL)),
         widthPx: picture.sizePx.width,
         heightPx: picture.sizePx.height,
         takenAt,

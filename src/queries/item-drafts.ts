@@ -1,7 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Item, ItemDraft } from '../domain/item';
 import { filesOfPhoto, type Photo } from '../domain/photo';
 import type { PickedFile } from '../platform/pickers/types';
+import { tilesOf } from './plan-tiles';
 import { useServices, type Services } from './services';
 import { useChange, useDeletion, useStored } from './stored';
 
@@ -37,15 +39,20 @@ export function useDraftActions(): DraftActions {
   const services = useServices();
   const change = useChange();
   const deletion = useDeletion();
+  const client = useQueryClient();
   return useMemo(() => {
     const { store } = services;
     return {
       keep: (draft) => store.saveDraft(draft),
       discard: (itemId) => store.discardDraft(itemId),
-      save: (draft) => change(() => store.saveItem(draft)),
+      async save(draft) {
+        await change(() => store.saveItem(draft));
+        // In the background. If it fails, the first report that needs the tiles says why.
+        if (draft.placement) tilesOf(services, client, draft.placement.planId).catch(() => {});
+      },
       deleteItem: (itemId) => deletion(() => store.deleteItem(itemId)),
       makePhoto: (file) => makePhoto(services, file),
       dropPhoto: (photo) => store.discardFiles(filesOfPhoto(photo)),
     };
-  }, [services, change, deletion]);
+  }, [services, client, change, deletion]);
 }

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { FileKey } from '../domain/file-key';
 import { cancelled } from '../domain/problem';
 import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/report';
@@ -10,9 +11,11 @@ import {
 } from '../domain/report-batch';
 import { itemTable } from '../exchange/item-table';
 import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
+import type { Estimate } from '../report/estimate';
+import { withTiles } from './plan-tiles';
 import type { Services } from './services';
 
-export const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** A finished file that is not yet listed as an export. */
 export type WrittenReport = Omit<ReportExport, 'id' | 'createdAt'>;
@@ -44,30 +47,44 @@ function describe(
   };
 }
 
-async function offerParts(
-  { store, device: { files, fonts } }: Services,
+export async function estimate(
+  services: Services,
+  client: QueryClient,
   snapshot: ProjectSnapshot,
-  orders: ReportOrder[],
-  { acceptParts, now }: Pick<ReportRequest, 'acceptParts'> & { now: Date },
-): Promise<ReportOrder[]> {
-  if (!acceptParts) return orders;
+  options: ReportOptions,
+  signal: AbortSignal,
+): Promise<Estimate> {
+  const { store, device } = services;
+  const { files, fonts } = device;
   const { estimateReport } = await import('./report-engine');
   const limitBytes = (await store.getSettings()).emailLimitMegabytes * BYTES_PER_MEGABYTE;
+  // A plan's picture never changes, so its size is good for as long as the app runs.
+  const sheetSizes = await client.fetchQuery({
+    queryKey: ['sheet sizes'],
+    queryFn: () => new Map<string, number>(),
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+  const job = { files, fonts, now: new Date(), signal, limitBytes, sheetSizes };
+  return estimateReport(await withTiles(services, client, snapshot, signal), options, job);
+}
+
+async function offerParts(
+  orders: ReportOrder[],
+  estimateOf: (options: ReportOptions) => Promise<Estimate>,
+  { acceptParts }: ReportRequest,
+): Promise<ReportOrder[]> {
+  if (!acceptParts) return orders;
   const split: ReportOrder[] = [];
-  let sizeBytes = 0;
+  let largest = 0;
   for (const order of orders) {
-    const estimate = await estimateReport(snapshot, order.options, {
-      files,
-      fonts,
-      now,
-      limitBytes,
-    });
-    split.push(...splitOrder(order, estimate.parts));
-    sizeBytes = Math.max(sizeBytes, estimate.sizeBytes);
+    const { sizeBytes, parts } = await estimateOf(order.options);
+    split.push(...splitOrder(order, parts));
+    largest = Math.max(largest, sizeBytes);
   }
   if (split.length === orders.length) return orders;
 
-  const wanted = await acceptParts({ sizeBytes, fileCount: split.length });
+  const wanted = await acceptParts({ sizeBytes: largest, fileCount: split.length });
   if (wanted === null) throw cancelled();
   return wanted ? split : orders;
 }
@@ -75,21 +92,26 @@ async function offerParts(
 /** Writes every PDF that the request needs, or none. */
 export async function writeReports(
   services: Services,
+  client: QueryClient,
   request: ReportRequest,
 ): Promise<WrittenReport[]> {
   const { store, device } = services;
   const { files, fonts } = device;
-  const { projectId, options, byTrade, signal, acceptParts } = request;
+  const { projectId, options, byTrade, signal } = request;
   const [{ writeReport, findUnprintable }, snapshot] = await Promise.all([
     import('./report-engine'),
-    store.snapshot(projectId),
+    store.snapshot(projectId).then((read) => withTiles(services, client, read, signal)),
   ]);
   const unprintable = await findUnprintable(snapshot, options, fonts);
   if (unprintable.length > 0 && !(await request.acceptUnprintable(unprintable))) throw cancelled();
 
   const now = new Date();
   const whole = byTrade ? ordersByTrade(snapshot, options, now) : [{ options }];
-  const orders = await offerParts(services, snapshot, whole, { acceptParts, now });
+  const orders = await offerParts(
+    whole,
+    (choice) => estimate(services, client, snapshot, choice, signal),
+    request,
+  );
   const written: WrittenReport[] = [];
   try {
     for (const [index, order] of orders.entries()) {

@@ -1,12 +1,13 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { FileKey } from '../domain/file-key';
 import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/report';
 import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
 import type { PdfDocument } from '../platform/pdf/types';
+import type { Estimate } from '../report/estimate';
 import { useHeld, type Held } from './held';
 import {
-  BYTES_PER_MEGABYTE,
+  estimate,
   writeList,
   writeReports,
   type ReportRequest,
@@ -23,38 +24,21 @@ export function useSnapshot(projectId: string): ProjectSnapshot | undefined {
   return useStored(['snapshot', projectId], (store) => store.snapshot(projectId));
 }
 
-export interface Estimate {
-  sizeBytes: number;
-  /** How many parts it would take to email. 1 if it fits whole. */
-  partCount: number;
-}
-
 /** Undefined until it is known. A report can be made without it. */
 export function useEstimate(
   snapshot: ProjectSnapshot,
   options: ReportOptions,
-  limitMegabytes: number,
 ): Estimate | undefined {
-  const { files, fonts } = useServices().device;
+  const services = useServices();
+  const client = useQueryClient();
   return useQuery({
     queryKey: [
       'estimate',
       snapshot.project.id,
       snapshot.project.updatedAt,
       { ...options, title: '' },
-      limitMegabytes,
     ],
-    queryFn: async () => {
-      const { estimateReport } = await import('./report-engine');
-      const job = {
-        files,
-        fonts,
-        now: new Date(),
-        limitBytes: limitMegabytes * BYTES_PER_MEGABYTE,
-      };
-      const { sizeBytes, parts } = await estimateReport(snapshot, options, job);
-      return { sizeBytes, partCount: Math.max(1, parts.length) };
-    },
+    queryFn: ({ signal }) => estimate(services, client, snapshot, options, signal),
     staleTime: 'static',
     placeholderData: keepPreviousData,
     enabled: useWhileSeen(),
@@ -72,10 +56,11 @@ interface ReportActions {
 
 export function useReportActions(projectId: string): ReportActions {
   const services = useServices();
+  const client = useQueryClient();
   const change = useChange();
   const deletion = useDeletion();
   return {
-    write: (request) => writeReports(services, { ...request, projectId }),
+    write: (request) => writeReports(services, client, { ...request, projectId }),
     writeList: (options, format) => writeList(services, projectId, options, format),
     keep: (reports) => change((store) => Promise.all(reports.map(store.addExport))),
     removeExport: (id) => deletion((store) => store.deleteExport(id)),

@@ -1,18 +1,62 @@
-import type { Item } from '../domain/item';
-import type { ProjectSnapshot, ReportOptions } from '../domain/report';
+import type { CalendarDay } from '../domain/dates';
+import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
+import type { ReportPart } from '../domain/report-batch';
+import { describeChoice } from '../domain/report-choice';
+import { readTiles, type Tiles } from '../domain/tiles';
+import type { FileStore } from '../platform/files/types';
 
 /** All that a report may show. Layout never sees the snapshot, so a left-out item cannot leak. */
 export interface ReportContent extends ProjectSnapshot {
   options: ReportOptions;
+  part?: ReportPart;
+  /** The ways in which this is less than the whole list. */
+  narrowing: string[];
 }
 
-export function chooseContent(snapshot: ProjectSnapshot, options: ReportOptions): ReportContent {
-  const isChosen = (item: Item): boolean => options.includeComplete || item.status === 'open';
-  return { ...snapshot, items: snapshot.items.filter(isChosen), options };
+/** Its items are in the order in which they print. */
+export function chooseContent(
+  snapshot: ProjectSnapshot,
+  options: ReportOptions,
+  today: CalendarDay,
+  part?: ReportPart,
+): ReportContent {
+  const inPart = part && new Set(part.itemIds);
+  const items = itemsInOrder(snapshot.items, options, today).filter(
+    ({ id }) => inPart?.has(id) ?? true,
+  );
+
+  // Leaving out complete items keeps every plan. Any other choice keeps only those with its pins.
+  const keepsEveryPlan =
+    !part && describeChoice({ ...options, includeComplete: true }, []).length === 0;
+  const pinnedOn = new Set(items.map(({ placement }) => placement?.planId));
+  const plans = snapshot.plans.filter(({ id }) => keepsEveryPlan || pinnedOn.has(id));
+  return {
+    ...snapshot,
+    plans,
+    items,
+    options,
+    part,
+    narrowing: describeChoice(options, snapshot.plans),
+  };
+}
+
+/** By the plan's id. */
+export async function tilesFor(
+  { plans }: ProjectSnapshot,
+  files: FileStore,
+): Promise<Map<string, Tiles>> {
+  const tiles = new Map<string, Tiles>();
+  for (const { id, tilesKey } of plans) {
+    if (!tilesKey) continue;
+    const file = await files.open(tilesKey);
+    tiles.set(id, await readTiles(file.read).finally(() => file.release()));
+  }
+  return tiles;
 }
 
 /** Every text of the user's that the report prints. Fonts are loaded for these alone. */
-export function typedTexts({ project, plans, shapes, items, options }: ReportContent): string[] {
+export function typedTexts(content: ReportContent): string[] {
+  const { project, plans, shapes, items, options, company, signatures, narrowing } = content;
   return [
     options.title,
     project.name,
@@ -20,6 +64,9 @@ export function typedTexts({ project, plans, shapes, items, options }: ReportCon
     project.client,
     project.preparedBy,
     project.notes,
+    company.details,
+    ...narrowing,
+    ...signatures.map(({ name }) => name),
     ...plans.flatMap(({ id, name }) => [
       name,
       ...(shapes[id] ?? []).map((shape) => shape.text ?? ''),

@@ -1,3 +1,4 @@
+import { calendarDayOf } from '../domain/dates';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
 import type { Fonts } from '../platform/fonts/types';
 import { chooseContent, typedTexts } from './content';
@@ -9,5 +10,10 @@ export async function findUnprintable(
   options: ReportOptions,
   fonts: Fonts,
 ): Promise<string[]> {
-  return (await FontSet.for(typedTexts(chooseContent(snapshot, options)), fonts)).missing;
+  return (
+    await FontSet.for(
+      typedTexts(chooseContent(snapshot, options, calendarDayOf(new Date()))),
+      fonts,
+    )
+  ).missing;
 }

@@ -2,14 +2,17 @@ import PDFDocument from 'pdfkit';
 import { calendarDayOf } from '../domain/dates';
 import { stopIfCancelled } from '../domain/problem';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
+import type { ReportPart } from '../domain/report-batch';
 import type { FileStore, FileWriter } from '../platform/files/types';
 import type { Fonts } from '../platform/fonts/types';
 import { breather } from './breathe';
-import { chooseContent, typedTexts, type ReportContent } from './content';
+import { chooseContent, tilesFor, typedTexts, type ReportContent } from './content';
 import { layOut } from './layout/lay-out';
-import { A4 } from './layout/look';
+import { PAPERS } from './layout/look';
 import { paintPages } from './paint/paint-pages';
 import type { Doc } from './paint/pdf-objects';
+import { Pictures } from './paint/pictures';
+import { Plans } from './paint/plans';
 import { Spool } from './paint/spool';
 import { FontSet } from './text/font-set';
 import { Typesetter } from './text/typesetter';
@@ -19,6 +22,7 @@ export interface ReportJob {
   fonts: Fonts;
   output: FileWriter;
   now: Date;
+  part?: ReportPart;
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
 }
@@ -31,12 +35,27 @@ export interface WrittenReport {
 
 /** How much of the progress bar is layout. The rest is painting. */
 const LAYOUT_SHARE = 0.25;
+/** With more items than this, a report has a summary table. */
+const MOST_WITHOUT_SUMMARY = 12;
 
 /** Finishes `output`, or aborts it on any failure or cancel. */
-export async function writeReport(
+export function writeReport(
   snapshot: ProjectSnapshot,
   options: ReportOptions,
+  job: ReportJob,
+): Promise<WrittenReport> {
+  return writeContent(
+    chooseContent(snapshot, options, calendarDayOf(job.now), job.part),
+    job,
+    true,
+  );
+}
+
+/** Without its pictures and plans, a report shows what its text and structure weigh. */
+export async function writeContent(
+  content: ReportContent,
   { files, fonts, output, now, signal, onProgress }: ReportJob,
+  withPictures: boolean,
 ): Promise<WrittenReport> {
   let spool: Spool | undefined;
   let progress = 0;
@@ -48,17 +67,32 @@ export async function writeReport(
 
   try {
     onProgress?.(0);
-    const content = chooseContent(snapshot, options);
-    const fontSet = await FontSet.for(typedTexts(content), fonts);
-    const type = new Typesetter(fontSet);
-    const setting = { content, type, body: A4.body, today: calendarDayOf(now) };
+    const [fontSet, tiles] = await Promise.all([
+      FontSet.for(typedTexts(content), fonts),
+      tilesFor(content, files),
+    ]);
+    const setting = {
+      content,
+      tiles,
+      type: new Typesetter(fontSet),
+      body: PAPERS[content.options.paper].body,
+      today: calendarDayOf(now),
+      hasSummary: content.items.length > MOST_WITHOUT_SUMMARY,
+    };
     const pages = await layOut(setting, breathe, (done) => (progress = done * LAYOUT_SHARE));
 
     const doc = newDocument(content, now);
     spool = new Spool(doc, output);
+    const pictures = new Pictures(
+      doc,
+      files,
+      withPictures ? pages.flat().filter((mark) => mark.kind === 'picture') : [],
+    );
+    const plans = new Plans(doc, files, pictures, breathe);
     await paintPages(doc, pages, {
       faces: fontSet.faces,
-      files,
+      paintPicture: async (mark) => (withPictures ? pictures.paint(mark) : undefined),
+      paintPlan: async (mark) => (withPictures ? plans.paint(mark) : undefined),
       breathe,
       onProgress: (done) => (progress = LAYOUT_SHARE + done * (1 - LAYOUT_SHARE)),
     });
@@ -76,13 +110,15 @@ export async function writeReport(
 }
 
 function newDocument({ project, options }: ReportContent, now: Date): Doc {
+  const { width, height } = PAPERS[options.paper];
   return new PDFDocument({
-    size: [A4.width, A4.height],
+    size: [width, height],
     autoFirstPage: false,
     // Without this pdfkit loads Helvetica, which its browser build does not carry.
     font: '',
     pdfVersion: '1.7',
     lang: 'en',
+    tagged: true,
     displayTitle: true,
     info: {
       Title: options.title,

@@ -30,7 +30,19 @@ async function buildScene() {
   const archive = await store.getArchive(goneId);
   await store.deleteProject(goneId);
   await store.close();
-  return { archive, folder, projectId, plan, otherPlan, saved, item, draft, report, signature, unsaved };
+  return {
+    archive,
+    folder,
+    projectId,
+    plan,
+    otherPlan,
+    saved,
+    item,
+    draft,
+    report,
+    signature,
+    unsaved,
+  };
 }
 
 const SETTINGS = { units: 'ft', defaultPreparedBy: 'Site office', photoQuality: 'standard' };
@@ -48,6 +60,7 @@ const ACTIONS = {
   updateProject: (s) => [s.projectId, { ...PROJECT, name: 'Unit 4', preparedBy: 'Site office' }],
   deleteProject: (s) => [s.projectId],
   addPlan: (s) => [s.projectId, s.unsaved.plan],
+  setTiles: (s) => [s.plan.pictureKey, s.unsaved.plan.pictureKey],
   renamePlan: (s) => [s.plan.id, 'Roof'],
   reorderPlans: (s) => [s.projectId, [s.otherPlan.id, s.plan.id]],
   'deletePlan, keeping its items': (s) => [s.plan.id, 'keep-items'],

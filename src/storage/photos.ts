@@ -5,6 +5,7 @@ export const PHOTO_COLUMNS = [
   'id',
   'fileKey',
   'printKey',
+  'printBytes',
   'thumbnailKey',
   'widthPx',
   'heightPx',
@@ -20,11 +21,15 @@ export function photoRows<Owner>(
     throw new Problem('bad-input', `Maximum ${MAX_PHOTOS_PER_ITEM} photos.`);
   }
   return photos.map(
-    ({ id, fileKey, printKey, thumbnailKey, widthPx, heightPx, takenAt }, sortOrder) => ({
+    (
+      { id, fileKey, printKey, printBytes, thumbnailKey, widthPx, heightPx, takenAt },
+      sortOrder,
+    ) => ({
       ...owner,
       id,
       fileKey,
       printKey,
+      printBytes,
       thumbnailKey,
       widthPx,
       heightPx,

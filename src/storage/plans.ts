@@ -15,7 +15,7 @@ async function selectPlans(
     .innerJoin('planRevisions', 'planRevisions.planId', 'plans.id')
     .innerJoin('visits', 'visits.id', 'planRevisions.visitId')
     .select(['plans.id', 'plans.projectId', 'createdAt', 'name', 'sortOrder', 'source', 'pdfPage'])
-    .select(['fileKey', 'pictureKey', 'thumbnailKey', 'metresPerUnit'])
+    .select(['fileKey', 'pictureKey', 'thumbnailKey', 'tilesKey', 'metresPerUnit'])
     .select(['sheetX', 'sheetY', 'sheetWidth', 'sheetHeight'])
     .where(column, '=', value)
     .where('closedAt', 'is', null)
@@ -72,6 +72,20 @@ export async function addPlan(change: Change, projectId: string, plan: NewPlan):
     })
     .execute();
   return found(await getPlan(db, planId), 'plan');
+}
+
+/** For every plan that has this picture and no tiles. Nothing that the user sees has changed. */
+export async function setTiles(
+  { db }: Change,
+  pictureKey: FileKey,
+  tilesKey: FileKey,
+): Promise<void> {
+  await db
+    .updateTable('planRevisions')
+    .set({ tilesKey })
+    .where('pictureKey', '=', pictureKey)
+    .where('tilesKey', 'is', null)
+    .execute();
 }
 
 export async function renamePlan(change: Change, planId: string, name: string): Promise<void> {

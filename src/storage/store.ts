@@ -21,6 +21,7 @@ import {
   listPlans,
   renamePlan,
   reorderPlans,
+  setTiles,
 } from './plans';
 import { createProject, deleteProject, getProject, listProjects, updateProject } from './projects';
 import { addExport, deleteExport, listExports, snapshot, type NewExport } from './reports';
@@ -77,6 +78,10 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     getPlan: reads(getPlan),
     addPlan: (projectId: string, plan: NewPlan) =>
       writes(addPlan)(projectId, plan).catch(discarding(filesOfPlan(plan))),
+    setTiles: (pictureKey: FileKey, tilesKey: FileKey) =>
+      writes(setTiles)(pictureKey, tilesKey).finally(() =>
+        queue.discard([tilesKey]).catch(() => {}),
+      ),
     renamePlan: writes(renamePlan),
     reorderPlans: writes(reorderPlans),
     deletePlan: writes(deletePlan),

@@ -43,6 +43,7 @@ export interface Tables {
     visitId: string;
     planId: string;
     sortOrder: number;
+    tilesKey: Generated<FileKey | null>;
     sheetX: number;
     sheetY: number;
     sheetWidth: number;

@@ -12,7 +12,7 @@ interface Kit {
 
 /** A project that has a row in every table, with a few bytes of text for each file. */
 export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
-  async function newFile(extension: 'jpg' | 'pdf', content: string) {
+  async function newFile(extension: 'jpg' | 'pdf' | 'tiles', content: string) {
     const key = store.newFileKey(extension);
     await files.write(key, new TextEncoder().encode(content));
     return key;
@@ -21,6 +21,7 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
     id: store.newId(),
     fileKey: await newFile('jpg', content),
     printKey: await newFile('jpg', `${content}, for print`),
+    printBytes: 18,
     thumbnailKey: await newFile('jpg', `${content}, small`),
     widthPx: 2048,
     heightPx: 1536,
@@ -49,6 +50,7 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
     sheet: { x: 0, y: 0, width: 842, height: 595.5 },
     metresPerUnit: null,
   });
+  await store.setTiles(plan.pictureKey, await newFile('tiles', 'Its tiles'));
   const sketch = await store.addPlan(projectId, BLANK_PLAN);
   const room = aShape(store.newId(), { kind: 'rect', y2: 1000 / 3, text: 'Küche' });
   const door = aShape(store.newId(), {
@@ -92,7 +94,13 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
   );
   await store.deleteItem((await store.saveItem(draft({}))).id);
   await store.saveDraft(draft({ title: 'Half writ' }, { photos: [await newPhoto('In a draft')] }));
-  const report = { fileName: 'Report.pdf', label: 'Tiler report', sizeBytes: 8, itemCount: 2, includedComplete: true };
+  const report = {
+    fileName: 'Report.pdf',
+    label: 'Tiler report',
+    sizeBytes: 8,
+    itemCount: 2,
+    includedComplete: true,
+  };
   await store.addExport({ ...report, projectId, fileKey: await newFile('pdf', 'A report') });
   await store.addSignature(projectId, { name: 'The tenant', path: 'M1.5 1Q2 2 3 3L9 9' });
   await store.setLogo({ fileKey: await newFile('jpg', 'A logo'), widthPx: 600, heightPx: 200 });

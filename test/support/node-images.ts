@@ -39,8 +39,9 @@ export const nodeImages: Images = {
 
     return {
       sizePx: { width, height },
-      toJpeg: ({ sizePx, quality }) =>
+      toJpeg: ({ sizePx, quality }, { x: left, y: top, ...size } = { x: 0, y: 0, width, height }) =>
         picture()
+          .extract({ left, top, ...size })
           .resize({ ...sizePx, fit: 'fill' })
           .jpeg({ quality: Math.round(quality * 100) })
           .toBuffer(),

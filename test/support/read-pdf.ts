@@ -23,6 +23,10 @@ export interface ReadPage {
   images: ImageBox[];
   /** Lines and shapes, apart from a vector plan's. */
   paths: Box[];
+  /** With the number of the page that each leads to. */
+  links: (Box & { page: number })[];
+  /** The types of the page's structure elements, in reading order. */
+  structure: string[];
   /** How many vector plans the page shows. */
   formCount: number;
 }
@@ -37,6 +41,7 @@ export interface Pixels {
 export interface ReadPdf {
   title: string;
   pages: ReadPage[];
+  bookmarks: { title: string; page: number }[];
   /** Of all pages. */
   text: string;
   /** Pages count from 1. */
@@ -96,6 +101,48 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
     });
   }
 
+  function readLinks(document: number, page: number) {
+    return Array.from({ length: lib.FPDFPage_GetAnnotCount(page) }, (_, index) => {
+      const annotation = lib.FPDFPage_GetAnnot(page, index);
+      const link = lib.FPDFAnnot_GetLink(annotation);
+      const [left, top, right, bottom] = numbers('float', 4, (rect) =>
+        lib.FPDFLink_GetAnnotRect(link, rect),
+      );
+      const target = lib.FPDFDest_GetDestPageIndex(document, lib.FPDFLink_GetDest(document, link));
+      lib.FPDFPage_CloseAnnot(annotation);
+      const y = lib.FPDF_GetPageHeightF(page) - Math.max(top, bottom);
+      return { x: left, y, width: right - left, height: Math.abs(top - bottom), page: target + 1 };
+    });
+  }
+
+  function readStructure(page: number) {
+    const tree = lib.FPDF_StructTree_GetForPage(page);
+    const typesFrom = (element: number): string[] => [
+      string((...buffer) => lib.FPDF_StructElement_GetType(element, ...buffer)),
+      ...Array.from({ length: lib.FPDF_StructElement_CountChildren(element) }, (_, index) =>
+        lib.FPDF_StructElement_GetChildAtIndex(element, index),
+      )
+        .filter(Boolean)
+        .flatMap(typesFrom),
+    ];
+    const root = tree && lib.FPDF_StructTree_GetChildAtIndex(tree, 0);
+    const types = root ? typesFrom(root) : [];
+    lib.FPDF_StructTree_Close(tree);
+    return types;
+  }
+
+  function readBookmarks(document: number, parent = 0): ReadPdf['bookmarks'] {
+    const found = [];
+    for (let at = lib.FPDFBookmark_GetFirstChild(document, parent); at;) {
+      const title = string((...buffer) => lib.FPDFBookmark_GetTitle(at, ...buffer));
+      const page =
+        lib.FPDFDest_GetDestPageIndex(document, lib.FPDFBookmark_GetDest(document, at)) + 1;
+      found.push({ title, page }, ...readBookmarks(document, at));
+      at = lib.FPDFBookmark_GetNextSibling(document, at);
+    }
+    return found;
+  }
+
   function readPage(document: number, index: number): ReadPage {
     const page = lib.FPDF_LoadPage(document, index);
     const textPage = lib.FPDFText_LoadPage(page);
@@ -109,6 +156,8 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
       texts: [],
       images: [],
       paths: [],
+      links: readLinks(document, page),
+      structure: readStructure(page),
       formCount: 0,
     };
 
@@ -151,8 +200,9 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
     return { width, height, data };
   }
 
-  const { title, pages } = withDocument((document) => ({
+  const { title, pages, bookmarks } = withDocument((document) => ({
     title: string((...buffer) => lib.FPDF_GetMetaText(document, 'Title', ...buffer)),
+    bookmarks: readBookmarks(document),
     pages: Array.from({ length: lib.FPDF_GetPageCount(document) }, (_, index) =>
       readPage(document, index),
     ),
@@ -161,6 +211,7 @@ export async function readPdf(bytes: Uint8Array): Promise<ReadPdf> {
   return {
     title,
     pages,
+    bookmarks,
     text: pages.map((page) => page.text).join('\n'),
     render: (...request) => withDocument((document) => render(document, ...request)),
     decompressed: () => decompress(Buffer.from(bytes)),

@@ -4,8 +4,11 @@ import type { Photo } from '../../src/domain/photo';
 import type { Plan } from '../../src/domain/plan';
 import type { ProjectSnapshot, ReportOptions } from '../../src/domain/report';
 import { EVERY_ITEM } from '../../src/domain/report-choice';
+import { cutTiles } from '../../src/media/plan-tiles';
 import type { FileStore, FileWriter } from '../../src/platform/files/types';
 import { writeReport, type ReportJob } from '../../src/report/write-report';
+import { sourceOf } from './byte-source';
+import { holdTemporary, nodeImages } from './node-images';
 import { nodeFonts } from './node-fonts';
 import { readPdf } from './read-pdf';
 
@@ -36,7 +39,16 @@ export function anItem(number: number, fields: Partial<Item> = {}): Item {
 }
 
 export function aPhoto(printKey: string, widthPx: number, heightPx: number, takenAt = null): Photo {
-  return { id: printKey, fileKey: '', printKey, thumbnailKey: '', widthPx, heightPx, takenAt };
+  return {
+    id: printKey,
+    fileKey: '',
+    printKey,
+    printBytes: 0,
+    thumbnailKey: '',
+    widthPx,
+    heightPx,
+    takenAt,
+  };
 }
 
 export function aPlan(fields: Partial<Plan> = {}): Plan {
@@ -49,6 +61,7 @@ export function aPlan(fields: Partial<Plan> = {}): Plan {
     pdfPage: null,
     pictureKey: 'plan.jpg',
     thumbnailKey: 'plan.jpg',
+    tilesKey: null,
     sheet: { x: 0, y: 0, width: 600, height: 400 },
     metresPerUnit: null,
     sortOrder: 0,
@@ -81,6 +94,23 @@ export function aSnapshot(items: Item[], plans: Plan[] = [], fields = {}): Proje
   };
 }
 
+export function filesIn(stored: Record<string, Uint8Array>): FileStore {
+  const read = async (key) => stored[key] ?? Promise.reject(new Error(`No file ${key}`));
+  return {
+    read,
+    open: async (key) => ({ ...sourceOf(await read(key)), uri: key, release() {} }),
+    write: async (key, bytes) => void (stored[key] = bytes),
+  } as FileStore;
+}
+
+/** Cuts the plan's picture into tiles, which join the stored files. */
+export async function withTiles(plan: Plan, stored: Record<string, Uint8Array>): Promise<Plan> {
+  const held = holdTemporary(stored[plan.pictureKey]);
+  const images = { decode: (_, ...rest) => nodeImages.decode(held.uri, ...rest) };
+  const tools = { files: filesIn(stored), images, newFileKey: () => `${plan.pictureKey}.tiles` };
+  return { ...plan, tilesKey: await cutTiles(plan.pictureKey, tools).finally(held.release) };
+}
+
 /** Writes a report from files held in memory, and gives its bytes. */
 export async function reportOf(
   snapshot: ProjectSnapshot,
@@ -89,9 +119,7 @@ export async function reportOf(
   job: Partial<ReportJob> = {},
 ) {
   const chunks: Uint8Array[] = [];
-  const files = {
-    read: async (key) => stored[key] ?? Promise.reject(new Error(`No file ${key}`)),
-  } as FileStore;
+  const files = filesIn(stored);
   const output: FileWriter = {
     write: async (bytes) => void chunks.push(bytes),
     finish: async () => {},

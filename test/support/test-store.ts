@@ -73,6 +73,7 @@ export async function testStore(folder = tempFolder(), wrap = (parts: StoreParts
       id: store.newId(),
       fileKey: await newFile(),
       printKey: await newFile(),
+      printBytes: 40,
       thumbnailKey: await newFile(),
       widthPx: 2048,
       heightPx: 1536,

@@ -1,4 +1,5 @@
 import { Zip, ZipPassThrough } from 'fflate';
+import { joinBytes } from '../../domain/bytes';
 import type { ByteSource, FileWriter } from '../../platform/files/types';
 
 const BATCH_BYTES = 4 * 1024 * 1024;
@@ -13,16 +14,6 @@ export function entryOf(name: string, text: string): NewEntry {
   const read = async (offset: number, length: number): Promise<Uint8Array> =>
     bytes.subarray(offset, offset + length);
   return { name, open: async () => ({ sizeBytes: bytes.length, read }) };
-}
-
-function joined(chunks: readonly Uint8Array[], sizeBytes: number): Uint8Array {
-  const whole = new Uint8Array(sizeBytes);
-  let offset = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return whole;
 }
 
 /**
@@ -46,7 +37,7 @@ export async function writeZip(
   /** The next batch is read while this one is written. */
   async function flush(): Promise<void> {
     await writing;
-    writing = output.write(joined(chunks, heldBytes));
+    writing = output.write(joinBytes(chunks));
     writing.catch(() => {});
     [chunks, heldBytes] = [[], 0];
   }

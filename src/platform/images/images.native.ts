@@ -58,8 +58,13 @@ async function save(
   return uri;
 }
 
-async function encode(picture: ImageRef, sizePx: Size, options: SaveOptions): Promise<Uint8Array> {
-  const saved = holdCached(await save(picture, null, sizePx, options));
+async function encode(
+  picture: ImageRef,
+  sizePx: Size,
+  options: SaveOptions,
+  region: Box | null = null,
+): Promise<Uint8Array> {
+  const saved = holdCached(await save(picture, region, sizePx, options));
   return new File(saved.uri).bytes().finally(saved.release);
 }
 
@@ -88,13 +93,18 @@ export function createImages(): { images: Images; Host: ComponentType } {
 
       return {
         sizePx: { width: picture.width, height: picture.height },
-        toJpeg: (request) =>
+        toJpeg: (request, region) =>
           mayTurnBlack
             ? toJpegOnWhite(picture, request)
-            : encode(picture, request.sizePx, {
-                format: SaveFormat.JPEG,
-                compress: request.quality,
-              }),
+            : encode(
+                picture,
+                request.sizePx,
+                {
+                  format: SaveFormat.JPEG,
+                  compress: request.quality,
+                },
+                region,
+              ),
         async draw(region, sizePx) {
           const options = mayTurnBlack ? { format: SaveFormat.PNG } : SCREEN_JPEG;
           return holdCached(await save(picture, region, sizePx, options));

@@ -10,7 +10,7 @@ const images: Images = {
     try {
       return {
         sizePx: await call((worker) => worker.decode(uri, format, longestSidePx)),
-        toJpeg: (request) => call((worker) => worker.toJpeg(request)),
+        toJpeg: (request, region) => call((worker) => worker.toJpeg(request, region)),
         draw: async (region, sizePx) =>
           openBlob(await call((worker) => worker.draw(region, sizePx))),
         close: async () => end(),

@@ -24,8 +24,11 @@ class PictureWorker {
     return sizePx;
   }
 
-  toJpeg(request: JpegRequest): Promise<Uint8Array> {
-    return encodeJpeg(this.canvas, request);
+  toJpeg(request: JpegRequest, region?: Box): Promise<Uint8Array> {
+    return encodeJpeg(
+      region ? drawOnWhite(this.canvas, request.sizePx, region) : this.canvas,
+      request,
+    );
   }
 
   draw(region: Box, sizePx: Size): Promise<Blob> {

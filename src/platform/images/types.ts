@@ -12,7 +12,8 @@ export interface JpegRequest {
 /** An upright picture in memory. Whatever is made from it lies on white and has no metadata. */
 export interface DecodedPicture {
   sizePx: Size;
-  toJpeg(request: JpegRequest): Promise<Uint8Array>;
+  /** Of the whole picture, or of a region of a JPEG. */
+  toJpeg(request: JpegRequest, region?: Box): Promise<Uint8Array>;
   /** For the screen. The region is in the picture's pixels, and inside it. */
   draw(region: Box, sizePx: Size): Promise<HeldUri>;
   close(): Promise<void>;

@@ -5,16 +5,18 @@ import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
 import type { TextStyle } from '../text/typesetter';
 import { factRows, labelled } from './facts';
-import { Flow, gap, paragraph, totalHeight, type Row } from './flow';
+import { beside, Flow, gap, paragraph, totalHeight, type Row } from './flow';
 import { FAINT, INK, TAPE, TYPE } from './look';
-import { frame, rule, text, type Mark, type Page } from './marks';
+import { frame, rule, tagged, text, textEndingAt, type Mark, type Page } from './marks';
 import { drawnMarks, scaleBarMarks } from './plan-picture';
 import type { Setting } from './setting';
+import { signOffRows } from './sign-off';
 
 const TAPE_STRIP =
   'M2 0 H131 L128 3.5 L132 6 L128.5 10 L131 13 L127.5 16.5 L130 20 H0 L3 16 L0 13.5 L3.5 9.5 L0.5 6.5 L3.5 3 Z';
 const TAPE_WIDTH = 131;
 const THUMBNAIL = { minHeight: 130, maxHeight: 330, padding: 10 };
+const LOGO = { x: 0, y: 0, width: 170, height: 56 };
 const SECTION_GAP = 20;
 const COLUMNS = 4;
 
@@ -22,7 +24,12 @@ const COLUMNS = 4;
 export function layOutCover(setting: Setting): Page[] {
   const { content, type, body } = setting;
   const { notes } = content.project;
-  const top = [...titleRows(setting), ...detailRows(setting), ...countRows(setting)];
+  const top = [
+    ...letterheadRows(setting),
+    ...titleRows(setting),
+    ...detailRows(setting),
+    ...countRows(setting),
+  ];
   const notesFact = { label: 'Notes', value: notes, style: TYPE.body, width: body.width };
   const noteRows = notes ? [...labelled(type, notesFact, body.x), gap(SECTION_GAP)] : [];
 
@@ -34,14 +41,54 @@ export function layOutCover(setting: Setting): Page[] {
   // The plan stays on the cover even when the notes cannot.
   const notesFit = totalHeight(picture) <= room;
   flow.add(notesFit ? [...noteRows, ...picture] : [...picture, gap(SECTION_GAP), ...noteRows]);
+  if (content.items.length === 0) flow.add([gap(SECTION_GAP), ...signOffRows(setting)]);
   return flow.pages;
 }
 
-function titleRows({ content: { options, project }, type, body }: Setting): Row[] {
-  const block = (value: string, style: TextStyle): Row[] =>
-    value ? paragraph(type.name(value, style, body.width), body.x, body.width) : [];
-  const title = block(options.title, TYPE.coverTitle);
-  const label = type.line('Property inspection', { ...TYPE.tag, size: 10, leading: 20 });
+function letterheadRows({ content: { company }, type, body }: Setting): Row[] {
+  const { details, logo } = company;
+  const x = logo ? body.x + body.width / 2 : body.x;
+  const width = body.x + body.width - x;
+  const [name = '', ...contacts] = details.split('\n').filter((line) => line.trim());
+  const lines = [
+    ...(name ? type.name(name, TYPE.title, width) : []),
+    ...contacts.flatMap((line) => type.name(line, { ...TYPE.fact, colour: FAINT }, width)),
+  ];
+  const rows = lines.map((line) => ({
+    height: line.style.leading,
+    marks: [logo ? textEndingAt(line, x + width, 0) : text(line, x, 0)],
+  }));
+  if (!logo) return rows;
+
+  const box = {
+    ...fitInside({ width: logo.widthPx, height: logo.heightPx }, LOGO),
+    x: body.x,
+    y: 0,
+  };
+  return beside(
+    rows,
+    [
+      {
+        kind: 'picture',
+        key: logo.fileKey,
+        owner: 'The logo',
+        tag: { type: 'Figure', alt: 'Logo' },
+        ...box,
+      },
+    ],
+    box.height,
+  );
+}
+
+function titleRows({ content: { options, project, part }, type, body }: Setting): Row[] {
+  const block = (value: string, style: TextStyle, tag?: 'H1'): Row[] =>
+    value ? paragraph(type.name(value, style, body.width), body.x, body.width, tag) : [];
+  const title = block(options.title, TYPE.coverTitle, 'H1');
+  const label = type.line(part ? `Part ${part.number} of ${part.of}` : 'Property inspection', {
+    ...TYPE.tag,
+    size: 10,
+    leading: 20,
+  });
   const longTitle = { ...TYPE.coverTitle, size: 22, leading: 28 };
 
   return [
@@ -52,7 +99,7 @@ function titleRows({ content: { options, project }, type, body }: Setting): Row[
         text(label, body.x + (TAPE_WIDTH - label.width) / 2, 28),
       ],
     },
-    ...(title.length > 2 ? block(options.title, longTitle) : title),
+    ...(title.length > 2 ? block(options.title, longTitle, 'H1') : title),
     gap(12),
     ...(project.name === options.title ? [] : block(project.name, TYPE.heading)),
     ...(project.address
@@ -83,7 +130,7 @@ function detailRows({ content: { project }, type, body, today }: Setting): Row[]
   ];
 }
 
-function countRows({ content: { items, options }, type, body }: Setting): Row[] {
+function countRows({ content: { items, options, narrowing }, type, body }: Setting): Row[] {
   const { total, open, complete } = countItems(items);
   const urgent = items.filter((item) => item.status === 'open' && item.priority === 'high').length;
   const counts: [string, number][] = options.includeComplete
@@ -104,14 +151,14 @@ function countRows({ content: { items, options }, type, body }: Setting): Row[] 
   });
   const remarks = [
     total === 0 && 'Report has no items.',
-    !options.includeComplete && 'This report covers open items only.',
+    narrowing.length > 0 && `This is not the whole list. ${narrowing.join('. ')}.`,
   ].filter((remark) => remark !== false);
 
   return [
     { height: 62, marks: [rule(body.x, 0, body.width), ...figures, rule(body.x, 62, body.width)] },
     gap(SECTION_GAP),
     ...remarks.flatMap((remark) => [
-      ...paragraph([type.line(remark, TYPE.body)], body.x, body.width),
+      ...paragraph(type.name(remark, TYPE.body, body.width), body.x, body.width),
       gap(SECTION_GAP / 2),
     ]),
   ];
@@ -136,8 +183,10 @@ function thumbnailRows(setting: Setting, plan: Plan, room: number): Row[] {
   const frameHeight = height + 2 * padding;
 
   const marks = [
-    ...picture,
-    ...drawnMarks(setting, { plan, region, box }),
+    ...tagged({ type: 'Figure', alt: plan.name }, [
+      ...picture,
+      ...drawnMarks(setting, { plan, region, box }),
+    ]),
     frame({ x: body.x, y: 0, width: body.width, height: frameHeight }),
     text(type.line(plan.name, TYPE.label, body.width - 140), body.x, frameHeight + 4),
     ...scaleBarMarks(setting, { plan, region, box }, frameHeight),

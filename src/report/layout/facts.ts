@@ -1,7 +1,7 @@
 import type { TextStyle, Typesetter } from '../text/typesetter';
 import { gap, paragraph, type Row } from './flow';
 import { TYPE } from './look';
-import { heightOf, stack, text } from './marks';
+import { heightOf, stack, tagged, text } from './marks';
 
 export interface Fact {
   label: string;
@@ -29,7 +29,7 @@ export function factRows(
   x: number,
   width: number,
 ): Row[] {
-  const columns = gap(0);
+  const rows = [gap(0)];
   const below: Row[] = [];
   let left = x;
 
@@ -39,12 +39,19 @@ export function factRows(
       below.push(gap(4), ...labelled(type, { ...fact, width }, x));
       continue;
     }
+    if (left + fact.width > x + width + 0.01) {
+      rows.push(gap(3), gap(0));
+      left = x;
+    }
+    const columns = rows.at(-1)!;
     columns.marks.push(
-      text(type.line(fact.label, TYPE.label), left, 0),
-      ...stack(lines, left, TYPE.label.leading),
+      ...tagged({ type: 'P' }, [
+        text(type.line(fact.label, TYPE.label), left, 0),
+        ...stack(lines, left, TYPE.label.leading),
+      ]),
     );
     columns.height = Math.max(columns.height, TYPE.label.leading + heightOf(lines));
     left += fact.width;
   }
-  return [columns, ...below];
+  return [...rows, ...below];
 }

@@ -1,6 +1,6 @@
 import type { Box } from '../../domain/coordinates';
 import type { Line } from '../text/typesetter';
-import { text, type Mark, type Page } from './marks';
+import { text, type Mark, type Page, type Tag } from './marks';
 
 /** A band across the page that is never split. Its marks' `y` counts from its top. */
 export interface Row {
@@ -22,14 +22,43 @@ export function totalHeight(rows: readonly Row[]): number {
   return rows.reduce((sum, row) => sum + row.height, 0);
 }
 
+/** The rows with something of this height beside them, which no page break may cut. */
+export function beside(rows: readonly Row[], marks: Mark[], height: number): Row[] {
+  if (marks.length === 0) return [...rows];
+  let count = 0;
+  while (count < rows.length && totalHeight(rows.slice(0, count)) < height) count++;
+  const joined = gap(0);
+  for (const row of rows.slice(0, count)) {
+    joined.marks.push(...row.marks.map((mark) => ({ ...mark, y: mark.y + joined.height })));
+    joined.height += row.height;
+  }
+  const keepWithNext = count < rows.length && rows[count - 1]?.keepWithNext;
+  // A screen reader meets it before or after the rows, never in the middle of a paragraph.
+  const rest = rows.slice(count);
+  return [
+    {
+      height: Math.max(height, joined.height),
+      marks: rest.length ? [...marks, ...joined.marks] : [...joined.marks, ...marks],
+      keepWithNext,
+    },
+    ...rest,
+  ];
+}
+
 /** A row for each line. No first or last line is left alone on a page. */
-export function paragraph(lines: readonly Line[], x: number, width: number): Row[] {
+export function paragraph(
+  lines: readonly Line[],
+  x: number,
+  width: number,
+  type: Tag['type'] = 'P',
+): Row[] {
+  const tag = { type };
   return lines.map((line, index) => {
     // One short line stays beside its label, whichever way it reads.
     const indent = line.rightToLeft && lines.length > 1 ? width - line.width : 0;
     return {
       height: line.style.leading,
-      marks: line.runs.length > 0 ? [text(line, x + indent, 0)] : [],
+      marks: line.runs.length > 0 ? [{ ...text(line, x + indent, 0), tag }] : [],
       keepWithNext: index < lines.length - 1 && (index === 0 || index === lines.length - 2),
     };
   });
@@ -42,29 +71,25 @@ export class Flow {
 
   constructor(private readonly body: Box) {}
 
-  /**
-   * Gives the index of the page on which the rows start. `continuation` heads each later page
-   * that they run on to.
-   */
-  add(rows: readonly Row[], continuation?: () => Row): number {
-    let firstPage: number | undefined;
+  /** `continuation` heads each later page that the rows run on to. */
+  add(rows: readonly Row[], continuation?: () => Row): void {
+    let hasStarted = false;
 
     rows.forEach((row, index) => {
       if (row.marks.length === 0) {
         this.used += row.height;
         return;
       }
-      const isHeld = rows[index - 1]?.keepWithNext && firstPage !== undefined;
+      const isHeld = rows[index - 1]?.keepWithNext && hasStarted;
       const needed = isHeld ? row.height : this.heightToKeep(rows, index);
       if (this.used + needed > this.body.height) {
         this.pages.push([]);
         this.used = 0;
-        if (firstPage !== undefined && continuation) this.place(continuation());
+        if (hasStarted && continuation) this.place(continuation());
       }
-      firstPage ??= this.pages.length - 1;
+      hasStarted = true;
       this.place(row);
     });
-    return firstPage ?? this.pages.length - 1;
   }
 
   private heightToKeep(rows: readonly Row[], start: number): number {

@@ -1,58 +1,65 @@
 import { calendarDayOf, spellDay } from '../../domain/dates';
 import { PRIORITY_LABELS, STATUS_LABELS, type Item } from '../../domain/item';
 import { PIN_COLOURS, pinMark } from '../../domain/pin-mark';
+import type { Plan } from '../../domain/plan';
+import { isOverdue } from '../../domain/report-choice';
+import { CLOSE_UP, closeUp } from './close-up';
 import { factRows, type Fact } from './facts';
-import { gap, keptWithNext, paragraph, totalHeight, type Row } from './flow';
+import { beside, gap, keptWithNext, paragraph, totalHeight, type Row } from './flow';
 import { FAINT, RED, TYPE } from './look';
-import { pin, rule, text, textEndingAt, type Mark } from './marks';
+import { anchor, pin, rule, tagged, text, textEndingAt, type Mark } from './marks';
 import { photoRows } from './photo-rows';
+import type { PinnedItem } from './plan-picture';
 import type { Setting } from './setting';
 
 const INDENT = 38;
 const BADGE_SCALE = 0.8;
 const STATUS_WIDTH = 134;
-const FACT_WIDTH = 94;
+const FACT_WIDTH = 92;
 const PADDING = 12;
 /** A block up to this share of a page moves whole to the next page. A taller one may break. */
 const KEEP_WHOLE_SHARE = 0.5;
 
-export function itemBlock(setting: Setting, item: Item, planName: string | undefined): Row[] {
+export function itemBlock(setting: Setting, item: Item, plan: Plan | undefined): Row[] {
   const { type, body } = setting;
   const x = body.x + INDENT;
   const width = body.width - INDENT;
+  const picture = plan
+    ? closeUp(setting, plan, item as PinnedItem, x + width - CLOSE_UP.width)
+    : [];
+  const textWidth = picture.length > 0 ? width - CLOSE_UP.width - PADDING : width;
 
-  const head = [
-    ...headingRows(setting, item),
-    gap(3),
-    ...factRows(type, factsOf(item, planName, width), x, width),
-  ];
+  const head = [...headingRows(setting, item), gap(5)];
+  const facts = factRows(type, factsOf(setting, item, plan, textWidth), x, textWidth);
   const description = item.description.trim();
-  const rest = [
-    ...(description
-      ? [gap(6), ...paragraph(type.lines(description, TYPE.body, width), x, width)]
-      : []),
-    ...photoRows(setting, item, x, width),
-  ];
+  const words = description
+    ? [gap(6), ...paragraph(type.lines(description, TYPE.body, textWidth), x, textWidth)]
+    : [];
+  const details = beside([...facts, ...words], picture, CLOSE_UP.height);
 
-  const rows = [...head, ...rest];
+  const rows = [...head, ...details, ...photoRows(setting, item, x, width)];
   const keptCount =
     totalHeight(rows) <= body.height * KEEP_WHOLE_SHARE
       ? rows.length - 1
-      : Math.min(head.length + 1, rows.length - 1);
+      : Math.min(head.length + (picture.length > 0 ? 0 : facts.length + 1), rows.length - 1);
   return [...keptWithNext(rows.slice(0, keptCount)), ...rows.slice(keptCount), gap(PADDING)];
 }
 
 /** Heads the page that a long item runs on to. */
 export function continuedRow({ type, body }: Setting, item: Item): Row {
   const line = type.line(`Item ${item.number}, continued`, { ...TYPE.tag, colour: FAINT });
-  return { height: 30, marks: [rule(body.x, 0, body.width), text(line, body.x + INDENT, 10)] };
+  return {
+    height: 30,
+    marks: tagged(null, [rule(body.x, 0, body.width), text(line, body.x + INDENT, 10)]),
+  };
 }
 
 function headingRows({ type, body }: Setting, item: Item): Row[] {
   const right = body.x + body.width;
   const titleWidth = body.width - INDENT - STATUS_WIDTH;
   const title = type.name(item.title, TYPE.title, titleWidth);
-  const [first, ...others] = paragraph(title, body.x + INDENT, titleWidth);
+  const [first, ...others] = paragraph(title, body.x + INDENT, titleWidth, 'H3');
+  const { tag } = first!.marks[0] ?? {};
 
   const { width, labelY } = pinMark(item);
   const scale = Math.min(BADGE_SCALE, (INDENT - 5) / width);
@@ -77,11 +84,17 @@ function headingRows({ type, body }: Setting, item: Item): Row[] {
   const priorityLine = type.line(`${PRIORITY_LABELS[item.priority]} priority`, priority);
 
   return [
-    { height: PADDING, marks: [rule(body.x, 0, body.width)] },
+    {
+      height: PADDING,
+      marks: [
+        anchor(`item-${item.number}`, 0, { title: `${item.number}. ${item.title}`, level: 1 }),
+        rule(body.x, 0, body.width),
+      ],
+    },
     {
       height: leading,
       marks: [
-        ...badge,
+        ...tagged(tag ?? null, badge),
         ...first!.marks,
         textEndingAt(priorityLine, right - pillWidth - 8, 0),
         pill,
@@ -92,21 +105,31 @@ function headingRows({ type, body }: Setting, item: Item): Row[] {
   ];
 }
 
-function factsOf(item: Item, planName: string | undefined, width: number): Fact[] {
+function factsOf({ today }: Setting, item: Item, plan: Plan | undefined, width: number): Fact[] {
   const completedOn = item.completedAt && calendarDayOf(new Date(item.completedAt));
+  const isLate = isOverdue(item, today);
   const facts = [
-    { label: 'Plan', value: planName },
+    { label: 'Location', value: item.locationNote },
+    { label: 'Plan', value: plan?.name },
     { label: 'Trade', value: item.trade },
-    { label: 'Due', value: item.dueDate && spellDay(item.dueDate) },
+    {
+      label: isLate ? 'Overdue since' : 'Due',
+      value: item.dueDate && spellDay(item.dueDate),
+      isLate,
+    },
     { label: 'Completed', value: completedOn && spellDay(completedOn) },
-  ].flatMap(({ label, value }) =>
-    value ? [{ label, value, style: TYPE.fact, width: FACT_WIDTH }] : [],
-  );
-  if (!item.locationNote) return facts;
-
-  const locationWidth = width - Math.max(3, facts.length) * FACT_WIDTH;
-  return [
-    { label: 'Location', value: item.locationNote, style: TYPE.fact, width: locationWidth },
-    ...facts,
   ];
+  const columnWidth = width / Math.floor(width / FACT_WIDTH);
+  return facts.flatMap(({ label, value, isLate }) =>
+    value
+      ? [
+          {
+            label,
+            value,
+            style: isLate ? { ...TYPE.fact, weight: 'bold', colour: RED } : TYPE.fact,
+            width: columnWidth,
+          },
+        ]
+      : [],
+  );
 }

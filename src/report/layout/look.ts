@@ -43,4 +43,4 @@ function paperOf(width: number, height: number): Paper {
   return { width, height, body };
 }
 
-export const A4 = paperOf(595.28, 841.89);
+export const PAPERS = { a4: paperOf(595.28, 841.89), letter: paperOf(612, 792) };

@@ -7,7 +7,7 @@ import { TYPE } from './look';
 import { frame, heightOf, stack, type Mark } from './marks';
 import type { Setting } from './setting';
 
-const SIZES = { small: { perRow: 4, maxHeight: 120 }, large: { perRow: 2, maxHeight: 250 } };
+const SIZES = { small: { perRow: 4, maxHeight: 120 }, large: { perRow: 2, maxHeight: 200 } };
 const GAP = 8;
 
 /** A panorama or a sliver is fitted in a more ordinary cell, so its neighbours keep their size. */
@@ -16,8 +16,7 @@ const cellAspect = ({ widthPx, heightPx }: Photo): number =>
 
 /** With a short month, which fits under an upright photo: "30 Sep 2026, 14:05". */
 function spellTime(time: ClockTime): string {
-  const [day, month, year] = spellDay(time.slice(0, 10)).split(' ');
-  return `${day} ${month!.slice(0, 3)} ${year}, ${time.slice(11, 16)}`;
+  return `${spellDay(time.slice(0, 10), 'short')}, ${time.slice(11, 16)}`;
 }
 
 /** Photos side by side at one height, each whole, with when it was taken below. */
@@ -41,7 +40,16 @@ export function photoRows({ content, type }: Setting, item: Item, x: number, wid
         ? type.name(spellTime(photo.takenAt), TYPE.label, cell.width + GAP / 2)
         : [];
       marks.push(
-        { kind: 'picture', key: photo.printKey, owner: `A photo of item ${item.number}`, ...box },
+        {
+          kind: 'picture',
+          key: photo.printKey,
+          owner: `A photo of item ${item.number}`,
+          tag: {
+            type: 'Figure',
+            alt: `Photo ${item.photos.indexOf(photo) + 1} of item ${item.number}`,
+          },
+          ...box,
+        },
         frame(box),
         ...stack(caption, left, box.height + 2),
       );

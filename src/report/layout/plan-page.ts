@@ -1,62 +1,122 @@
-import { fitInside, pointIn, type PlanPoint } from '../../domain/coordinates';
-import { STATUS_LABELS, type Item, type Placement } from '../../domain/item';
+import { fitInside, type Box } from '../../domain/coordinates';
+import { STATUS_LABELS, type Item } from '../../domain/item';
 import { pinMark } from '../../domain/pin-mark';
 import type { Plan } from '../../domain/plan';
 import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
-import { Flow, gap } from './flow';
+import { detailKeys, detailsIn, type Detail } from './details';
+import { Flow, gap, totalHeight, type Row } from './flow';
+import { itemTable } from './item-table';
+import { LabelRoom } from './label-room';
 import { TYPE } from './look';
-import { frame, pin, textEndingAt, type Mark, type Page } from './marks';
-import { planKey } from './plan-key';
-import { drawnMarks, onPage, SCALE_BAR_HEIGHT, scaleBarMarks } from './plan-picture';
+import { anchor, frame, tagged, textEndingAt, type Mark, type Page } from './marks';
+import { dotBox, pinLabels } from './pin-labels';
+import {
+  drawnMarks,
+  onPage,
+  SCALE_BAR_HEIGHT,
+  scaleBarMarks,
+  sheetMarks,
+  spotOf,
+  type PinnedItem,
+} from './plan-picture';
 import { pageHeading, type Setting } from './setting';
 
-export type PinnedItem = Item & { placement: Placement };
-
-const PIN_SCALE = 0.6;
 /** Room for the head of a pin on the sheet's top edge. */
 const HEADROOM = 26;
 const KEY_GAP = 18;
 
-export function layOutPlanPage(
+interface Sheet {
+  title: string;
+  start: Mark;
+  region: Box;
+  items: readonly PinnedItem[];
+  /** Whether crowds of pins go on pages of their own. */
+  mayEnlarge?: boolean;
+}
+
+function layOutSheet(
   setting: Setting,
   plan: Plan,
-  items: readonly PinnedItem[],
-  pageOfItem: ReadonlyMap<string, number>,
-): Page {
+  { title, start, region, items, mayEnlarge }: Sheet,
+): { page: Page; details: Detail[] } {
   const { type, body } = setting;
-  const heading = pageHeading(setting, plan.name, legend(setting, items));
+  const heading = pageHeading(setting, title, legend(setting, items));
   const barHeight = plan.metresPerUnit ? SCALE_BAR_HEIGHT : 0;
-  const room = Math.floor(body.height - heading.height - HEADROOM) - barHeight;
-  const spots = items.map(({ placement }) => placement.at);
-  const region = shownPart(plan, setting.content.shapes[plan.id] ?? [], spots);
-  const box = { ...fitInside(region, { ...body, height: room }), y: 0 };
+  const height = Math.floor(body.height - heading.height - HEADROOM) - barHeight;
+  const box = { ...fitInside(region, { ...body, height }), y: 0 };
   const window = { plan, region, box };
-  const sheet: Mark[] = plan.source === 'sketch' ? [] : [{ kind: 'plan', plan, ...box }];
-  const drawing = [
-    ...sheet,
+
+  const details = mayEnlarge ? detailsIn(window, items) : [];
+  const elsewhere = new Set(details.flatMap((detail) => detail.items));
+  const spots = items
+    .filter((item) => !elsewhere.has(item))
+    .map((item) => ({ item, ...onPage(window, spotOf(plan, item)) }));
+  const room = new LabelRoom({ ...body, y: 4 - HEADROOM, height: box.height + HEADROOM - 4 });
+  for (const item of elsewhere) room.take(dotBox(onPage(window, spotOf(plan, item))));
+  const pins = pinLabels(type, spots, room);
+  const keys = detailKeys(setting, window, details, room);
+  const figure = [
+    ...sheetMarks(window),
     ...drawnMarks(setting, window),
     frame(box),
     ...scaleBarMarks(setting, window, box.height),
+    ...keys.figure,
+    ...pins.figure,
   ];
-
-  // Lower pins are painted later, so that no tail crosses a number.
-  const pins = [...items]
-    .sort((a, b) => a.placement.at.y - b.placement.at.y)
-    .flatMap((item) => {
-      const { x, y } = onPage(window, pointIn<PlanPoint>(plan.sheet, item.placement.at));
-      return pin(type, item, { x, y, scale: PIN_SCALE });
-    });
 
   const flow = new Flow(body);
   flow.add([
-    heading,
+    { ...heading, marks: [start, ...heading.marks] },
     gap(HEADROOM),
-    { height: box.height + barHeight, marks: [...drawing, ...pins] },
+    {
+      height: box.height + barHeight,
+      marks: [
+        ...tagged({ type: 'Figure', alt: `${title}, with ${items.length} pinned` }, figure),
+        ...keys.links,
+        ...pins.links,
+      ],
+    },
     gap(KEY_GAP),
-    planKey(setting, items, pageOfItem, room - box.height - KEY_GAP),
+    ...keyRows(setting, items, height - box.height - KEY_GAP),
   ]);
-  return flow.pages[0]!;
+  return { page: flow.pages[0]!, details };
+}
+
+/** A short report lists a plan's items under it, if they fit. A longer one has its summary. */
+function keyRows(setting: Setting, items: readonly Item[], room: number): Row[] {
+  if (setting.hasSummary || items.length === 0) return [];
+  const table = itemTable(setting);
+  const rows = [table.head(), ...items.map(table.row)];
+  return totalHeight(rows) <= room ? rows : [];
+}
+
+/** The plan's page, and then an enlarged page for each crowd of pins on it. */
+export function layOutPlanPages(
+  setting: Setting,
+  plan: Plan,
+  items: readonly PinnedItem[],
+): Page[] {
+  const region = shownPart(
+    plan,
+    setting.content.shapes[plan.id] ?? [],
+    items.map(({ placement }) => placement.at),
+  );
+  const start = anchor(`plan-${plan.id}`, 0, { title: plan.name, level: 0 });
+  const { page, details } = layOutSheet(setting, plan, {
+    title: plan.name,
+    start,
+    region,
+    items,
+    mayEnlarge: true,
+  });
+
+  const enlarged = details.map(({ name, anchorName, ...detail }) => {
+    const start = anchor(anchorName, 0, { title: `Detail ${name}`, level: 1 });
+    return layOutSheet(setting, plan, { ...detail, title: `Detail ${name} of ${plan.name}`, start })
+      .page;
+  });
+  return [page, ...enlarged];
 }
 
 function legend({ type, body }: Setting, items: readonly Item[]): { marks: Mark[]; width: number } {

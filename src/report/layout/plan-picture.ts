@@ -1,4 +1,5 @@
-import { point, type Box, type PlanPoint } from '../../domain/coordinates';
+import { point, pointIn, type Box, type PlanPoint } from '../../domain/coordinates';
+import type { Item, Placement } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
 import { scaleBar } from '../../domain/scale-bar';
 import type { Scene } from '../../domain/scene';
@@ -13,22 +14,34 @@ export interface Window {
   box: Box;
 }
 
+export type PinnedItem = Item & { placement: Placement };
+
+export const spotOf = (plan: Plan, item: PinnedItem): PlanPoint =>
+  pointIn(plan.sheet, item.placement.at);
+
 const TEXT_SIZE = 8.5;
 export const SCALE_BAR_HEIGHT = 14;
 
 /** Where a spot of the plan lands on the page. */
-export function onPage({ region, box }: Window, at: PlanPoint): { x: number; y: number } {
+export function onPage(
+  { region, box }: Window,
+  at: Pick<PlanPoint, 'x' | 'y'>,
+): { x: number; y: number } {
   const scale = box.width / region.width;
   return { x: box.x + (at.x - region.x) * scale, y: box.y + (at.y - region.y) * scale };
 }
 
-function viewOf({ content: { units } }: Setting, { plan, region, box }: Window): SceneView {
+function viewOf(
+  { content: { units } }: Setting,
+  { plan, region, box }: Window,
+  textSize = TEXT_SIZE,
+): SceneView {
   const { metresPerUnit, source } = plan;
   const unitsPerPoint = region.width / box.width;
   return {
     region,
     unitsPerPoint,
-    textSize: TEXT_SIZE,
+    textSize,
     metresPerUnit,
     units,
     isOverlay: source !== 'sketch',
@@ -41,7 +54,7 @@ function sceneMarks({ type }: Setting, window: Window, { paths, labels }: Scene)
   return [
     ...paths.map(({ path, colour, strokeWidth }): Mark => {
       const paint = strokeWidth
-        ? { stroke: { colour, width: strokeWidth, square: true } }
+        ? { stroke: { colour, width: strokeWidth, cap: 'square' as const } }
         : { fill: colour };
       return { kind: 'shape', ...origin, scale, path, ...paint };
     }),
@@ -66,10 +79,27 @@ function sceneMarks({ type }: Setting, window: Window, { paths, labels }: Scene)
   ];
 }
 
+/** An imported plan's own sheet, cut off at the edge of the box. */
+export function sheetMarks(window: Window): Mark[] {
+  const { plan, region, box } = window;
+  if (plan.source === 'sketch') return [];
+  const scale = box.width / region.width;
+  const sheet: Mark = {
+    kind: 'plan',
+    plan,
+    ...onPage(window, plan.sheet),
+    width: plan.sheet.width * scale,
+    height: plan.sheet.height * scale,
+  };
+  return region === plan.sheet
+    ? [sheet]
+    : [{ kind: 'clip', ...box }, sheet, { kind: 'unclip', y: 0 }];
+}
+
 /** What is drawn on the plan, as vectors, cut off at the edge of the box. */
-export function drawnMarks(setting: Setting, window: Window): Mark[] {
+export function drawnMarks(setting: Setting, window: Window, textSize?: number): Mark[] {
   const shapes = setting.content.shapes[window.plan.id] ?? [];
-  const marks = sceneMarks(setting, window, sceneOf(shapes, viewOf(setting, window)));
+  const marks = sceneMarks(setting, window, sceneOf(shapes, viewOf(setting, window, textSize)));
   return marks.length > 0
     ? [{ kind: 'clip', ...window.box }, ...marks, { kind: 'unclip', y: 0 }]
     : [];

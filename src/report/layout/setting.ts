@@ -1,10 +1,11 @@
 import type { Box } from '../../domain/coordinates';
 import type { CalendarDay } from '../../domain/dates';
+import type { Tiles } from '../../domain/tiles';
 import type { ReportContent } from '../content';
 import type { Typesetter } from '../text/typesetter';
 import type { Row } from './flow';
 import { INK, TAPE, TYPE } from './look';
-import { heightOf, rule, stack, type Mark } from './marks';
+import { heightOf, rule, stack, tagged, type Mark } from './marks';
 
 /** What every part of the layout works with. */
 export interface Setting {
@@ -12,6 +13,9 @@ export interface Setting {
   type: Typesetter;
   body: Box;
   today: CalendarDay;
+  /** By the plan's id. */
+  tiles: ReadonlyMap<string, Tiles>;
+  hasSummary: boolean;
 }
 
 /** The heading of a page, with `aside` in the room kept for it at the right. */
@@ -25,7 +29,7 @@ export function pageHeading(
   return {
     height,
     marks: [
-      ...stack(lines, body.x, 0),
+      ...tagged({ type: 'H2' }, stack(lines, body.x, 0)),
       ...aside.marks,
       rule(body.x, height, body.width, INK, 0.75),
       rule(body.x, height, 30, TAPE, 2.5),

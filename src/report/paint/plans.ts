@@ -5,12 +5,14 @@ import type { Breathe } from '../breathe';
 import type { PlanMark } from '../layout/marks';
 import { writeCopy, type Copy } from '../vector-plan/copy';
 import type { PageCopier } from '../vector-plan/page-copier';
-import type { Doc } from './pdf-objects';
+import type { Doc, Ref } from './pdf-objects';
 import type { Pictures } from './pictures';
 
 /** Paints a plan's sheet in its box: as vectors where that is safe, and otherwise as its picture. */
 export class Plans {
   private copier: PageCopier | undefined;
+  /** By the plan's picture, which stands for its page. Detail pages show the same form again. */
+  private readonly forms = new Map<Plan['pictureKey'], Ref | null>();
 
   constructor(
     private readonly doc: Doc,
@@ -21,9 +23,12 @@ export class Plans {
 
   async paint({ plan, x, y, width, height }: PlanMark): Promise<void> {
     const { doc } = this;
-    const copy = plan.source === 'pdf' ? await this.copyOf(plan) : null;
-    if (copy) {
-      const form = await writeCopy(doc, copy, this.breathe);
+    if (!this.forms.has(plan.pictureKey)) {
+      const copy = plan.source === 'pdf' ? await this.copyOf(plan) : null;
+      this.forms.set(plan.pictureKey, copy && (await writeCopy(doc, copy, this.breathe)));
+    }
+    const form = this.forms.get(plan.pictureKey);
+    if (form) {
       const name = `Plan${form.id}`;
       doc.page.xobjects[name] = form;
       const [scaleX, scaleY] = [width / plan.sheet.width, height / plan.sheet.height];

@@ -1,3 +1,4 @@
+import { joinBytes } from '../../domain/bytes';
 import type { FileWriter } from '../../platform/files/types';
 import type { Doc } from './pdf-objects';
 
@@ -41,12 +42,7 @@ export class Spool {
 
   private async startWrite(): Promise<void> {
     await this.writing;
-    const batch = new Uint8Array(this.heldBytes);
-    let offset = 0;
-    for (const chunk of this.chunks) {
-      batch.set(chunk, offset);
-      offset += chunk.length;
-    }
+    const batch = joinBytes(this.chunks);
     this.chunks = [];
     this.heldBytes = 0;
     this.sizeBytes += batch.length;

@@ -1,15 +1,10 @@
+import { joinBytes } from '../../domain/bytes';
+
 import { Unsafe } from './unsafe';
 
 export function joined(parts: readonly Uint8Array[], separator: readonly number[]): Uint8Array {
-  const size = parts.reduce((sum, part) => sum + part.length + separator.length, 0);
-  const whole = new Uint8Array(size);
-  let offset = 0;
-  for (const part of parts) {
-    whole.set(part, offset);
-    whole.set(separator, offset + part.length);
-    offset += part.length + separator.length;
-  }
-  return whole;
+  const between = Uint8Array.from(separator);
+  return joinBytes(parts.flatMap((part) => [part, between]));
 }
 
 /** A content stream with a line break in place of each span. Spans may overlap. */

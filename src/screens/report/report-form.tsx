@@ -50,7 +50,7 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
     [items, options],
   );
   const tradeCount = useMemo(() => groupItems(chosen, 'trade').length, [chosen]);
-  const estimate = useEstimate(snapshot, options, emailLimitMegabytes);
+  const estimate = useEstimate(snapshot, options);
   const size = estimate ? ` · about ${showBytes(estimate.sizeBytes)}` : '';
 
   return (
@@ -70,10 +70,10 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
     >
       <Stack padded>
         {chosen.length === 0 && <Notice warning message="Report has no items." />}
-        {estimate && estimate.partCount > 1 && (
+        {estimate && estimate.parts.length > 1 && (
           <Notice
-            message={`Over your ${emailLimitMegabytes} MB email limit`}
-            detail={`Share offers it in ${estimate.partCount} parts that each fit.`}
+            message={`Too large for your ${emailLimitMegabytes} MB email limit`}
+            detail={`Share offers it in ${estimate.parts.length} parts that each fit.`}
           />
         )}
         <FormTextField control={control} name="title" label="Cover page title" />

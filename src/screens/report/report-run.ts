@@ -49,7 +49,7 @@ export function useReportRun(projectId: string, limitMegabytes: number): ReportR
       {
         title: 'Too large to email',
         detail:
-          `A report of about ${showBytes(sizeBytes)} is over your limit of ${limitMegabytes} MB. ` +
+          `A report of about ${showBytes(sizeBytes)} may not fit your limit of ${limitMegabytes} MB. ` +
           'It can go in numbered parts, each with its own cover and plans.',
       },
       [

@@ -14,6 +14,7 @@ const photoColumns = `
   id text not null,
   fileKey text not null,
   printKey text not null,
+  printBytes integer not null,
   thumbnailKey text not null,
   widthPx integer not null check (widthPx > 0),
   heightPx integer not null check (heightPx > 0),

@@ -18,6 +18,7 @@ export const plans = [
     pdfPage integer check (pdfPage >= 1),
     pictureKey text,
     thumbnailKey text,
+    tilesKey text,
     sheetX real not null,
     sheetY real not null,
     sheetWidth real not null check (sheetWidth > 0),
@@ -28,7 +29,7 @@ export const plans = [
     check ((source = 'pdf') = (pdfPage is not null))
   ) strict`,
   `create index planRevisionsByVisit on planRevisions (visitId, sortOrder)`,
-  ...holdsFiles('planRevisions', ['fileKey', 'pictureKey', 'thumbnailKey']),
+  ...holdsFiles('planRevisions', ['fileKey', 'pictureKey', 'thumbnailKey', 'tilesKey']),
 
   `create trigger planGoesWithLastRevision after delete on planRevisions
   when not exists (select 1 from planRevisions where planId = old.planId) begin

@@ -1,0 +1,136 @@
+import { calendarDayOf } from '../domain/dates';
+import type { FileKey } from '../domain/file-key';
+import type { Item } from '../domain/item';
+import type { Plan } from '../domain/plan';
+import type { ProjectSnapshot, ReportOptions } from '../domain/report';
+import { chooseContent, tilesFor, type ReportContent } from './content';
+import { tilesUnder } from './layout/close-up';
+import type { PinnedItem } from './layout/plan-picture';
+import { writeContent, type ReportJob } from './write-report';
+
+export interface EstimateJob extends Pick<ReportJob, 'files' | 'fonts' | 'now' | 'signal'> {
+  limitBytes: number;
+  /** What each plan's sheet adds to a report. Keep it between calls: finding out copies the plan. */
+  sheetSizes: Map<string, number>;
+}
+
+export interface Estimate {
+  sizeBytes: number;
+  /**
+   * If the report is over the limit, the items of each part, in order. An item that is over the
+   * limit by itself, with its plan, gets a part of its own.
+   */
+  parts: string[][];
+}
+
+/** The text of this many items is really written, and stands for the rest. */
+const SAMPLE_SIZE = 60;
+/** A picture's object, and the commands that place it. */
+const PICTURE_OVERHEAD = 330;
+/** An item's structure weighs about as much as this many characters. */
+const ITEM_CHARACTERS = 700;
+const PART_SAFETY = 0.95;
+const NOWHERE = { write: async () => {}, finish: async () => {}, abort: async () => {} };
+
+const weightOf = ({ title, description, locationNote, trade }: Item): number =>
+  ITEM_CHARACTERS + title.length + description.length + locationNote.length + trade.length;
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+
+export async function estimateReport(
+  snapshot: ProjectSnapshot,
+  options: ReportOptions,
+  job: EstimateJob,
+): Promise<Estimate> {
+  const { files, sheetSizes, limitBytes } = job;
+  const content = chooseContent(snapshot, options, calendarDayOf(job.now));
+  const { items, plans, company } = content;
+  const sizeOf = async (changes: Partial<ReportContent>, withPictures = false): Promise<number> =>
+    (await writeContent({ ...content, ...changes }, { ...job, output: NOWHERE }, withPictures))
+      .sizeBytes;
+  const fileSize = async (key: FileKey | null | undefined): Promise<number> => {
+    const file = key ? await files.open(key) : null;
+    file?.release();
+    return file ? file.sizeBytes + PICTURE_OVERHEAD : 0;
+  };
+
+  // Text: a line through two real reports. The smaller has enough items to have paid for the fonts.
+  const sample = items.filter((_, index) => index % Math.ceil(items.length / SAMPLE_SIZE) === 0);
+  const few = sample.filter((_, index) => index % 4 === 0);
+  const sampleBytes = await sizeOf({ items: sample });
+  const weights = [few, sample].map((some) => sum(some.map(weightOf))) as [number, number];
+  const perWeight =
+    weights[1] > weights[0]
+      ? (sampleBytes - (await sizeOf({ items: few }))) / (weights[1] - weights[0])
+      : 0;
+
+  const planBytes = new Map<string, { sheet: number; thumbnail: number }>();
+  for (const plan of plans) {
+    const key = `${plan.pictureKey}`;
+    if (plan.pictureKey && !sheetSizes.has(key)) {
+      const alone = {
+        items: [],
+        plans: [{ ...plan, thumbnailKey: null }],
+        company: { details: '', logo: null },
+      };
+      sheetSizes.set(key, (await sizeOf(alone, true)) - (await sizeOf(alone)));
+    }
+    planBytes.set(plan.id, {
+      sheet: sheetSizes.get(key) ?? 0,
+      thumbnail: await fileSize(plan.thumbnailKey),
+    });
+  }
+
+  const tiles = await tilesFor(content, files);
+  const plansById = new Map(plans.map((plan) => [plan.id, plan]));
+  const sheetOf = (plan: Plan): [string, number] => [
+    `sheet ${plan.pictureKey}`,
+    planBytes.get(plan.id)!.sheet,
+  ];
+  /** What an item brings with it, by name, since a report holds each only once. */
+  function needsOf(item: Item): [string, number][] {
+    const needs = item.photos.map(({ printKey, printBytes }): [string, number] => [
+      printKey,
+      printBytes + PICTURE_OVERHEAD,
+    ]);
+    const plan = plansById.get(item.placement?.planId ?? '');
+    const cut = plan && tiles.get(plan.id);
+    const under = cut ? tilesUnder(plan, item as PinnedItem, cut) : [];
+    return [
+      ...needs,
+      ...(plan ? [sheetOf(plan)] : []),
+      ...under.map(({ key, range }): [string, number] => [
+        `${key} ${range!.offset}`,
+        range!.length + PICTURE_OVERHEAD,
+      ]),
+    ];
+  }
+
+  const fixed = sampleBytes - perWeight * weights[1] + (await fileSize(company.logo?.fileKey));
+  const needs = items.map(needsOf);
+  const everything = new Map([...plans.map(sheetOf), ...needs.flat()]);
+  const thumbnails = [...planBytes.values()].map(({ thumbnail }) => thumbnail);
+  const sizeBytes = Math.round(
+    fixed +
+      (thumbnails[0] ?? 0) +
+      perWeight * sum(items.map(weightOf)) +
+      sum([...everything.values()]),
+  );
+  if (sizeBytes <= limitBytes * PART_SAFETY) return { sizeBytes, parts: [] };
+
+  const parts: string[][] = [];
+  let held = new Set<string>();
+  let room = -1;
+  items.forEach((item, index) => {
+    const cost = (): number =>
+      perWeight * weightOf(item) +
+      sum(needs[index]!.map(([name, bytes]) => (held.has(name) ? 0 : bytes)));
+    if (cost() > room) {
+      parts.push([]);
+      [held, room] = [new Set(), limitBytes * PART_SAFETY - fixed - Math.max(0, ...thumbnails)];
+    }
+    room -= cost();
+    for (const [name] of needs[index]!) held.add(name);
+    parts.at(-1)!.push(item.id);
+  });
+  return { sizeBytes, parts };
+}
