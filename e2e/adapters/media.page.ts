@@ -7,7 +7,9 @@ import { openBlob } from '../../src/platform/files/open-blob.web';
 export { pickers } from '../../src/platform/pickers/pickers.web';
 
 export const { images } = createImages();
-export const { engine: pdf } = createPdfEngine();
+export const { engine: pdf } = createPdfEngine({
+  read: async (name) => Uint8Array.fromBase64(await window.readFont(name)),
+});
 
 export const fileOf = (base64: string) => openBlob(new Blob([fromBase64(base64)]));
 

@@ -1,11 +1,16 @@
 import { expect, type JSHandle, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { imagesContract, pdfContract } from '../../test/support/media-contracts';
 import { pagesPdf } from '../../test/support/plan-fixtures';
+import { fontPath } from '../../test/support/node-fonts';
 import { test } from '../support/adapter-page';
 
 declare const adapters: typeof import('./media.page');
 
-test.beforeEach(({ page, loadAdapters }) => loadAdapters(page, 'e2e/adapters/media.page.ts'));
+test.beforeEach(async ({ page, loadAdapters }) => {
+  await page.exposeFunction('readFont', (name) => readFileSync(fontPath(name), 'base64'));
+  await loadAdapters(page, 'e2e/adapters/media.page.ts');
+});
 
 /** The page's adapters as objects that the contracts can call from Node. */
 function bodiesIn(page: Page) {

@@ -6,25 +6,22 @@ import { LOCKED_PDF, PDFS, PHOTOS, PLAN_PICTURES, sampleNames, samplePath } from
 import { decoded, drawnByPoppler, likeness, printed } from './likeness';
 
 const ALIKE = 0.85;
-/** Poppler would need this page's font from the system. The report's fonts are not yet offered to it. */
-const BLANK_PAGE = 'pdf/non-embedded-japanese-font.pdf';
 
 test('every sample has an answer', () => {
   const answered = [...Object.keys({ ...PDFS, ...PLAN_PICTURES, ...PHOTOS }), LOCKED_PDF];
   expect(sampleNames().sort()).toEqual(answered.sort());
 });
 
-async function expectOnScreen(app: App, [width, height]: number[], reference: Uint8Array | null) {
+async function expectOnScreen(app: App, [width, height]: number[], reference: Uint8Array) {
   const clip = await sheetBox(app.page);
   expect(clip.width / clip.height).toBeCloseTo(width / height, 2);
-  if (!reference) return;
   // The hint would lie over the foot of a tall sheet.
   const style = '[role=status], :has(> [role=status]) { visibility: hidden }';
   const shown = async () => likeness(await app.page.screenshot({ clip, style }), reference);
   await expect.poll(shown).toBeGreaterThan(ALIKE);
 }
 
-async function expectInReport(app: App, references: (Uint8Array | null)[]) {
+async function expectInReport(app: App, references: Uint8Array[]) {
   await app.tap('Create report');
   const pdf = await readPdf((await app.share()).bytes);
   expect(pdf.pages).toHaveLength(1 + references.length);
@@ -33,10 +30,7 @@ async function expectInReport(app: App, references: (Uint8Array | null)[]) {
     const [sheet] = pdf.pages[index + 1].paths.sort(
       (a, b) => b.width * b.height - a.width * a.height,
     );
-    if (reference)
-      expect(await likeness(await printed(pdf, index + 2, sheet), reference)).toBeGreaterThan(
-        ALIKE,
-      );
+    expect(await likeness(await printed(pdf, index + 2, sheet), reference)).toBeGreaterThan(ALIKE);
   }
 }
 
@@ -53,9 +47,7 @@ for (const [name, [pageCount, sizes]] of Object.entries(PDFS)) {
         await app.radio(`Page ${page}`).tap();
         await app.tap('Import');
       }
-      references.push(
-        name === BLANK_PAGE ? null : drawnByPoppler(path, Number(page), '-scale-to', '2400'),
-      );
+      references.push(drawnByPoppler(path, Number(page), '-scale-to', '2400'));
       await expectOnScreen(app, size, references.at(-1));
       await app.backTo('Sample');
     }

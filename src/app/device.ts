@@ -12,7 +12,7 @@ import type { Device } from '../platform/types';
 
 export async function openDevice(): Promise<Device> {
   const files = await openFileStore();
-  const pdf = createPdfEngine();
+  const pdf = createPdfEngine(fonts);
   const pictures = createImages();
   return {
     openDatabase,

@@ -70,6 +70,17 @@ export const pdfContract: Contract<{ pdf: PdfEngine }> = {
     await document.close();
   },
 
+  async 'draws Japanese and Korean text whose fonts are not in the file'({ pdf, fileOf }) {
+    const document = await pdf.open(await fileOf(plans.cjkPdf()));
+    const [jpeg] = await document.toJpegs(1, [
+      { sizePx: { width: 400, height: 200 }, quality: 0.9 },
+    ]);
+    const picture = await readPicture(jpeg);
+    // Both characters have an upright stroke down their middle, which an empty box has not.
+    same([picture.colourAt(0.25, 0.36), picture.colourAt(0.75, 0.74)], ['blue', 'blue']);
+    await document.close();
+  },
+
   async 'keeps two open documents apart'({ pdf, fileOf }) {
     const first = await pdf.open(await fileOf(plans.pagesPdf(2)));
     const second = await pdf.open(await fileOf(plans.overlaysPdf()));

@@ -4,6 +4,7 @@ import type { Pixels } from '../../src/platform/images/canvas-pictures';
 import { openWithPdfium, type PixelEncoder } from '../../src/platform/pdf/pdfium';
 import { explainRefusal } from '../../src/platform/pdf/refusals';
 import type { PdfEngine } from '../../src/platform/pdf/types';
+import { nodeFonts } from './node-fonts';
 import { holdTemporary } from './node-images';
 
 const pictureOf = ({ data, width, height }: Pixels) =>
@@ -31,7 +32,9 @@ export function nodePdf(): PdfEngine {
   return {
     async open(source) {
       wasm ??= await compilePdfium();
-      const document = await openWithPdfium(wasm, source, sharpEncoder).catch(explainRefusal);
+      const document = await openWithPdfium(wasm, source, sharpEncoder, nodeFonts.read).catch(
+        explainRefusal,
+      );
       return {
         pageCount: document.pageCount,
         pageSize: async (page) => document.pageSize(page),

@@ -150,3 +150,21 @@ export async function pngClaiming(width: number, height: number): Promise<Buffer
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   return png;
 }
+
+/** A large Japanese character in the left half and a Korean one in the right, in absent fonts. */
+export function cjkPdf(): Buffer {
+  const font = (name: string, encoding: string, ordering: string) =>
+    `<< /Type /Font /Subtype /Type0 /BaseFont /${name} /Encoding /${encoding} /DescendantFonts [
+      << /Type /Font /Subtype /CIDFontType2 /BaseFont /${name}
+         /CIDSystemInfo << /Registry (Adobe) /Ordering (${ordering}) /Supplement 2 >>
+         /FontDescriptor << /Type /FontDescriptor /FontName /${name} /Flags 4 >> >> ] >>`;
+  return pdfOf([
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 200 100] /Contents 4 0 R
+        /Resources << /Font << /J 5 0 R /K 6 0 R >> >> >>`,
+    streamOf('0 0 1 rg BT /J 80 Tf 10 20 Td <7530> Tj /K 80 Tf 100 0 Td <BB34> Tj ET'),
+    font('MS-Gothic', 'UniJIS-UCS2-H', 'Japan1'),
+    font('Dotum', 'UniKS-UCS2-H', 'Korea1'),
+  ]);
+}

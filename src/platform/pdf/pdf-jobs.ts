@@ -1,17 +1,32 @@
+import { joinBytes } from '../../domain/bytes';
 import type { Box, Size } from '../../domain/coordinates';
+import type { ByteSource } from '../files/types';
 import { toBase64 } from '../hidden-page/base64';
 import type { SharedSource } from '../hidden-page/bridge';
 import type { PullSource } from '../hidden-page/serve-jobs';
 import type { JpegRequest } from '../images/types';
+import type { CjkFont } from './cjk-fonts';
 import { openWithPdfium, type PdfiumDocument, type PixelEncoder } from './pdfium';
+
+/** With the fonts that it may need. Their sizes are not known until they are read. */
+export type SharedPdf = SharedSource & { fonts: Record<CjkFont, SharedSource> };
+
+const FONT_CHUNK_BYTES = 2 * 1024 * 1024;
+
+async function readToEnd(source: ByteSource): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  do chunks.push(await source.read(chunks.length * FONT_CHUNK_BYTES, FONT_CHUNK_BYTES));
+  while (chunks.at(-1)!.length === FONT_CHUNK_BYTES);
+  return joinBytes(chunks);
+}
 
 /** Every job names its file, so a page that has restarted can open it again. Pictures are base64. */
 export type PdfJobs = {
-  pageCount(file: SharedSource): Promise<number>;
-  pageSize(file: SharedSource, page: number): Promise<Size>;
-  drawPng(file: SharedSource, page: number, region: Box, sizePx: Size): Promise<string>;
-  toJpegs(file: SharedSource, page: number, requests: readonly JpegRequest[]): Promise<string[]>;
-  close(file: SharedSource): Promise<void>;
+  pageCount(file: SharedPdf): Promise<number>;
+  pageSize(file: SharedPdf, page: number): Promise<Size>;
+  drawPng(file: SharedPdf, page: number, region: Box, sizePx: Size): Promise<string>;
+  toJpegs(file: SharedPdf, page: number, requests: readonly JpegRequest[]): Promise<string[]>;
+  close(file: SharedPdf): Promise<void>;
 };
 
 export function createPdfJobs(
@@ -21,9 +36,12 @@ export function createPdfJobs(
 ): PdfJobs {
   const documents = new Map<number, PdfiumDocument<Uint8Array>>();
 
-  async function open(file: SharedSource): Promise<PdfiumDocument<Uint8Array>> {
+  async function open(file: SharedPdf): Promise<PdfiumDocument<Uint8Array>> {
     const document =
-      documents.get(file.id) ?? (await openWithPdfium(await wasm, pull(file), encoder));
+      documents.get(file.id) ??
+      (await openWithPdfium(await wasm, pull(file), encoder, (name) =>
+        readToEnd(pull(file.fonts[name])),
+      ));
     documents.set(file.id, document);
     return document;
   }

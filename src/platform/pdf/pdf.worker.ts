@@ -2,6 +2,7 @@ import wasmPath from '@embedpdf/pdfium/pdfium.wasm';
 import { expose } from 'comlink';
 import type { ByteSource } from '../files/types';
 import { encodeJpegs, encodePng } from '../images/canvas-pictures';
+import type { ReadFont } from './cjk-fonts';
 import { openWithPdfium, type PdfiumDocument } from './pdfium';
 
 class PdfWorker {
@@ -17,11 +18,13 @@ class PdfWorker {
     wasm: WebAssembly.Module,
     sizeBytes: number,
     read: ByteSource['read'],
+    readFont: ReadFont,
   ): Promise<number> {
     this.document = await openWithPdfium(
       wasm,
       { sizeBytes, read },
       { forScreen: encodePng, toJpegs: encodeJpegs },
+      readFont,
     );
     return this.document.pageCount;
   }

@@ -3,6 +3,7 @@ import type { Box, Size } from '../../domain/coordinates';
 import type { ByteSource } from '../files/types';
 import type { Pixels } from '../images/canvas-pictures';
 import type { JpegRequest } from '../images/types';
+import { offerFonts, type CjkFont, type ReadFont } from './cjk-fonts';
 import { isCutShort } from './cut-short';
 import { refusal } from './refusals';
 
@@ -70,12 +71,14 @@ async function loadDocument(library: WrappedPdfiumModule, source: ByteSource): P
  * WebAssembly memory never shrinks, so each document has a PDFium of its own. There is nothing to
  * close: letting go of the result frees it all.
  */
-export async function openWithPdfium<Picture>(
+async function openDocument(
   wasm: WebAssembly.Module,
   source: ByteSource,
-  encoder: PixelEncoder<Picture>,
-): Promise<PdfiumDocument<Picture>> {
+  fonts: ReadonlyMap<CjkFont, Uint8Array>,
+) {
   const library = await startPdfium(wasm);
+  const wantedFonts = new Set<CjkFont>();
+  offerFonts(library, fonts, wantedFonts);
   const document = await loadDocument(library, source);
   const form = library.FPDF_GetFormType(document)
     ? library.PDFiumExt_InitFormFillEnvironment(document, library.PDFiumExt_OpenFormFillInfo())
@@ -138,13 +141,42 @@ export async function openWithPdfium<Picture>(
     return { width, height, data: new Uint8ClampedArray(buffer) };
   }
 
+  return { pageCount: library.FPDF_GetPageCount(document), pageSize, render, wantedFonts };
+}
+
+export async function openWithPdfium<Picture>(
+  wasm: WebAssembly.Module,
+  source: ByteSource,
+  encoder: PixelEncoder<Picture>,
+  readFont: ReadFont,
+): Promise<PdfiumDocument<Picture>> {
+  const fonts = new Map<CjkFont, Uint8Array>();
+  let opening = openDocument(wasm, source, fonts);
+  const { pageCount, pageSize } = await opening;
+
+  async function reopenWith(names: CjkFont[]): ReturnType<typeof openDocument> {
+    for (const name of names) fonts.set(name, await readFont(name));
+    return openDocument(wasm, source, fonts);
+  }
+
+  /** PDFium remembers a font that it did not get, so the document is opened again once it is here. */
+  async function render(page: number, region: Box, sizePx: Size): Promise<Pixels> {
+    for (;;) {
+      const attempt = opening;
+      const document = await attempt;
+      const pixels = document.render(page, region, sizePx);
+      if (document.wantedFonts.size === 0) return pixels;
+      if (opening === attempt) opening = reopenWith([...document.wantedFonts]);
+    }
+  }
+
   return {
-    pageCount: library.FPDF_GetPageCount(document),
+    pageCount,
     pageSize,
-    draw: async (page, region, sizePx) => encoder.forScreen(render(page, region, sizePx)),
+    draw: async (page, region, sizePx) => encoder.forScreen(await render(page, region, sizePx)),
     async toJpegs(page, requests) {
       if (!requests[0]) return [];
-      const pixels = render(page, { x: 0, y: 0, ...pageSize(page) }, requests[0].sizePx);
+      const pixels = await render(page, { x: 0, y: 0, ...pageSize(page) }, requests[0].sizePx);
       return encoder.toJpegs(pixels, requests);
     },
   };

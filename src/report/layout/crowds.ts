@@ -1,8 +1,10 @@
-import type { Box } from '../../domain/coordinates';
+import type { Size } from '../../domain/coordinates';
+import { boxAround, overlaps, widened } from '../../domain/geometry';
 
-/** In points of the page. A square of this side has room to label a handful of pins near their spots. */
-const CELL = 48;
-const MOST_IN_CELL = 5;
+/** In points of the page: a little more than a pin. */
+const CELL = 24;
+/** Three cells by three have room to label this many pins near their spots. */
+const MOST_AROUND = 10;
 const MOST_IN_DETAIL = 64;
 
 interface Spot {
@@ -10,12 +12,13 @@ interface Spot {
   y: number;
 }
 
-function split<T extends Spot>(crowd: T[], largest: Pick<Box, 'width' | 'height'>): T[][] {
-  const extent = (axis: 'x' | 'y'): number => {
-    const values = crowd.map((spot) => spot[axis]);
-    return values.reduce((a, b) => Math.max(a, b)) - values.reduce((a, b) => Math.min(a, b));
-  };
-  const [across, down] = [extent('x') / largest.width, extent('y') / largest.height];
+const keyOf = (x: number, y: number): string => `${Math.floor(x / CELL)} ${Math.floor(y / CELL)}`;
+const keysAround = ({ x, y }: Spot): string[] =>
+  [-CELL, 0, CELL].flatMap((dx) => [-CELL, 0, CELL].map((dy) => keyOf(x + dx, y + dy)));
+
+function split<T extends Spot>(crowd: T[], largest: Size): T[][] {
+  const { width, height } = boxAround(crowd);
+  const [across, down] = [width / largest.width, height / largest.height];
   if (crowd.length <= MOST_IN_DETAIL && Math.max(across, down) <= 1) return [crowd];
 
   const axis = across > down ? 'x' : 'y';
@@ -25,38 +28,38 @@ function split<T extends Spot>(crowd: T[], largest: Pick<Box, 'width' | 'height'
 }
 
 /** Groups of pins that are too close to label, each small enough for one enlarged page. */
-export function findCrowds<T extends Spot>(
-  spots: readonly T[],
-  largest: Pick<Box, 'width' | 'height'>,
-): T[][] {
+export function findCrowds<T extends Spot>(spots: readonly T[], largest: Size): T[][] {
   const cells = new Map<string, T[]>();
-  const keyOf = (x: number, y: number): string =>
-    `${Math.floor(x / (CELL / 2))} ${Math.floor(y / (CELL / 2))}`;
   for (const spot of spots) {
     const key = keyOf(spot.x, spot.y);
-    cells.set(key, [...(cells.get(key) ?? []), spot]);
+    if (cells.has(key)) cells.get(key)!.push(spot);
+    else cells.set(key, [spot]);
   }
-  // Half-size cells, each judged with its neighbours, so that no crowd hides on a boundary.
-  const around = ({ x, y }: Spot): string[] =>
-    [-1, 0, 1].flatMap((dx) =>
-      [-1, 0, 1].map((dy) => keyOf(x + (dx * CELL) / 2, y + (dy * CELL) / 2)),
-    );
   const countAround = (spot: Spot): number =>
-    around(spot).reduce((sum, key) => sum + (cells.get(key)?.length ?? 0), 0);
-  const crowded = new Set(
-    [...cells].filter(([, [spot]]) => countAround(spot!) > MOST_IN_CELL * 2).map(([key]) => key),
+    keysAround(spot).reduce((sum, key) => sum + (cells.get(key)?.length ?? 0), 0);
+  // A lone pin beside a crowd stays out of it, or the detail would be enlarged less.
+  const crowded = new Map(
+    [...cells].filter(([, held]) => held.length > 1 && countAround(held[0]!) > MOST_AROUND),
   );
+  const outsiders = new Set([...cells].flatMap(([key, held]) => (crowded.has(key) ? [] : held)));
 
   const crowds: T[][] = [];
-  for (const start of crowded) {
-    const reached = new Set([start]);
-    for (const key of reached) {
-      if (!crowded.delete(key)) continue;
-      for (const next of around(cells.get(key)![0]!)) if (cells.has(next)) reached.add(next);
+  for (const [start, first] of crowded) {
+    crowded.delete(start);
+    const joined = [first];
+    for (const held of joined) {
+      for (const key of keysAround(held[0]!)) {
+        if (crowded.has(key)) joined.push(crowded.get(key)!);
+        crowded.delete(key);
+      }
     }
-    const crowd = [...reached].flatMap((key) => cells.get(key) ?? []);
-    for (const key of reached) cells.delete(key);
-    if (crowd.length > 0) crowds.push(...split(crowd, largest));
+    const crowd = joined.flat();
+    const area = widened(boxAround(crowd), CELL / 4);
+    for (const spot of outsiders) {
+      if (overlaps(area, { ...spot, width: 0, height: 0 }) && outsiders.delete(spot))
+        crowd.push(spot);
+    }
+    if (crowd.length > MOST_AROUND / 2) crowds.push(...split(crowd, largest));
   }
   return crowds;
 }

@@ -11,7 +11,7 @@ import type { Setting } from './setting';
 /** In points of the plan's own page, so that a detail is at least twice the size. */
 const LARGEST_CROWD = { width: 198, height: 198 };
 /** How many times a detail may enlarge the plan's own page. */
-const MAX_ENLARGEMENT = 10;
+const MAX_ENLARGEMENT = 14;
 
 export interface Detail {
   name: string;

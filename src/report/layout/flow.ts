@@ -92,6 +92,11 @@ export class Flow {
     });
   }
 
+  /** Whatever comes next starts a page. */
+  endPage(): void {
+    this.used = Infinity;
+  }
+
   private heightToKeep(rows: readonly Row[], start: number): number {
     let end = start;
     while (rows[end]?.keepWithNext) end++;

@@ -4,7 +4,7 @@ import { groupItems, NO_NAME } from '../../domain/report-choice';
 import { countOf } from '../../domain/text';
 import type { Breathe } from '../breathe';
 import { layOutCover } from './cover';
-import { Flow, gap, type Row } from './flow';
+import { Flow, gap, keptWithNext, type Row } from './flow';
 import { continuedRow, itemBlock } from './item-block';
 import { itemTable } from './item-table';
 import { TYPE } from './look';
@@ -21,17 +21,18 @@ export async function layOut(
   onProgress: (fraction: number) => void,
 ): Promise<Page[]> {
   const { plans, items, options } = setting.content;
-  const pages = layOutCover(setting);
+  const cover = layOutCover(setting);
+  const flow = new Flow(setting.body);
 
   const pinned = new Map<string | undefined, Item[]>(plans.map(({ id }) => [id, []]));
   for (const item of items) pinned.get(item.placement?.planId)?.push(item);
   for (const plan of plans) {
-    pages.push(...layOutPlanPages(setting, plan, pinned.get(plan.id) as PinnedItem[]));
+    layOutPlanPages(setting, flow, plan, pinned.get(plan.id) as PinnedItem[]);
     await breathe();
   }
-  if (setting.hasSummary) pages.push(...(await layOutSummary(setting, breathe)));
+  if (setting.hasSummary) await layOutSummary(setting, flow, breathe);
 
-  const flow = new Flow(setting.body);
+  flow.endPage();
   const { order } = options;
   const groups =
     order === 'number'
@@ -57,7 +58,7 @@ export async function layOut(
   }
   if (items.length > 0) flow.add(signOffRows(setting));
 
-  return numbered(setting, [...pages, ...flow.pages]);
+  return numbered(setting, [...cover, ...flow.pages]);
 }
 
 function countedHeading(
@@ -75,7 +76,8 @@ function countedHeading(
   return { ...heading, marks: [anchor(anchorName, 0, { title, level: 0 }), ...heading.marks] };
 }
 
-async function layOutSummary(setting: Setting, breathe: Breathe): Promise<Page[]> {
+/** It starts in the room under the last plan, if a few of its lines fit there. */
+async function layOutSummary(setting: Setting, flow: Flow, breathe: Breathe): Promise<void> {
   const { items } = setting.content;
   const { head, row } = itemTable(setting);
   const rows: Row[] = [];
@@ -83,12 +85,8 @@ async function layOutSummary(setting: Setting, breathe: Breathe): Promise<Page[]
     rows.push(row(item));
     await breathe();
   }
-  const flow = new Flow(setting.body);
-  flow.add(
-    [countedHeading(setting, 'summary', 'Summary', items.length), gap(4), head(), ...rows],
-    head,
-  );
-  return flow.pages;
+  const top = [countedHeading(setting, 'summary', 'Summary', items.length), gap(4), head()];
+  flow.add([...keptWithNext([...top, ...rows.slice(0, 5)]), ...rows.slice(5)], head);
 }
 
 /** Adds footers, and fills in the page numbers that tables left open. */

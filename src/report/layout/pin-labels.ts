@@ -56,6 +56,9 @@ export function pinLabels(
     return box;
   });
 
+  // Moved heads keep a little away from every moved spot, and so go round a knot, not into it.
+  dots.forEach((box, index) => boxes[index] ?? room.take(widened(box, 5)));
+
   const middle = (axis: 'x' | 'y'): number =>
     spots.reduce((sum, spot) => sum + spot[axis], 0) / spots.length;
   const centre = { x: middle('x'), y: middle('y') };

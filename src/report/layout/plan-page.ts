@@ -5,11 +5,11 @@ import type { Plan } from '../../domain/plan';
 import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
 import { detailKeys, detailsIn, type Detail } from './details';
-import { Flow, gap, totalHeight, type Row } from './flow';
+import { gap, totalHeight, type Flow, type Row } from './flow';
 import { itemTable } from './item-table';
 import { LabelRoom } from './label-room';
 import { TYPE } from './look';
-import { anchor, frame, tagged, textEndingAt, type Mark, type Page } from './marks';
+import { anchor, frame, tagged, textEndingAt, type Mark } from './marks';
 import { dotBox, pinLabels } from './pin-labels';
 import {
   drawnMarks,
@@ -37,9 +37,10 @@ interface Sheet {
 
 function layOutSheet(
   setting: Setting,
+  flow: Flow,
   plan: Plan,
   { title, start, region, items, mayEnlarge }: Sheet,
-): { page: Page; details: Detail[] } {
+): Detail[] {
   const { type, body } = setting;
   const heading = pageHeading(setting, title, legend(setting, items));
   const barHeight = plan.metresPerUnit ? SCALE_BAR_HEIGHT : 0;
@@ -65,7 +66,7 @@ function layOutSheet(
     ...pins.figure,
   ];
 
-  const flow = new Flow(body);
+  flow.endPage();
   flow.add([
     { ...heading, marks: [start, ...heading.marks] },
     gap(HEADROOM),
@@ -80,7 +81,7 @@ function layOutSheet(
     gap(KEY_GAP),
     ...keyRows(setting, items, height - box.height - KEY_GAP),
   ]);
-  return { page: flow.pages[0]!, details };
+  return details;
 }
 
 /** A short report lists a plan's items under it, if they fit. A longer one has its summary. */
@@ -94,16 +95,17 @@ function keyRows(setting: Setting, items: readonly Item[], room: number): Row[] 
 /** The plan's page, and then an enlarged page for each crowd of pins on it. */
 export function layOutPlanPages(
   setting: Setting,
+  flow: Flow,
   plan: Plan,
   items: readonly PinnedItem[],
-): Page[] {
+): void {
   const region = shownPart(
     plan,
     setting.content.shapes[plan.id] ?? [],
     items.map(({ placement }) => placement.at),
   );
   const start = anchor(`plan-${plan.id}`, 0, { title: plan.name, level: 0 });
-  const { page, details } = layOutSheet(setting, plan, {
+  const details = layOutSheet(setting, flow, plan, {
     title: plan.name,
     start,
     region,
@@ -111,12 +113,10 @@ export function layOutPlanPages(
     mayEnlarge: true,
   });
 
-  const enlarged = details.map(({ name, anchorName, ...detail }) => {
+  for (const { name, anchorName, ...detail } of details) {
     const start = anchor(anchorName, 0, { title: `Detail ${name}`, level: 1 });
-    return layOutSheet(setting, plan, { ...detail, title: `Detail ${name} of ${plan.name}`, start })
-      .page;
-  });
-  return [page, ...enlarged];
+    layOutSheet(setting, flow, plan, { ...detail, title: `Detail ${name} of ${plan.name}`, start });
+  }
 }
 
 function legend({ type, body }: Setting, items: readonly Item[]): { marks: Mark[]; width: number } {

@@ -1,0 +1,71 @@
+import { expect, test } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { demoPlan } from '../../scripts/demo/plan';
+import {
+  anItem,
+  aPhoto,
+  aPlan,
+  aSnapshot,
+  plainJpeg,
+  reportOf,
+  withTiles,
+} from '../../test/support/report-fixtures';
+
+const TEXTS = [
+  'Nứt tường',
+  'Pęknięcie',
+  'Ρωγμή',
+  'Трещина',
+  '墙面裂缝',
+  'ひび割れ',
+  '균열',
+  'รอยร้าว',
+  'दरार',
+  'شرخ',
+  'סדק',
+  '👍',
+  '⌀',
+  '±',
+  '²',
+  '½',
+  '<5 mm & "rising"',
+];
+
+// eslint-disable-next-line no-empty-pattern -- Playwright reads a test's needs from it.
+test('a report with everything in it is clean to qpdf, and searchable in Poppler', async ({}, testInfo) => {
+  const stored = {
+    'plan.pdf': await demoPlan(),
+    'plan.jpg': await plainJpeg(1191, 842),
+    photo: await plainJpeg(80, 60),
+  };
+  const sheet = { x: 0, y: 0, width: 1191, height: 842 };
+  const plan = await withTiles(
+    aPlan({ source: 'pdf', fileKey: 'plan.pdf', pdfPage: 1, sheet }),
+    stored,
+  );
+  const items = TEXTS.map((text, index) =>
+    anItem(index + 1, {
+      title: `(${text}) \\`,
+      description: text,
+      photos: [aPhoto('photo', 80, 60)],
+      placement: { planId: 'plan', at: { x: 0.5 + index / 2000, y: 0.5 } },
+    }),
+  );
+  const snapshot = {
+    ...aSnapshot(items, [plan]),
+    company: { details: 'Example', logo: { fileKey: 'photo', widthPx: 80, heightPx: 60 } },
+    signatures: [
+      { id: '1', name: 'Site office', path: 'M0 0Q9 9 300 200L600 0', signedOn: '2027-01-06' },
+    ],
+  };
+  const path = testInfo.outputPath('report.pdf');
+  writeFileSync(path, (await reportOf(snapshot, stored)).bytes);
+  const run = (program: string, ...words: string[]) => execFileSync(program, words).toString();
+
+  expect(run('qpdf', '--check', path)).toContain('No syntax or stream encoding errors');
+  expect(run('pdfinfo', path)).toMatch(/Tagged: +yes/);
+  expect(run('pdfinfo', '-struct', path)).toMatch(/H1[^]*Figure[^]*Link[^]*Table[^]*TD[^]*H3/);
+  const text = run('pdftotext', path, '-');
+  expect(TEXTS.filter((typed) => !text.includes(typed))).toEqual([]);
+});
