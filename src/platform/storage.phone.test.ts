@@ -7,7 +7,7 @@ import { filesContract } from '../../test/contracts/files';
 import { contentUriOf } from '../../test/phone/expo-file-system';
 import { phoneDisk } from '../../test/phone/phone-disk';
 import { openDatabase } from './database/database.native';
-import { openFileStore, uriOfKey } from './files/files.native';
+import { openFileStore } from './files/files.native';
 import { openUri } from './files/open-uri.native';
 
 beforeEach(phoneDisk.wipe);
@@ -42,9 +42,11 @@ test('a full disk is storage-full whether it stops a new file or one half writte
 });
 
 test('a file opens by its own address or by a document provider’s', async () => {
-  await (await openFileStore()).write('a.pdf', Uint8Array.of(1, 2, 3));
+  const files = await openFileStore();
+  await files.write('a.pdf', Uint8Array.of(1, 2, 3));
+  const own = (await files.open('a.pdf')).uri;
 
-  for (const uri of [uriOfKey('a.pdf'), contentUriOf(fileURLToPath(uriOfKey('a.pdf')))]) {
+  for (const uri of [own, contentUriOf(fileURLToPath(own))]) {
     expect([...(await openUri(uri).read(1, 2))]).toEqual([2, 3]);
   }
 });

@@ -13,9 +13,8 @@ import { itemTable } from '../exchange/item-table';
 import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
 import type { Estimate } from '../report/estimate';
 import { withTiles } from './plan-tiles';
+import { estimateOf } from './report-estimate';
 import type { Services } from './services';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** A finished file that is not yet listed as an export. */
 export type WrittenReport = Omit<ReportExport, 'id' | 'createdAt'>;
@@ -47,38 +46,16 @@ function describe(
   };
 }
 
-export async function estimate(
-  services: Services,
-  client: QueryClient,
-  snapshot: ProjectSnapshot,
-  options: ReportOptions,
-  signal: AbortSignal,
-): Promise<Estimate> {
-  const { store, device } = services;
-  const { files, fonts } = device;
-  const { estimateReport } = await import('./report-engine');
-  const limitBytes = (await store.getSettings()).emailLimitMegabytes * BYTES_PER_MEGABYTE;
-  // A plan's picture never changes, so its size is good for as long as the app runs.
-  const sheetSizes = await client.fetchQuery({
-    queryKey: ['sheet sizes'],
-    queryFn: () => new Map<string, number>(),
-    staleTime: 'static',
-    gcTime: Infinity,
-  });
-  const job = { files, fonts, now: new Date(), signal, limitBytes, sheetSizes };
-  return estimateReport(await withTiles(services, client, snapshot, signal), options, job);
-}
-
 async function offerParts(
   orders: ReportOrder[],
-  estimateOf: (options: ReportOptions) => Promise<Estimate>,
+  estimate: (options: ReportOptions) => Promise<Estimate>,
   { acceptParts }: ReportRequest,
 ): Promise<ReportOrder[]> {
   if (!acceptParts) return orders;
   const split: ReportOrder[] = [];
   let largest = 0;
   for (const order of orders) {
-    const { sizeBytes, parts } = await estimateOf(order.options);
+    const { sizeBytes, parts } = await estimate(order.options);
     split.push(...splitOrder(order, parts));
     largest = Math.max(largest, sizeBytes);
   }
@@ -109,7 +86,7 @@ export async function writeReports(
   const whole = byTrade ? ordersByTrade(snapshot, options, now) : [{ options }];
   const orders = await offerParts(
     whole,
-    (choice) => estimate(services, client, snapshot, choice, signal),
+    (choice) => estimateOf(services, client, snapshot, choice, signal),
     request,
   );
   const written: WrittenReport[] = [];

@@ -1,20 +1,13 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { FileKey } from '../domain/file-key';
 import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/report';
 import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
 import type { PdfDocument } from '../platform/pdf/types';
-import type { Estimate } from '../report/estimate';
 import { useHeld, type Held } from './held';
-import {
-  estimate,
-  writeList,
-  writeReports,
-  type ReportRequest,
-  type WrittenReport,
-} from './report-writing';
+import { writeList, writeReports, type ReportRequest, type WrittenReport } from './report-writing';
 import { useServices } from './services';
-import { useChange, useDeletion, useStored, useWhileSeen } from './stored';
+import { useChange, useDeletion, useStored } from './stored';
 
 export function useExports(projectId: string): ReportExport[] | undefined {
   return useStored(['exports', projectId], (store) => store.listExports(projectId));
@@ -22,28 +15,6 @@ export function useExports(projectId: string): ReportExport[] | undefined {
 
 export function useSnapshot(projectId: string): ProjectSnapshot | undefined {
   return useStored(['snapshot', projectId], (store) => store.snapshot(projectId));
-}
-
-/** Undefined until it is known. A report can be made without it. */
-export function useEstimate(
-  snapshot: ProjectSnapshot,
-  options: ReportOptions,
-): Estimate | undefined {
-  const services = useServices();
-  const client = useQueryClient();
-  return useQuery({
-    queryKey: [
-      'estimate',
-      snapshot.project.id,
-      snapshot.project.updatedAt,
-      { ...options, title: '' },
-    ],
-    queryFn: ({ signal }) => estimate(services, client, snapshot, options, signal),
-    staleTime: 'static',
-    placeholderData: keepPreviousData,
-    enabled: useWhileSeen(),
-    throwOnError: false,
-  }).data;
 }
 
 interface ReportActions {

@@ -18,12 +18,6 @@ export async function noticingFullDisk<T>(write: () => T | Promise<T>): Promise<
   }
 }
 
-const filesDirectory = (): Directory => new Directory(dataDirectory(), 'files');
-
-export function uriOfKey(key: FileKey): string {
-  return new File(filesDirectory(), key).uri;
-}
-
 function removeIfThere(file: File): void {
   if (file.exists) file.delete();
 }
@@ -42,7 +36,7 @@ function createWriter(file: File): FileWriter {
 }
 
 export async function openFileStore(): Promise<FileStore> {
-  const directory = filesDirectory();
+  const directory = new Directory(dataDirectory(), 'files');
   await noticingFullDisk(() => directory.create({ intermediates: true, idempotent: true }));
   const fileOf = (key: FileKey): File => new File(directory, key);
 

@@ -6,7 +6,7 @@ import { reportOptionsSchema, type ProjectSnapshot, type ReportOptions } from '.
 import { chooseItems, describeChoice, EVERY_ITEM, groupItems } from '../../domain/report-choice';
 import type { Settings } from '../../domain/settings';
 import { countOf, showBytes } from '../../domain/text';
-import { useEstimate } from '../../queries/reports';
+import { useEstimate } from '../../queries/report-estimate';
 import { Button } from '../../ui/button';
 import { FormCheckbox } from '../../ui/checkbox';
 import { Fold } from '../../ui/fold';
