@@ -5,7 +5,10 @@ import { filesDirectory, removeIfThere } from './files-directory.web';
 /** Only a worker can write in place and flush. A page's writer fills a copy and swaps it in. */
 class FilesWorker {
   private directory!: FileSystemDirectoryHandle;
-  private readonly writing = new Map<FileKey, FileSystemSyncAccessHandle>();
+  private readonly writing = new Map<
+    FileKey,
+    { file: FileSystemFileHandle; handle: FileSystemSyncAccessHandle }
+  >();
 
   async start(storageName: string): Promise<void> {
     this.directory = await filesDirectory(storageName);
@@ -14,7 +17,8 @@ class FilesWorker {
   async create(key: FileKey): Promise<void> {
     const file = await this.directory.getFileHandle(key, { create: true });
     const handle = await file.createSyncAccessHandle();
-    this.writing.set(key, handle);
+    // `file` must be used after that wait: if Chromium collects it meanwhile, the wait never ends.
+    this.writing.set(key, { file, handle });
     handle.truncate(0);
   }
 
@@ -36,13 +40,13 @@ class FilesWorker {
   }
 
   private handleOf(key: FileKey): FileSystemSyncAccessHandle {
-    const handle = this.writing.get(key);
+    const handle = this.writing.get(key)?.handle;
     if (!handle) throw new Error(`${key} is not being written.`);
     return handle;
   }
 
   private close(key: FileKey): void {
-    this.writing.get(key)?.close();
+    this.writing.get(key)?.handle.close();
     this.writing.delete(key);
   }
 }
