@@ -1,5 +1,5 @@
 import type { Box } from '../../domain/coordinates';
-import { boxAround, clamp, widened } from '../../domain/geometry';
+import { boxAround, clamp, overlaps, widened } from '../../domain/geometry';
 import { findCrowds } from './crowds';
 import type { LabelRoom } from './label-room';
 import { INK, TYPE, WHITE } from './look';
@@ -47,6 +47,7 @@ export function detailKeys(
   window: Window,
   details: Detail[],
   room: LabelRoom,
+  pinBoxes: readonly Box[],
 ): { figure: Mark[]; links: Mark[] } {
   const spotsOf = ({ items }: Detail): Spot[] =>
     items.map((item) => ({ item, ...onPage(window, spotOf(window.plan, item)) }));
@@ -57,15 +58,20 @@ export function detailKeys(
     boxes.push(...spots.map(dot), frame(box, { colour: INK, width: 0.75 }));
     return box;
   });
+  const labels = [...pinBoxes];
   details.forEach((detail, index) => {
     const line = type.line(detail.name, { ...TYPE.tag, colour: WHITE });
     const { x, y, width, height } = taken[index]!;
     // A large box has its letter inside, over dots that the detail shows again.
     const size = { width: line.width + 6, height: TYPE.tag.leading };
-    const tag =
-      width > 3 * size.width && height > 3 * size.height
-        ? { x, y, ...size }
-        : room.takeNear(x, y, size, -Math.PI * 0.75);
+    const corner = { x, y, ...size };
+    const fitsInside =
+      width > 3 * size.width &&
+      height > 3 * size.height &&
+      !labels.some((label) => overlaps(label, corner));
+    const tag = fitsInside ? corner : room.takeNear(x, y, size, -Math.PI * 0.75);
+    room.take(tag);
+    labels.push(tag);
     letters.push({ ...frame(tag), fill: INK }, text(line, tag.x + 3, tag.y));
     links.push(link(tag, detail.anchorName, `Detail ${detail.name}`));
   });

@@ -40,7 +40,7 @@ export function pinLabels(
   type: Typesetter,
   spots: readonly Spot[],
   room: LabelRoom,
-): { figure: Mark[]; links: Mark[] } {
+): { figure: Mark[]; links: Mark[]; covered: Box[] } {
   const dots = spots.map(dotBox);
   for (const box of dots) room.take(box);
   const boxes = spots.map(({ item, x, y }, index) => {
@@ -63,6 +63,7 @@ export function pinLabels(
     spots.reduce((sum, spot) => sum + spot[axis], 0) / spots.length;
   const centre = { x: middle('x'), y: middle('y') };
   const [leaders, heads, links]: [Mark[], Mark[], Mark[]] = [[], [], []];
+  const covered = [...dots];
   spots.forEach((spot, index) => {
     const { item, x, y } = spot;
     let box = boxes[index];
@@ -92,10 +93,11 @@ export function pinLabels(
         }),
       );
     }
+    covered.push(box);
     links.push(
       anchor(`pin-${item.number}`, Math.min(y, box.y) - 60),
       link(box, `item-${item.number}`, `Item ${item.number}`),
     );
   });
-  return { figure: [...leaders, ...heads], links };
+  return { figure: [...leaders, ...heads], links, covered };
 }

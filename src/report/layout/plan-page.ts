@@ -56,7 +56,7 @@ function layOutSheet(
   const room = new LabelRoom({ ...body, y: 4 - HEADROOM, height: box.height + HEADROOM - 4 });
   for (const item of elsewhere) room.take(dotBox(onPage(window, spotOf(plan, item))));
   const pins = pinLabels(type, spots, room);
-  const keys = detailKeys(setting, window, details, room);
+  const keys = detailKeys(setting, window, details, room, pins.covered);
   const figure = [
     ...sheetMarks(window),
     ...drawnMarks(setting, window),
