@@ -7,7 +7,7 @@ import { joinScenes } from '../domain/scene';
 import type { Units } from '../domain/settings';
 import type { Shape } from '../domain/shape';
 import { shownPart } from '../domain/sketch';
-import { sceneOf } from '../domain/sketch-scene';
+import { sceneOf, sceneView } from '../domain/sketch-scene';
 import { ScenePicture } from './scene-picture';
 
 const TEXT_SIZE = 6;
@@ -33,15 +33,7 @@ export function SketchThumbnail({ plan, shapes, units }: Props): ReactElement {
       width: size.width * unitsPerPoint,
       height: size.height * unitsPerPoint,
     };
-    const { metresPerUnit, source } = plan;
-    const view = {
-      region,
-      unitsPerPoint,
-      textSize: TEXT_SIZE,
-      metresPerUnit,
-      units,
-      isOverlay: source !== 'sketch',
-    };
+    const view = sceneView(plan, { region, unitsPerPoint, textSize: TEXT_SIZE, units });
     const corner = point<PlanPoint>(
       region.x + 6 * unitsPerPoint,
       region.y + region.height - 6 * unitsPerPoint,

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { fractionIn, point, pointIn, type Fraction, type ScreenPoint } from '../domain/coordinates';
+import { holds } from '../domain/geometry';
 import type { Pin } from '../domain/item';
-import { contains, sheetBox } from '../domain/viewport';
+import { sheetBox } from '../domain/viewport';
 import { pinAt } from './pin-hit';
 import type { Camera } from './use-camera';
 import type { PointerPhase, Tool } from './use-touch-gesture';
@@ -82,7 +83,7 @@ export function usePinTool(
     if (phase === 'cancel') return;
     if (pin && hasMoved) onPinDrop(pin.itemId, carried(pin));
     else if (pin) onPinPress(pin.itemId);
-    else if (contains(sheet, start)) onTap(fractionIn(sheet, start));
+    else if (holds(sheet, start)) onTap(fractionIn(sheet, start));
   }
 
   return { onPointer, holdsPointer, lifted: liftedPin && { pin: liftedPin, at: liftedAt } };

@@ -4,4 +4,23 @@
  */
 export type FileKey = string;
 
-export type NewFileKey = (extension: 'jpg' | 'tiles' | 'pdf' | 'zip' | 'csv' | 'xlsx') => FileKey;
+const MEDIA_TYPES = {
+  jpg: 'image/jpeg',
+  tiles: '',
+  pdf: 'application/pdf',
+  zip: 'application/zip',
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+type Extension = keyof typeof MEDIA_TYPES;
+
+export type NewFileKey = (extension: Extension) => FileKey;
+
+export function extensionOf(key: FileKey): Extension {
+  return key.slice(key.lastIndexOf('.') + 1) as Extension;
+}
+
+export function mediaTypeOf(key: FileKey): string {
+  return MEDIA_TYPES[extensionOf(key)];
+}

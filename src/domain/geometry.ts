@@ -71,6 +71,6 @@ export function overlaps(a: Box, b: Box): boolean {
   );
 }
 
-export function holds(box: Box, { x, y }: PlanPoint): boolean {
+export function holds(box: Box, { x, y }: { x: number; y: number }): boolean {
   return overlaps(box, { x, y, width: 0, height: 0 });
 }

@@ -1,10 +1,7 @@
 import type { Project } from './project';
-import { foldName } from './text';
+import { byName, foldName } from './text';
 
 export type ProjectOrder = 'updated' | 'name';
-
-/** Numeric, so that Unit 2 comes before Unit 10. */
-const byName = new Intl.Collator(undefined, { numeric: true });
 
 const searchable = (text: string): string =>
   foldName(text)

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CalendarDay } from './dates';
 import { itemFieldsSchema, PRIORITY_LABELS, type Item } from './item';
 import type { Plan } from './plan';
-import { foldName } from './text';
+import { byName, foldName } from './text';
 
 /** Which items go in. An empty list allows any; the name '' stands for items that have none. */
 export const reportChoiceSchema = z.object({
@@ -73,8 +73,6 @@ export interface ItemGroup {
   name: string;
   items: Item[];
 }
-
-const byName = new Intl.Collator(undefined, { numeric: true });
 
 /** In order of name, with the nameless group last. Items keep their order within a group. */
 export function groupItems(items: readonly Item[], by: Grouping): ItemGroup[] {

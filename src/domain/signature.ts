@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CalendarDay } from './dates';
+import { clamp } from './geometry';
 import { limitedText } from './text';
 
 /** The pad that a signature is drawn on. Its path is in these units, with y growing downwards. */
@@ -22,8 +23,7 @@ export interface Signature extends SignatureFields {
 export type Stroke = readonly { x: number; y: number }[];
 
 function spell(x: number, y: number): string {
-  const within = (value: number, max: number): string =>
-    Math.min(max, Math.max(0, value)).toFixed(1);
+  const within = (value: number, max: number): string => clamp(value, 0, max).toFixed(1);
   return `${within(x, SIGNATURE_PAD.width)} ${within(y, SIGNATURE_PAD.height)}`;
 }
 

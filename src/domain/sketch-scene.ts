@@ -1,5 +1,6 @@
 import type { Box } from './coordinates';
 import { distance, measureFrom, overlaps, pointAlong, widened, type Segment } from './geometry';
+import type { Plan } from './plan';
 import { linePath, outlinePath, spell, type Scene } from './scene';
 import { boxOf, cornersOf, endsOf, isOpening, wallsOf, type Shape } from './shape';
 import { labelsOf, type Lettering } from './sketch-labels';
@@ -9,6 +10,13 @@ export interface SceneView extends Lettering {
   region: Box;
   /** Over an imported plan, shapes are blue and rooms are clear. */
   isOverlay: boolean;
+}
+
+export function sceneView(
+  { source, metresPerUnit }: Pick<Plan, 'source' | 'metresPerUnit'>,
+  view: Omit<SceneView, 'metresPerUnit' | 'isOverlay'>,
+): SceneView {
+  return { ...view, metresPerUnit, isOverlay: source !== 'sketch' };
 }
 
 const INK = { drawn: '#14202A', overlay: '#0068B5' };

@@ -1,10 +1,17 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 /** Counts as a reader would: "é" and a family emoji are one character each. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
 }
+
+export function firstCharacters(text: string, count: number): string {
+  return [...splitGraphemes(text)].slice(0, count).join('');
+}
+
+/** Numeric, so that Unit 2 comes before Unit 10. */
+export const byName = new Intl.Collator(undefined, { numeric: true });
 
 export function limitedText(maxCharacters: number): z.ZodString {
   return z

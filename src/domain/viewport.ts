@@ -10,6 +10,7 @@ import {
   type Sheet,
   type Size,
 } from './coordinates';
+import { holds, widened } from './geometry';
 
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 8;
@@ -73,18 +74,10 @@ export function sheetBox({ fit }: Stage, { zoom, centre }: Viewport): Box {
   };
 }
 
-export function contains(box: Box, at: ScreenPoint): boolean {
-  return at.x >= box.x && at.x <= box.x + box.width && at.y >= box.y && at.y <= box.y + box.height;
-}
-
 /** Whether a spot of the sheet is on the canvas, or within `margin` points of it. */
 export function isInView(stage: Stage, viewport: Viewport, at: Fraction, margin = 0): boolean {
-  const width = stage.width + 2 * margin;
-  const height = stage.height + 2 * margin;
-  return contains(
-    { x: -margin, y: -margin, width, height },
-    pointIn(sheetBox(stage, viewport), at),
-  );
+  const canvas = { x: 0, y: 0, width: stage.width, height: stage.height };
+  return holds(widened(canvas, margin), pointIn(sheetBox(stage, viewport), at));
 }
 
 export function zoomed(viewport: Viewport, factor: number): Viewport {

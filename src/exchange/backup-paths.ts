@@ -1,10 +1,8 @@
-import type { FileKey } from '../domain/file-key';
+import { extensionOf, type FileKey } from '../domain/file-key';
 import { safeFileName } from '../domain/file-name';
 import { foldName } from '../domain/text';
 import type { Archive } from '../storage/archive';
 import { filesOf } from './manifest';
-
-const extensionOf = (key: FileKey): string => key.slice(key.lastIndexOf('.') + 1);
 
 /**
  * Names that a person can find a photo by, such as `Unit 3/Photos/12.1 - Cracked tile.jpg`.

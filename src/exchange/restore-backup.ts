@@ -1,7 +1,8 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import type { FileKey, NewFileKey } from '../domain/file-key';
+import { extensionOf, type FileKey } from '../domain/file-key';
 import { Problem, stopIfCancelled } from '../domain/problem';
 import { MAX_PROJECT_NAME_CHARACTERS } from '../domain/project';
+import { firstCharacters } from '../domain/text';
+import { writeWhole } from '../domain/write-whole';
 import type { SqlValue } from '../platform/database/types';
 import type { ByteSource, FileStore } from '../platform/files/types';
 import type { Rows } from '../storage/archive';
@@ -44,11 +45,8 @@ function copyOf(project: Rows, newId: () => string): Rows {
     return ids.get(value)!;
   });
   const row = copy.projects![0]!;
-  const kept = [...splitGraphemes(String(row.name))].slice(
-    0,
-    MAX_PROJECT_NAME_CHARACTERS - COPY_MARK.length,
-  );
-  row.name = kept.join('') + COPY_MARK;
+  row.name =
+    firstCharacters(String(row.name), MAX_PROJECT_NAME_CHARACTERS - COPY_MARK.length) + COPY_MARK;
   return copy;
 }
 
@@ -59,17 +57,12 @@ async function extract(
   key: FileKey,
   signal?: AbortSignal,
 ): Promise<void> {
-  const writer = await files.create(key);
-  try {
-    await readEntry(zip, entry, (bytes) => {
+  await writeWhole(await files.create(key), (writer) =>
+    readEntry(zip, entry, (bytes) => {
       stopIfCancelled(signal);
       return writer.write(bytes);
-    });
-    await writer.finish();
-  } catch (error) {
-    await writer.abort();
-    asProblem(error);
-  }
+    }),
+  ).catch(asProblem);
 }
 
 async function addRows(
@@ -109,7 +102,7 @@ export async function restoreBackup(
   async function extractInTurn(): Promise<void> {
     for (let next; (next = waiting.pop());) {
       const [oldKey, entry] = next;
-      const key = store.newFileKey(oldKey.split('.').pop() as Parameters<NewFileKey>[0]);
+      const key = store.newFileKey(extensionOf(oldKey));
       keys.set(oldKey, key);
       await extract(zip, entry, files, key, signal).catch((error: unknown) => {
         waiting.length = 0;

@@ -1,4 +1,5 @@
 import type { FileKey } from '../domain/file-key';
+import { writeWhole } from '../domain/write-whole';
 import type { ByteSource } from '../platform/files/types';
 import type { MediaTools } from './tools';
 
@@ -25,17 +26,12 @@ export async function writeTogether<Result>(
 
   async function copyPdf(source: ByteSource): Promise<FileKey> {
     const key = newFileKey('pdf');
-    const writer = await files.create(key);
-    try {
+    await writeWhole(await files.create(key), async (writer) => {
       for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
         const length = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
         await writer.write(await source.read(offset, length));
       }
-      await writer.finish();
-    } catch (error) {
-      await writer.abort();
-      throw error;
-    }
+    });
     written.push(key);
     return key;
   }

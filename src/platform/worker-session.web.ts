@@ -1,29 +1,35 @@
 import { wrap, type Remote } from 'comlink';
-import { Problem } from '../domain/problem';
+import { cancelled, Problem } from '../domain/problem';
 import { startWorker } from './start-worker.web';
 
 export interface WorkerSession<Api> {
   call<Result>(work: (api: Remote<Api>) => Promise<Result>): Promise<Result>;
-  end(): void;
+  /** Calls that are under way or come later reject with the reason. */
+  end(reason?: Error): void;
 }
 
-/** A worker for one file. Ending it is the only sure way to get a decoder's memory back. */
-export function startWorkerSession<Api>(name: string): WorkerSession<Api> {
+/** Ending a worker is the only sure way to get a decoder's memory back. */
+export function startWorkerSession<Api>(
+  name: string,
+  loadError: Error = new Problem(
+    'not-found',
+    "Part of the app didn't load.",
+    'Reload the app and try again.',
+  ),
+): WorkerSession<Api> {
   const worker = startWorker(name);
   const api = wrap<Api>(worker);
-  const waiting = new Set<(reason: Problem) => void>();
-  let endedBy: Problem | undefined;
+  const waiting = new Set<(reason: Error) => void>();
+  let endedBy: Error | undefined;
 
-  function end(reason: Problem): void {
+  function end(reason: Error = cancelled()): void {
     endedBy ??= reason;
     worker.terminate();
     // Comlink would wait for ever for a worker that is gone.
     for (const reject of waiting) reject(endedBy);
   }
 
-  worker.addEventListener('error', () =>
-    end(new Problem('not-found', "Part of the app didn't load.", 'Reload the app and try again.')),
-  );
+  worker.addEventListener('error', () => end(loadError));
 
   return {
     call: (work) =>
@@ -34,6 +40,6 @@ export function startWorkerSession<Api>(name: string): WorkerSession<Api> {
           .then(resolve, reject)
           .finally(() => waiting.delete(reject));
       }),
-    end: () => end(new Problem('cancelled', 'Cancelled')),
+    end,
   };
 }

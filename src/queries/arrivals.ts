@@ -1,17 +1,15 @@
 import { createContext, use, useSyncExternalStore } from 'react';
+import { Listeners } from '../domain/listeners';
 import type { PickedFile } from '../platform/pickers/types';
 
 /** Files that were opened in the app or dropped on it, waiting for a screen to take them. */
 export class Arrivals {
   private files: readonly PickedFile[] = [];
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   readonly first = (): PickedFile | undefined => this.files[0];
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   add(file: PickedFile): void {
     this.set([...this.files, file]);
@@ -31,7 +29,7 @@ export class Arrivals {
 
   private set(files: readonly PickedFile[]): void {
     this.files = files;
-    for (const listener of this.listeners) listener();
+    this.listeners.notify();
   }
 }
 

@@ -1,5 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { FileKey } from '../domain/file-key';
+import { extensionOf, type FileKey } from '../domain/file-key';
 import { cancelled } from '../domain/problem';
 import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/report';
 import {
@@ -40,7 +40,7 @@ function describe(
   return {
     ...file,
     projectId: project.id,
-    fileName: fileNameOf(order, project.name, now, file.fileKey.split('.').pop()!),
+    fileName: fileNameOf(order, project.name, now, extensionOf(file.fileKey)),
     label: labelOf(order),
     includedComplete: order.options.includeComplete,
   };

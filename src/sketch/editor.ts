@@ -1,6 +1,7 @@
 import type { PlanPoint } from '../domain/coordinates';
 import { distance, holds } from '../domain/geometry';
 import { STEPS } from '../domain/length';
+import { Listeners } from '../domain/listeners';
 import type { Plan } from '../domain/plan';
 import { Problem } from '../domain/problem';
 import type { Units } from '../domain/settings';
@@ -53,7 +54,7 @@ export class Editor {
   /** The screen keeps these up to date. */
   surroundings: { pins: Context['pins']; units: Units } = { pins: [], units: 'm' };
   private readonly book: Sketchbook;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
   private state: EditorState;
 
   constructor(private readonly parts: EditorParts) {
@@ -75,10 +76,7 @@ export class Editor {
 
   readonly getState = (): EditorState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   surround(surroundings: Editor['surroundings']): void {
     this.surroundings = surroundings;
@@ -233,6 +231,6 @@ export class Editor {
       canUndo: history.past.length > 0,
       canRedo: history.future.length > 0,
     };
-    for (const listener of this.listeners) listener();
+    this.listeners.notify();
   }
 }

@@ -1,12 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -70,7 +68,6 @@ const ICONS = {
   expand: ChevronDown,
   filter: ListFilter,
   fit: Scan,
-  high: ChevronsUp,
   inbox: Inbox,
   info: Info,
   list: ListChecks,
@@ -93,7 +90,6 @@ const ICONS = {
   spreadsheet: Sheet,
   trades: Users,
   layout: LayoutTemplate,
-  skip: ArrowRight,
   upload: FileUp,
   warning: TriangleAlert,
   zoomOut: Minus,

@@ -2,8 +2,8 @@ import { mkdirSync } from 'node:fs';
 import { open, readFile, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { writeWhole } from '../../src/domain/write-whole';
 import type { FileStore, OpenFile } from '../../src/platform/files/types';
-import { writeWhole } from '../../src/platform/files/write-whole';
 
 export async function openNodeFile(path: string): Promise<OpenFile> {
   const { size } = await stat(path);
@@ -26,7 +26,8 @@ export function nodeFiles(dir: string): FileStore {
   const files: FileStore = {
     open: (key) => openNodeFile(join(dir, key)),
     read: async (key) => new Uint8Array(await readFile(join(dir, key))),
-    write: async (key, bytes) => writeWhole(await files.create(key), bytes),
+    write: async (key, bytes) =>
+      writeWhole(await files.create(key), (writer) => writer.write(bytes)),
     async create(key) {
       const handle = await open(join(dir, key), 'w');
       return {

@@ -1,61 +1,39 @@
-import { wrap } from 'comlink';
 import { openElsewhere } from '../../domain/problem';
-import { startWorker } from '../start-worker.web';
 import { storageName } from '../storage-name.web';
+import { startWorkerSession } from '../worker-session.web';
 import type { DatabaseWorker, Outcome } from './database.worker';
 import { sqliteProblem } from './sqlite-problem';
 import { holdTabLock } from './tab-lock.web';
 import type { OpenDatabase, SqlConnection, SqlRow } from './types';
 
-/** A worker that has ended never answers, so its unanswered calls are rejected here. */
-class WorkerCalls {
-  private readonly waiting = new Set<(reason: Error) => void>();
-  private endedBy?: Error;
-
-  constructor(private readonly worker: Worker) {
-    worker.addEventListener('error', () => this.end(new Error('The database could not start.')));
-  }
-
-  async send(call: () => Promise<Outcome>): Promise<SqlRow[]> {
-    if (this.endedBy) throw this.endedBy;
-    const outcome = await new Promise<Outcome>((resolve, reject) => {
-      this.waiting.add(reject);
-      call()
-        .then(resolve, reject)
-        .finally(() => this.waiting.delete(reject));
-    });
-    if ('rows' in outcome) return outcome.rows;
-    throw sqliteProblem(outcome.resultCode) ?? new Error(outcome.message);
-  }
-
-  /** SQLite's journal undoes whatever was under way. */
-  end(reason: Error): void {
-    this.endedBy ??= reason;
-    this.worker.terminate();
-    this.waiting.forEach((reject) => reject(reason));
-  }
+function rowsOf(outcome: Outcome): SqlRow[] {
+  if ('rows' in outcome) return outcome.rows;
+  throw sqliteProblem(outcome.resultCode) ?? new Error(outcome.message);
 }
 
 export const openDatabase: OpenDatabase = async ({ takeOver = false, onTakenOver } = {}) => {
-  const worker = startWorker('database');
-  const database = wrap<DatabaseWorker>(worker);
-  const calls = new WorkerCalls(worker);
+  // When it is ended, SQLite's journal undoes whatever was under way.
+  const { call, end } = startWorkerSession<DatabaseWorker>(
+    'database',
+    new Error('The database could not start.'),
+  );
   let releaseLock: (() => void) | undefined;
 
   const connection: SqlConnection = {
-    execute: (sql, parameters = []) => calls.send(() => database.execute(sql, parameters)),
+    execute: (sql, parameters = []) =>
+      call<Outcome>((database) => database.execute(sql, parameters)).then(rowsOf),
     async close() {
-      calls.end(new Error('The database is closed.'));
+      end(new Error('The database is closed.'));
       releaseLock?.();
     },
   };
 
   try {
     releaseLock = await holdTabLock(storageName(), takeOver, () => {
-      calls.end(openElsewhere());
+      end(openElsewhere());
       onTakenOver?.();
     });
-    await calls.send(() => database.open(`${storageName()}/database`));
+    await call<Outcome>((database) => database.open(`${storageName()}/database`)).then(rowsOf);
     return connection;
   } catch (error) {
     await connection.close();

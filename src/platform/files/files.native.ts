@@ -1,10 +1,10 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileKey } from '../../domain/file-key';
 import { storageFull } from '../../domain/problem';
+import { writeWhole } from '../../domain/write-whole';
 import { dataDirectory } from '../data-directory.native';
 import { openUri } from './open-uri.native';
 import type { FileStore, FileWriter } from './types';
-import { writeWhole } from './write-whole';
 
 /** File systems refuse writes a little before their free space reaches nothing. */
 const NEARLY_FULL_BYTES = 64 * 1024 * 1024;
@@ -43,7 +43,8 @@ export async function openFileStore(): Promise<FileStore> {
   const files: FileStore = {
     open: async (key) => openUri(fileOf(key).uri),
     read: async (key) => fileOf(key).bytes(),
-    write: async (key, bytes) => writeWhole(await files.create(key), bytes),
+    write: async (key, bytes) =>
+      writeWhole(await files.create(key), (writer) => writer.write(bytes)),
     create: (key) => noticingFullDisk(() => createWriter(fileOf(key))),
     remove: async (keys) => keys.map(fileOf).forEach(removeIfThere),
     // `list` would make a native object for each of many thousand files.

@@ -1,22 +1,13 @@
 import { transfer, wrap, type Remote } from 'comlink';
-import type { FileKey } from '../../domain/file-key';
+import { mediaTypeOf, type FileKey } from '../../domain/file-key';
 import { storageFull } from '../../domain/problem';
+import { writeWhole } from '../../domain/write-whole';
 import { startWorker } from '../start-worker.web';
 import { storageName } from '../storage-name.web';
 import { filesDirectory, removeIfThere } from './files-directory.web';
 import type { FilesWorker } from './files.worker';
 import { openBlob } from './open-blob.web';
 import type { FileStore, FileWriter } from './types';
-import { writeWhole } from './write-whole';
-
-const MEDIA_TYPES: Record<string, string> = {
-  jpg: 'image/jpeg',
-  png: 'image/png',
-  pdf: 'application/pdf',
-  zip: 'application/zip',
-  csv: 'text/csv',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
 
 /** An error keeps its name, but not its class, on the way from the worker. */
 function noticeFullDisk(error: Error): never {
@@ -57,10 +48,11 @@ export async function openFileStore(): Promise<FileStore> {
   return {
     async open(key) {
       const file = await fileOf(key);
-      return openBlob(file.slice(0, file.size, MEDIA_TYPES[key.replace(/.*\./, '')]));
+      return openBlob(file.slice(0, file.size, mediaTypeOf(key)));
     },
     read: async (key) => new Uint8Array(await (await fileOf(key)).arrayBuffer()),
-    write: async (key, bytes) => writeWhole(await createWriter(worker, key), bytes),
+    write: async (key, bytes) =>
+      writeWhole(await createWriter(worker, key), (writer) => writer.write(bytes)),
     create: (key) => createWriter(worker, key),
     async remove(keys) {
       // Two removals of one file at once would refuse each other.

@@ -1,3 +1,4 @@
+import { Listeners } from '../../domain/listeners';
 import type { ByteSource } from '../files/types';
 import { toBase64 } from './base64';
 import type { Bridge, Job, Jobs, Outcome, SharedSource } from './bridge';
@@ -35,7 +36,7 @@ interface Waiting {
 export function createJobQueue<J extends Jobs>(): JobQueue<J> {
   const waiting: Waiting[] = [];
   const sources = new Map<number, ByteSource>();
-  const listeners = new Set<() => void>();
+  const listeners = new Listeners();
   let lastId = 0;
   let page: Page | null = null;
   let giveJob: ((job: Job) => void) | undefined;
@@ -56,7 +57,7 @@ export function createJobQueue<J extends Jobs>(): JobQueue<J> {
   function replacePage(): void {
     giveJob = undefined;
     page = waiting.length > 0 ? newPage() : null;
-    for (const listener of listeners) listener();
+    listeners.notify();
   }
 
   function onPageLost(): void {
@@ -118,9 +119,6 @@ export function createJobQueue<J extends Jobs>(): JobQueue<J> {
     },
     unshare: ({ id }) => sources.delete(id),
     currentPage: () => page,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
   };
 }

@@ -1,5 +1,5 @@
 import type { Size } from '../../domain/coordinates';
-import { boxAround, overlaps, widened } from '../../domain/geometry';
+import { boxAround, holds, widened } from '../../domain/geometry';
 
 /** In points of the page: a little more than a pin. */
 const CELL = 24;
@@ -56,8 +56,7 @@ export function findCrowds<T extends Spot>(spots: readonly T[], largest: Size): 
     const crowd = joined.flat();
     const area = widened(boxAround(crowd), CELL / 4);
     for (const spot of outsiders) {
-      if (overlaps(area, { ...spot, width: 0, height: 0 }) && outsiders.delete(spot))
-        crowd.push(spot);
+      if (holds(area, spot) && outsiders.delete(spot)) crowd.push(spot);
     }
     if (crowd.length > MOST_AROUND / 2) crowds.push(...split(crowd, largest));
   }

@@ -70,7 +70,7 @@ export function detailKeys(
       height > 3 * size.height &&
       !labels.some((label) => overlaps(label, corner));
     const tag = fitsInside ? corner : room.takeNear(x, y, size, -Math.PI * 0.75);
-    room.take(tag);
+    if (fitsInside) room.take(tag);
     labels.push(tag);
     letters.push({ ...frame(tag), fill: INK }, text(line, tag.x + 3, tag.y));
     links.push(link(tag, detail.anchorName, `Detail ${detail.name}`));

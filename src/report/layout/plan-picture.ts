@@ -3,7 +3,7 @@ import type { Item, Placement } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
 import { scaleBar } from '../../domain/scale-bar';
 import type { Scene } from '../../domain/scene';
-import { sceneOf, type SceneView } from '../../domain/sketch-scene';
+import { sceneOf, sceneView, type SceneView } from '../../domain/sketch-scene';
 import { text, type Mark } from './marks';
 import type { Setting } from './setting';
 
@@ -36,16 +36,7 @@ function viewOf(
   { plan, region, box }: Window,
   textSize = TEXT_SIZE,
 ): SceneView {
-  const { metresPerUnit, source } = plan;
-  const unitsPerPoint = region.width / box.width;
-  return {
-    region,
-    unitsPerPoint,
-    textSize,
-    metresPerUnit,
-    units,
-    isOverlay: source !== 'sketch',
-  };
+  return sceneView(plan, { region, unitsPerPoint: region.width / box.width, textSize, units });
 }
 
 function sceneMarks({ type }: Setting, window: Window, { paths, labels }: Scene): Mark[] {

@@ -27,7 +27,7 @@ function withSegments(
   const kept = [image.subarray(0, 2)];
   for (let at = 2; image[at] === 0xff;) {
     const marker = image[at + 1]!;
-    if (marker === dataMarker) return joined([...kept, image.subarray(at)], []);
+    if (marker === dataMarker) return joinBytes([...kept, image.subarray(at)]);
     const end = at + 2 + image[at + 2]! * 256 + image[at + 3]!;
     if (isKept(marker)) kept.push(image.subarray(at, end));
     at = end;
@@ -58,7 +58,7 @@ export function bareJpeg2000(file: Uint8Array): Uint8Array {
       const picture = withSegments(box.subarray(8), START_OF_TILE, (marker) => marker !== COMMENT);
       const size = new DataView(new ArrayBuffer(4));
       size.setUint32(0, picture.length + 8);
-      return joined([...kept, new Uint8Array(size.buffer), box.subarray(4, 8), picture], []);
+      return joinBytes([...kept, new Uint8Array(size.buffer), box.subarray(4, 8), picture]);
     }
     if (HEADER_BOXES.includes(type)) kept.push(box);
     at += length;

@@ -1,5 +1,6 @@
 import type { ItemDraft, ItemFields } from '../../domain/item';
 import { hasChanges } from '../../domain/item-draft';
+import { Listeners } from '../../domain/listeners';
 import { MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
 import { cancelled, Problem } from '../../domain/problem';
 import type { PickedFile } from '../../platform/pickers/types';
@@ -16,7 +17,7 @@ export interface DraftState {
 /** One sitting at an item. It keeps the draft on disk as it changes, until it is saved or left. */
 export class DraftSession {
   private state: DraftState;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
   private imports: Promise<unknown> = Promise.resolve();
   /** Once true, nothing may write the draft again, or it would reopen at the next launch. */
   private ended = false;
@@ -31,10 +32,7 @@ export class DraftSession {
 
   readonly getState = (): DraftState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   get unsaved(): boolean {
     return this.state.arriving > 0 || hasChanges(this.state.draft, this.saved);
@@ -115,6 +113,6 @@ export class DraftSession {
 
   private set(changes: Partial<DraftState>): void {
     this.state = { ...this.state, ...changes };
-    for (const listener of this.listeners) listener();
+    this.listeners.notify();
   }
 }

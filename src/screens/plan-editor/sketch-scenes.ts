@@ -4,7 +4,7 @@ import type { Box } from '../../domain/coordinates';
 import type { Plan } from '../../domain/plan';
 import { EMPTY_SCENE, joinScenes } from '../../domain/scene';
 import type { Units } from '../../domain/settings';
-import { sceneOf, type SceneView } from '../../domain/sketch-scene';
+import { sceneOf, sceneView, type SceneView } from '../../domain/sketch-scene';
 import { aidsScene, gridScene } from '../../sketch/aids';
 import type { EditorState } from '../../sketch/editor';
 
@@ -20,14 +20,8 @@ export function useSketchScenes(
   const { sketch, hand, hasGrid } = state;
   const { sheet, metresPerUnit } = sketch;
   const viewOf = useCallback(
-    (region: Box, unitsPerPoint: number): SceneView => ({
-      region,
-      unitsPerPoint,
-      textSize: TEXT_SIZE,
-      metresPerUnit,
-      units,
-      isOverlay: source !== 'sketch',
-    }),
+    (region: Box, unitsPerPoint: number): SceneView =>
+      sceneView({ source, metresPerUnit }, { region, unitsPerPoint, textSize: TEXT_SIZE, units }),
     [metresPerUnit, units, source],
   );
 

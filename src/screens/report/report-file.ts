@@ -1,3 +1,4 @@
+import { extensionOf, mediaTypeOf } from '../../domain/file-key';
 import { countOf, showBytes } from '../../domain/text';
 import type { OutgoingFile } from '../../platform/sharing/types';
 import type { WrittenReport } from '../../queries/report-writing';
@@ -5,16 +6,10 @@ import { useDropPreview } from '../../queries/reports';
 import { useDevice } from '../../queries/services';
 import { useAppNavigation } from '../routes';
 
-const PDF = 'application/pdf';
-const SPREADSHEETS: Record<string, string> = {
-  csv: 'text/csv',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
-
 const outgoing = ({ fileKey, fileName }: WrittenReport): OutgoingFile => ({
   key: fileKey,
   name: fileName,
-  mimeType: SPREADSHEETS[fileKey.split('.').pop()!] ?? PDF,
+  mimeType: mediaTypeOf(fileKey),
 });
 
 export function summaryOf({ itemCount, includedComplete, sizeBytes }: WrittenReport): string {
@@ -37,7 +32,7 @@ export function useReportFile(): ReportFile {
       const { projectId, fileKey, fileName } = report;
       const file = outgoing(report);
       if (sharing.preview) await sharing.preview(file).finally(() => dropPreview(fileKey));
-      else if (file.mimeType !== PDF) await sharing.share(file);
+      else if (extensionOf(fileKey) !== 'pdf') await sharing.share(file);
       else navigation.navigate('ReportViewer', { projectId, fileKey, fileName });
     },
   };

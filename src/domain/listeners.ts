@@ -1,0 +1,13 @@
+/** The subscribing half of a store that React reads with `useSyncExternalStore`. */
+export class Listeners {
+  private readonly all = new Set<() => void>();
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.all.add(listener);
+    return () => this.all.delete(listener);
+  };
+
+  notify(): void {
+    for (const listener of this.all) listener();
+  }
+}
