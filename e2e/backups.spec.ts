@@ -97,3 +97,21 @@ test('a damaged database is never reset, and its files can be exported', async (
   await app.tap('Try again');
   await expect(app.heading('Your saved data can’t be read')).toBeVisible();
 });
+
+test('Settings shows what a restore brought, although it was opened before', async ({ app }) => {
+  const details = 'Company and contact details';
+  await app.openTab('Settings');
+  await app.fill({ [details]: 'Example Inspections' });
+  const { name, bytes } = await app.download(() => app.tap('Back up'));
+  await app.tap('Delete all data');
+  await app.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await app.answer('Delete everything');
+  await app.answer('OK');
+  await expect(app.field(details)).toHaveValue('');
+
+  await app.openTab('Projects');
+  await app.pick('Restore a backup', { name, buffer: bytes });
+  await app.answer('OK');
+  await app.openTab('Settings');
+  await expect(app.field(details)).toHaveValue('Example Inspections');
+});

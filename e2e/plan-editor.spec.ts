@@ -159,3 +159,26 @@ test.describe('on a desktop', () => {
     await expect.poll(() => app.missOfPin('Pin 1, open', spot)).toBeLessThan(0.002);
   });
 });
+
+test('an editor that was covered by another takes up what that one drew', async ({ app }) => {
+  const { page } = app;
+  const drawRoom = async (y: number) => {
+    await app.tap('Sketch mode', 'Room');
+    await drag(page, { x: 80, y }, { x: 300, y: y + 120 });
+    await app.tap('Pin mode');
+  };
+  const areas = page.getByText(/ m²$/).filter({ visible: true });
+  await app.startProject('Unit 1');
+  await app.tap('Draw a plan');
+  await drawRoom(160);
+  await app.pinItem({ x: 0.5, y: 0.8 }, { title: 'Mark' });
+  await app.tap('Sketch mode');
+  await expect(app.button('Undo')).toBeEnabled();
+  await app.tap('Pin mode', 'Item list', 'Show on plan', 'Fit');
+  await drawRoom(340);
+  await expect(areas).toHaveCount(2);
+
+  await app.backTo('Item list');
+  await app.backTo('Sketch');
+  await expect(areas).toHaveCount(2);
+});

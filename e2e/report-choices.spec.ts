@@ -108,8 +108,6 @@ test('the logo, contact details and a signature print, on Letter paper that is r
   await expect(app.text('Sign in the box.')).toBeVisible();
   const pad = await app.page.getByRole('img', { name: 'Signature pad' }).boundingBox();
   await drag(app.page, { x: pad.x + 40, y: pad.y + 30 }, { x: pad.x + 60, y: pad.y + 140 });
-  // Chromium drops a tap that comes straight after a flick.
-  await app.page.waitForTimeout(1000);
   await app.tap('Save', 'Order and paper');
   await app.radio('Letter').tap();
   await expect(app.button('Signatures')).toContainText('The tenant');

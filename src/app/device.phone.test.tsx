@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { Linking, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { app, eventually, offered, picturesOnDisk } from '../../test/phone/app';
 import androidCalendar from '../../test/phone/android-calendar';
 import { otherApps } from '../../test/phone/other-apps';
 import { phoneDisk } from '../../test/phone/phone-disk';
 import { copyToCache, phonePickers } from '../../test/phone/phone-pickers';
+import { layOutCanvas, nextFrames, sheetPoint, touch } from '../../test/phone/touch';
 import { photoJpeg } from '../../test/support/photo-fixtures';
 import { pagesPdf } from '../../test/support/plan-fixtures';
 import { showDay } from '../domain/dates';
@@ -144,4 +146,36 @@ test('a photo that a picker left in the cache is gone after the next launch', as
   await app.relaunch();
   await app.text('No projects yet');
   expect(picturesOnDisk()).toEqual([]);
+});
+
+onAndroid('the system’s Back goes from the page chooser to the ways of adding a plan', async () => {
+  await app.startProject('Unit 1');
+  await app.relaunch(offered('Set.pdf', pagesPdf(3)));
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await app.tap('Unit 1');
+  await app.find('heading', 'Choose a page');
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+  await app.find('heading', 'Add a plan');
+});
+
+test('a pin whose move cannot be saved goes back', async () => {
+  const spot = { x: 0.3, y: 0.6 };
+  await app.startProject('Unit 1');
+  await app.importPlan('Ground floor.pdf', pagesPdf(1));
+  await app.pinItem(spot, 'Cracked tile');
+  await layOutCanvas();
+  const tip = sheetPoint(spot);
+  const aside = { x: tip.x + 100, y: tip.y - 16 };
+
+  phoneDisk.isFull = true;
+  await touch('down', [{ ...aside, x: tip.x }]);
+  await act(() => new Promise((done) => setTimeout(done, 500)));
+  await touch('move', [aside]);
+  await touch('up', [aside]);
+  await app.find('heading', 'Not enough storage');
+  await app.answer('OK');
+  await nextFrames();
+
+  const pin = await app.find('button', 'Pin 1, open');
+  expect(getAnimatedStyle(pin.parent).transform[0].translateX).toBeCloseTo(tip.x, 0);
 });

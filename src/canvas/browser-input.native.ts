@@ -10,3 +10,7 @@ export function takeBrowserInput(
 ): () => void {
   return () => {};
 }
+
+export function stopFlings(_view: HostInstance): () => void {
+  return () => {};
+}

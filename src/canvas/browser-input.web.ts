@@ -9,6 +9,17 @@ const CLICK_FOLLOWS_POINTER_MS = 50;
 /** Lets the browser move a layer without painting it again. */
 export const MOVING_LAYER: object = { willChange: 'transform' };
 
+function keepFromBrowser(event: Event): void {
+  if (event.cancelable) event.preventDefault();
+}
+
+/** Chromium would take a quick stroke for a fling, and spend the next tap on stopping it. */
+export function stopFlings(view: HostInstance): () => void {
+  const element = view as unknown as HTMLElement;
+  element.addEventListener('touchmove', keepFromBrowser, { capture: true, passive: false });
+  return () => element.removeEventListener('touchmove', keepFromBrowser, true);
+}
+
 /** Reports the wheel, and stops what a browser would do by itself. Returns a way to undo that. */
 export function takeBrowserInput(
   canvas: HostInstance,
@@ -42,11 +53,7 @@ export function takeBrowserInput(
     if (event.button !== 0) event.stopPropagation();
   });
 
-  const keepFromBrowser = (event: Event): void => {
-    if (event.cancelable) event.preventDefault();
-  };
-  // Chromium would take a quick stroke for a fling, and spend the next tap on stopping it.
-  listen('touchmove', keepFromBrowser);
+  const allowFlings = stopFlings(canvas);
   // The click that follows a touch would land on whatever screen that touch has just opened.
   listen('touchend', keepFromBrowser);
 
@@ -58,5 +65,8 @@ export function takeBrowserInput(
     if (event.timeStamp - pointerUpAt < CLICK_FOLLOWS_POINTER_MS) event.stopPropagation();
   });
 
-  return () => listening.abort();
+  return () => {
+    listening.abort();
+    allowFlings();
+  };
 }

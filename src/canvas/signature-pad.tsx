@@ -1,9 +1,10 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import { pathOfStroke, SIGNATURE_PAD, type Stroke } from '../domain/signature';
 import { CORNER, useTheme } from '../ui/theme';
+import { stopFlings } from './browser-input';
 
 const { width, height, strokeWidth } = SIGNATURE_PAD;
 const BASELINE = `M${width * 0.06} ${height * 0.78}H${width * 0.94}`;
@@ -37,6 +38,8 @@ export function SignaturePad({ path, onChange }: Props): ReactElement {
   const unitsPerPoint = useRef(1);
   const stroke = useRef<Stroke>([]);
   const [wetPath, setWetPath] = useState('');
+  const pad = useRef<HostInstance>(null);
+  useEffect(() => (pad.current ? stopFlings(pad.current) : undefined), []);
 
   function reach({ x, y }: { x: number; y: number }): void {
     stroke.current = [
@@ -64,6 +67,7 @@ export function SignaturePad({ path, onChange }: Props): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={pad}
         accessible
         role="img"
         aria-label="Signature pad"

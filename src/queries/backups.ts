@@ -5,6 +5,7 @@ import type { PickedFile } from '../platform/pickers/types';
 import type { OutgoingFile } from '../platform/sharing/types';
 import type { Device } from '../platform/types';
 import { useServices } from './services';
+import { useRefillSettingsForm } from './settings';
 import { useChange } from './stored';
 
 const ZIP = { mimeType: 'application/zip', isTemporary: true };
@@ -20,6 +21,7 @@ interface BackupActions {
 export function useBackupActions(): BackupActions {
   const { store, device } = useServices();
   const change = useChange();
+  const refillSettingsForm = useRefillSettingsForm();
   return useMemo(() => {
     const { files, sharing } = device;
     return {
@@ -34,10 +36,12 @@ export function useBackupActions(): BackupActions {
       isBackup: async (file) => (await import('./backup-engine')).isBackup(file),
       async restore(file, watcher) {
         const { restoreBackup } = await import('./backup-engine');
-        return change(() => restoreBackup({ store, files }, file, watcher));
+        const restored = await change(() => restoreBackup({ store, files }, file, watcher));
+        await refillSettingsForm();
+        return restored;
       },
     };
-  }, [store, device, change]);
+  }, [store, device, change, refillSettingsForm]);
 }
 
 export async function rescueFiles(device: Device, watcher: Watcher): Promise<OutgoingFile> {

@@ -284,3 +284,24 @@ describe('with real storage', () => {
     );
   });
 });
+
+test('a moved room leaves the pins of the rooms inside it', () => {
+  const { editor, drag, write } = start();
+  drag('room', [200, 200], [1000, 1000]);
+  drag('room', [300, 300], [500, 500]);
+  const pins = [
+    { itemId: 'inner', at: at([400, 400]) },
+    { itemId: 'outer', at: at([800, 800]) },
+  ];
+  editor.surround({ pins, units: 'm' });
+  drag('select', [700, 800], [700, 1000]);
+  expect(write.mock.lastCall[0].carry).toMatchObject({ itemIds: ['outer'], dy: 200 });
+});
+
+test('a room moved over an imported plan leaves every pin on its spot of the picture', () => {
+  const { editor, drag, write } = start(IMPORTED);
+  drag('room', [200, 200], [600, 500]);
+  editor.surround({ pins: [{ itemId: 'inside', at: at([400, 400]) }], units: 'm' });
+  drag('select', [400, 350], [400, 450]);
+  expect(write.mock.lastCall[0].carry).toMatchObject({ itemIds: [], dy: 100 });
+});

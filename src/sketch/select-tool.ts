@@ -61,6 +61,18 @@ function snappedShift(
   return least(tries, ({ score }) => score)!;
 }
 
+/** A pin on the wall itself belongs to the room too, and one in a smaller room to that room. */
+function pinsIn({ pins, shapes }: Context, room: Shape): string[] {
+  const areaOf = (shape: Shape): number => boxOf(shape).width * boxOf(shape).height;
+  const floor = widened(boxOf(room), room.strokeWidth / 2);
+  const smaller = shapes
+    .filter((shape) => shape.kind === 'rect' && areaOf(shape) < areaOf(room))
+    .map(boxOf);
+  return pins
+    .filter(({ at }) => holds(floor, at) && !smaller.some((box) => holds(box, at)))
+    .map(({ itemId }) => itemId);
+}
+
 function move(context: Context, shape: Shape, from: PlanPoint, to: PlanPoint): Edit {
   const free = { dx: to.x - from.x, dy: to.y - from.y, guides: [] };
   const ends = endsOf(shape);
@@ -85,12 +97,8 @@ function move(context: Context, shape: Shape, from: PlanPoint, to: PlanPoint): E
     shifted(ends[0], dx, dy),
     shifted(ends[1], dx, dy),
   ]);
-  // A pin on the wall itself belongs to the room too.
-  const floor = widened(box, shape.strokeWidth / 2);
-  const itemIds =
-    shape.kind === 'rect'
-      ? context.pins.filter(({ at }) => holds(floor, at)).map(({ itemId }) => itemId)
-      : [];
+  // An imported plan's picture stays where it is, and so do the pins on it.
+  const itemIds = shape.kind === 'rect' && !context.limits ? pinsIn(context, shape) : [];
   return {
     put: withOpenings(context.shapes, moved, dx, dy),
     carry: { itemIds, dx, dy },

@@ -66,6 +66,13 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
     }
   }
 
+  /** The user is told of a failure, and the canvas must see it too, to put the pin back. */
+  function movePin(itemId: string, at: Fraction): Promise<void> {
+    const saving = items.place(itemId, { planId, at });
+    void attempt(() => saving);
+    return saving;
+  }
+
   const openItem = useCallback(
     (itemId: string) => navigation.navigate('ItemEditor', { projectId, itemId }),
     [navigation, projectId],
@@ -91,7 +98,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
         onQuestion={(question) => attempt(() => questions.answer(question))}
         onTap={pinAt}
         onPinPress={openItem}
-        onPinMove={(itemId, at) => attempt(() => items.place(itemId, { planId, at }))}
+        onPinMove={movePin}
       />
       <View style={[styles.controls, safe]}>
         <FloatingBar>

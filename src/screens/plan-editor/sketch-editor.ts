@@ -1,21 +1,31 @@
-import { useEffect, useState } from 'react';
-import type { SketchChange } from '../../domain/sketch';
+import { useIsFocused } from '@react-navigation/native';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Sketch, SketchChange } from '../../domain/sketch';
 import { useItemActions } from '../../queries/items';
 import { useSketchStore } from '../../queries/sketches';
 import { Editor } from '../../sketch/editor';
 import { useAttempt } from '../attempt';
 
-/** After a failed write it starts again from what is stored, so it never shows what was not kept. */
+/**
+ * It starts again from what is stored after a failed write, so it never shows what was not kept,
+ * and when it comes back into view to find that another editor has changed the plan.
+ */
 export function useSketchEditor(planId: string): Editor | undefined {
   const { read, write } = useSketchStore(planId);
   const { newId } = useItemActions();
   const attempt = useAttempt();
   const [opened, setOpened] = useState<{ planId: string; editor: Editor }>();
+  const current = opened?.planId === planId ? opened.editor : undefined;
+  const heldSketch = useEffectEvent(() => current?.getState().sketch);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    async function open(): Promise<void> {
+    async function open(held?: Sketch): Promise<void> {
       const { plan, shapes } = await read();
       if (!plan) return;
+      const stored = { sheet: plan.sheet, metresPerUnit: plan.metresPerUnit, shapes };
+      if (held && hashKey([held]) === hashKey([stored])) return;
       const keep = (change: SketchChange): Promise<void> =>
         write(change).catch(async (error: unknown) => {
           await open();
@@ -29,8 +39,9 @@ export function useSketchEditor(planId: string): Editor | undefined {
       });
       setOpened({ planId, editor });
     }
-    void attempt(open);
-  }, [planId, read, write, newId, attempt]);
+    const held = heldSketch();
+    if (isFocused || !held) void attempt(() => open(held));
+  }, [planId, isFocused, read, write, newId, attempt]);
 
-  return opened?.planId === planId ? opened.editor : undefined;
+  return current;
 }

@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { countOf } from '../../domain/text';
 import type { PlanFile } from '../../queries/plans';
 import { Button } from '../../ui/button';
@@ -23,6 +24,16 @@ export function PageChooser({ file, onBack, onImport }: Props): ReactElement {
   const [chosen, setChosen] = useState(1);
   const pages = useMemo(() => Array.from({ length: file.pageCount }, (_, at) => at + 1), [file]);
   const draw = useCallback((page: number) => file.drawThumbnail(page, THUMBNAIL_PX), [file]);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listening.remove();
+    }, [onBack]),
+  );
 
   return (
     <Screen

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useSettings, useSettingsActions, useStorageIsKept } from '../../queries/settings';
+import type { ReactElement } from 'react';
+import { useSettingsActions, useSettingsForForm, useStorageIsKept } from '../../queries/settings';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { Notice } from '../../ui/notice';
@@ -12,13 +12,12 @@ import { useBackups } from '../backup/backups';
 import { SettingsForm } from './settings-form';
 
 export function SettingsScreen(): ReactElement {
-  const settings = useSettings();
+  const { settings, version } = useSettingsForForm();
   const storageIsKept = useStorageIsKept();
   const { deleteAllData } = useSettingsActions();
   const { prompt, tell } = useDialogs();
   const { backUp } = useBackups();
   const attempt = useAttempt();
-  const [deletions, setDeletions] = useState(0);
 
   async function askToDeleteAll(): Promise<void> {
     const typed = await prompt(
@@ -38,13 +37,12 @@ export function SettingsScreen(): ReactElement {
     );
     if (typed === null) return;
     await deleteAllData();
-    setDeletions(deletions + 1);
     await tell({ title: 'All data deleted' });
   }
 
   return (
     <Screen tab title="Settings">
-      {settings && <SettingsForm key={deletions} stored={settings} />}
+      {settings && <SettingsForm key={version} stored={settings} />}
       <SectionTape>Your data</SectionTape>
       <Stack padded>
         <Text colour="faint">
