@@ -1,7 +1,7 @@
 import type { Box, PlanPoint } from '../domain/coordinates';
 import type { Segment } from '../domain/geometry';
 import type { Shape } from '../domain/shape';
-import type { Carry } from '../domain/sketch';
+import type { RoomCarry, Spots } from './room-pins';
 
 export interface Wall {
   shape: Shape;
@@ -13,7 +13,7 @@ export interface Wall {
 export interface Context {
   shapes: readonly Shape[];
   walls: readonly Wall[];
-  pins: readonly { itemId: string; at: PlanPoint }[];
+  pins: Spots;
   selected: Shape | undefined;
   /** Plan units in one point of the screen. */
   unitsPerPoint: number;
@@ -31,7 +31,7 @@ export interface Context {
 export interface Edit {
   /** New or changed shapes. The first is the one in hand. */
   put: Shape[];
-  carry?: Carry;
+  carry?: RoomCarry;
   /** Where the finger counts as being, after snapping. */
   at?: PlanPoint;
   /** A guide with no length marks a point. */

@@ -10,6 +10,7 @@ import { wallThicknessOn, type Sketch, type SketchChange } from '../domain/sketc
 import type { Context, Edit, Tool } from './context';
 import { doorTool, roomTool, scaleTool, wallTool, windowTool } from './draw-tools';
 import { IDLE, isSlip, moveHand, type Hand } from './hand';
+import type { Direction } from './history';
 import { handleAt, shapeAt } from './hit';
 import { selectTool } from './select-tool';
 import { Sketchbook } from './sketchbook';
@@ -46,13 +47,12 @@ export interface EditorParts {
   plan: Plan;
   shapes: readonly Shape[];
   newId(): string;
-  write(change: SketchChange): void;
+  write(change: SketchChange): Promise<void>;
 }
 
 /** Sketch mode without a screen: pointer events and commands go in, and writes come out. */
 export class Editor {
-  /** The screen keeps these up to date. */
-  surroundings: { pins: Context['pins']; units: Units } = { pins: [], units: 'm' };
+  private units: Units = 'm';
   private readonly book: Sketchbook;
   private readonly listeners = new Listeners();
   private state: EditorState;
@@ -61,7 +61,7 @@ export class Editor {
     const { plan, shapes, write } = parts;
     const sketch = { sheet: plan.sheet, metresPerUnit: plan.metresPerUnit, shapes };
     const canGrow = plan.source === 'sketch';
-    this.book = new Sketchbook(sketch, { canGrow, write, pins: () => this.surroundings.pins });
+    this.book = new Sketchbook(sketch, { canGrow, write });
     this.state = {
       sketch,
       tool: canGrow ? 'room' : 'wall',
@@ -78,8 +78,10 @@ export class Editor {
 
   readonly subscribe = this.listeners.subscribe;
 
-  surround(surroundings: Editor['surroundings']): void {
-    this.surroundings = surroundings;
+  /** The screen keeps these up to date. */
+  surround({ pins, units }: { pins: Context['pins']; units: Units }): void {
+    this.book.seePins(pins);
+    this.units = units;
   }
 
   chooseTool(tool: ToolName): void {
@@ -172,7 +174,7 @@ export class Editor {
     this.chooseTool('wall');
   }
 
-  travel(into: 'past' | 'future'): void {
+  travel(into: Direction): void {
     this.book.travel(into);
     this.cancel();
   }
@@ -202,13 +204,13 @@ export class Editor {
   private contextAt(unitsPerPoint: number): Context {
     const { sketch, selected, hasGrid } = this.state;
     const { shapes, sheet, metresPerUnit } = sketch;
-    const { grid, fine } = STEPS[this.surroundings.units];
+    const { grid, fine } = STEPS[this.units];
     return {
       shapes,
       walls: shapes.flatMap((shape) =>
         wallsOf(shape).map((segment, side) => ({ shape, side, segment })),
       ),
-      pins: this.surroundings.pins,
+      pins: this.book.pins,
       selected,
       unitsPerPoint,
       metresPerUnit,

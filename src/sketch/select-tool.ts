@@ -1,18 +1,10 @@
 import type { PlanPoint } from '../domain/coordinates';
-import {
-  clamp,
-  distance,
-  holds,
-  least,
-  middleOf,
-  nearestOn,
-  shifted,
-  widened,
-} from '../domain/geometry';
+import { clamp, distance, least, middleOf, nearestOn, shifted } from '../domain/geometry';
 import { boxOf, cornersOf, endsOf, isOpening, withEnds, type Shape } from '../domain/shape';
 import type { Context, Edit, Tool } from './context';
 import { handleAt, shapeAt } from './hit';
 import { seated, wallNear, withOpenings } from './openings';
+import { pinsIn } from './room-pins';
 import { snap } from './snap';
 
 function resize(context: Context, shape: Shape, handle: number, to: PlanPoint): Edit {
@@ -61,18 +53,6 @@ function snappedShift(
   return least(tries, ({ score }) => score)!;
 }
 
-/** A pin on the wall itself belongs to the room too, and one in a smaller room to that room. */
-function pinsIn({ pins, shapes }: Context, room: Shape): string[] {
-  const areaOf = (shape: Shape): number => boxOf(shape).width * boxOf(shape).height;
-  const floor = widened(boxOf(room), room.strokeWidth / 2);
-  const smaller = shapes
-    .filter((shape) => shape.kind === 'rect' && areaOf(shape) < areaOf(room))
-    .map(boxOf);
-  return pins
-    .filter(({ at }) => holds(floor, at) && !smaller.some((box) => holds(box, at)))
-    .map(({ itemId }) => itemId);
-}
-
 function move(context: Context, shape: Shape, from: PlanPoint, to: PlanPoint): Edit {
   const free = { dx: to.x - from.x, dy: to.y - from.y, guides: [] };
   const ends = endsOf(shape);
@@ -98,10 +78,12 @@ function move(context: Context, shape: Shape, from: PlanPoint, to: PlanPoint): E
     shifted(ends[1], dx, dy),
   ]);
   // An imported plan's picture stays where it is, and so do the pins on it.
-  const itemIds = shape.kind === 'rect' && !context.limits ? pinsIn(context, shape) : [];
+  const carriesPins = shape.kind === 'rect' && !context.limits;
   return {
     put: withOpenings(context.shapes, moved, dx, dy),
-    carry: { itemIds, dx, dy },
+    carry: carriesPins
+      ? { roomId: shape.id, itemIds: pinsIn(shape, context.shapes, context.pins), dx, dy }
+      : undefined,
     guides,
     at: to,
   };
