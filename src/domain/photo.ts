@@ -1,9 +1,13 @@
 import type { ClockTime } from './dates';
 import type { FileKey } from './file-key';
+import type { Markup } from './markup';
 
 export const MAX_PHOTOS_PER_ITEM = 4;
 
-/** Three upright JPEGs of one shot, none with metadata. An item holds its photos in order. */
+/**
+ * Three upright JPEGs of one shot, none with metadata. An item holds its photos in order.
+ * Straight from the app's camera, all three keys name one file until the shot is developed.
+ */
 export interface Photo {
   id: string;
   fileKey: FileKey;
@@ -15,6 +19,7 @@ export interface Photo {
   widthPx: number;
   heightPx: number;
   takenAt: ClockTime | null;
+  markup?: Markup;
 }
 
 export function filesOfPhoto(photo: Photo): FileKey[] {

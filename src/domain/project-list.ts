@@ -1,12 +1,7 @@
 import type { Project } from './project';
-import { byName, foldName } from './text';
+import { byName, searchable } from './text';
 
 export type ProjectOrder = 'updated' | 'name';
-
-const searchable = (text: string): string =>
-  foldName(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
 
 /** The projects whose name holds every word of the search, whatever its case or accents. */
 export function findProjects<P extends Project>(

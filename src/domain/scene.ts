@@ -8,6 +8,8 @@ export interface ScenePath {
   /** In plan units. A path without it is filled. */
   strokeWidth?: number;
   dash?: number;
+  /** Its ends and corners are round. */
+  isRound?: boolean;
 }
 
 export interface SceneLabel {

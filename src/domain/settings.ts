@@ -6,6 +6,8 @@ export const settingsSchema = z.object({
   units: z.enum(['m', 'ft']),
   defaultPreparedBy: preparedBySchema,
   photoQuality: z.enum(['high', 'standard']),
+  /** What opens when a pin is dropped. */
+  afterPin: z.enum(['form', 'camera']),
   companyDetails: limitedText(300),
   paper: z.enum(['a4', 'letter']),
   emailLimitMegabytes: z.number('Enter a number from 1 to 2000.').min(1).max(2000),
@@ -17,6 +19,7 @@ export const DEFAULT_SETTINGS: Settings = {
   units: 'm',
   defaultPreparedBy: '',
   photoQuality: 'high',
+  afterPin: 'form',
   companyDetails: '',
   paper: 'a4',
   // Encoding for email adds a third, which brings this close to the usual limit of 25 MB.

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { FileKey } from '../domain/file-key';
+import { markupSchema } from '../domain/markup';
 import { Problem } from '../domain/problem';
 import type { SqlRow } from '../platform/database/types';
 import type { Archive, Rows } from '../storage/archive';
@@ -24,6 +25,14 @@ export function notABackup(): Problem {
   );
 }
 
+function isMarkup(json: string): boolean {
+  try {
+    return markupSchema.safeParse(JSON.parse(json)).success;
+  } catch {
+    return false;
+  }
+}
+
 const rowSchema = z
   .record(z.string().regex(/^[a-z][a-zA-Z\d]*$/), z.union([z.string(), z.number(), z.null()]))
   // A screen could not show a date that is none.
@@ -32,7 +41,8 @@ const rowSchema = z
       ([column, value]) =>
         !column.endsWith('At') || value === null || !Number.isNaN(Date.parse(String(value))),
     ),
-  );
+  )
+  .refine(({ markupJson }) => markupJson == null || isMarkup(String(markupJson)));
 const rowsSchema = z.record(z.string(), z.array(rowSchema));
 
 /** Which table each kind of reference leads to. */
@@ -63,7 +73,9 @@ function standsAlone(project: Rows): boolean {
   );
 }
 
+/** Each version has only added tables, and columns with defaults, so older rows go in as they are. */
 const manifestSchema = z.object({
+  version: z.int().min(1),
   createdAt: z.iso.datetime(),
   /** Where in the zip each stored file is, by its key. */
   files: z.record(z.string().regex(/^[\w-]+\.(jpg|tiles|pdf|csv|xlsx)$/), z.string()),
@@ -89,7 +101,7 @@ export function readManifest(text: string): Manifest {
     );
   }
   const { data } = manifestSchema.safeParse(json);
-  if (!data || json.version !== FORMAT.version) throw damagedBackup();
+  if (!data) throw damagedBackup();
   return data;
 }
 

@@ -19,7 +19,11 @@ export const PROJECT_TABLES = {
   signatures: OF_VISITS,
 } satisfies Partial<Record<keyof Tables, string>>;
 
-export const APP_TABLES = ['settings', 'logos'] as const satisfies (keyof Tables)[];
+export const APP_TABLES = [
+  'settings',
+  'logos',
+  'suggestionEdits',
+] as const satisfies (keyof Tables)[];
 
 export type Rows = Record<string, SqlRow[]>;
 
@@ -73,7 +77,7 @@ async function insert(db: Db, table: keyof Tables, rows: SqlRow[] = []): Promise
   }
 }
 
-/** Only ever adds rows. The app's own are left out where it has some already. */
+/** Only ever adds rows. Of the app's own, those that it has already are left out. */
 export async function addArchive({ db }: Change, { projects, app }: Archive): Promise<void> {
   for (const project of projects) {
     for (const table of Object.keys(PROJECT_TABLES) as (keyof Tables)[]) {
@@ -81,8 +85,13 @@ export async function addArchive({ db }: Change, { projects, app }: Archive): Pr
     }
   }
   for (const table of APP_TABLES) {
-    const existing = await db.selectFrom(table).select('id').executeTakeFirst();
-    if (!existing) await insert(db, table, app[table]);
+    const ids = await db.selectFrom(table).select('id').execute();
+    const existing = new Set<unknown>(ids.map(({ id }) => id));
+    await insert(
+      db,
+      table,
+      app[table]?.filter(({ id }) => !existing.has(id)),
+    );
   }
 }
 

@@ -1,5 +1,5 @@
 import type { ItemDraft, ItemFields } from '../domain/item';
-import { PHOTO_COLUMNS, photoRows } from './photos';
+import { photoOf, PHOTO_COLUMNS, photoRows } from './photos';
 import { NO_PLACEMENT, placementColumns, placementOf } from './placement';
 import type { Change, Db } from './tables';
 import { currentVisitId } from './visits';
@@ -23,7 +23,8 @@ export async function getDraft(db: Db, itemId: string): Promise<ItemDraft | null
       .select(PHOTO_COLUMNS)
       .where('itemId', '=', itemId)
       .orderBy('sortOrder')
-      .execute(),
+      .execute()
+      .then((rows) => rows.map(photoOf)),
   };
 }
 

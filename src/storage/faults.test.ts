@@ -3,6 +3,7 @@ import { aShape } from '../../test/support/shapes';
 import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
 
 const SIGNATURE = { name: 'Site office', path: 'M1 1L9 9' };
+const SUGGESTION = { title: 'Mould', trade: 'Roofer', isHidden: false };
 
 async function buildScene() {
   const { store, folder, newPlan, newPhoto, newDraft, newExport } = await testStore();
@@ -10,13 +11,16 @@ async function buildScene() {
   const plan = await store.addPlan(projectId, await newPlan());
   const otherPlan = await store.addPlan(projectId, await newPlan({ fileKey: plan.fileKey }));
   const placement = pinAt(plan.id);
-  const saved = newDraft(projectId, {}, { placement, photos: [await newPhoto()] });
+  const shot = await newPhoto();
+  const photos = [await newPhoto(), { ...shot, printKey: shot.fileKey }];
+  const saved = newDraft(projectId, {}, { placement, photos });
   const item = await store.saveItem(saved);
   const draft = newDraft(projectId, {}, { placement, photos: [await newPhoto()] });
   await store.saveDraft(draft);
   const report = await store.addExport(await newExport(projectId));
   await store.addSignature(projectId, SIGNATURE);
   const [signature] = await store.listSignatures(projectId);
+  await store.editSuggestions([{ ...SUGGESTION, trade: '' }]);
   const newLogo = async () => ({ fileKey: (await newPhoto()).fileKey, widthPx: 4, heightPx: 3 });
   await store.setLogo(await newLogo());
   const unsaved = {
@@ -71,12 +75,15 @@ const ACTIONS = {
   setItemStatus: (s) => [s.item.id, 'complete'],
   restoreItemStatus: (s) => [s.item.id, COMPLETE],
   placeItem: (s) => [s.item.id, pinAt(s.otherPlan.id)],
+  developShot: (s) => [s.saved.photos[1].fileKey, s.unsaved.photos[0]],
   deleteItem: (s) => [s.item.id],
   saveDraft: (s) => [{ ...s.draft, photos: s.unsaved.photos }],
   discardDraft: (s) => [s.draft.itemId],
   addExport: (s) => [s.unsaved.report],
   deleteExport: (s) => [s.report.id],
   saveSettings: () => [SETTINGS],
+  editSuggestions: () => [[SUGGESTION, { ...SUGGESTION, title: 'Gap', isHidden: true }]],
+  resetSuggestions: () => [],
   addArchive: (s) => [s.archive],
   markBackedUp: (s) => [[s.projectId], COMPLETE.completedAt],
   setLogo: (s) => [s.unsaved.logo],

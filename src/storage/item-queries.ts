@@ -3,7 +3,7 @@ import { point } from '../domain/coordinates';
 import type { Item, ItemFilter, ItemRow, Pin } from '../domain/item';
 import type { Photo } from '../domain/photo';
 import { foldName } from '../domain/text';
-import { PHOTO_COLUMNS } from './photos';
+import { photoOf, PHOTO_COLUMNS } from './photos';
 import { placementOf } from './placement';
 import type { Db } from './tables';
 import { currentVisitOf } from './visits';
@@ -49,7 +49,7 @@ async function selectItems(
     .execute();
 
   const photos = new Map<string, Photo[]>(rows.map(({ id }) => [id, []]));
-  for (const { itemId, ...photo } of photoRows) photos.get(itemId)!.push(photo);
+  for (const { itemId, ...photo } of photoRows) photos.get(itemId)!.push(photoOf(photo));
 
   return rows.map(({ planId, x, y, ...item }) => ({
     ...item,

@@ -1,5 +1,9 @@
+import type { FileKey } from '../domain/file-key';
+import { markupSchema } from '../domain/markup';
 import { MAX_PHOTOS_PER_ITEM, type Photo } from '../domain/photo';
 import { Problem } from '../domain/problem';
+import { valid } from './refusals';
+import type { Change, Db, PhotoColumns } from './tables';
 
 export const PHOTO_COLUMNS = [
   'id',
@@ -10,31 +14,52 @@ export const PHOTO_COLUMNS = [
   'widthPx',
   'heightPx',
   'takenAt',
+  'markupJson',
 ] as const;
+
+export function photoOf({ markupJson, ...photo }: PhotoColumns): Photo {
+  return markupJson === null ? photo : { ...photo, markup: JSON.parse(markupJson) };
+}
+
+function renditionsOf({ fileKey, printKey, printBytes, thumbnailKey, widthPx, heightPx }: Photo) {
+  return { fileKey, printKey, printBytes, thumbnailKey, widthPx, heightPx };
+}
 
 /** Rows for the photos of an item or of a draft. */
 export function photoRows<Owner>(
   owner: Owner,
   photos: readonly Photo[],
-): (Owner & Photo & { sortOrder: number })[] {
+): (Owner & PhotoColumns & { sortOrder: number })[] {
   if (photos.length > MAX_PHOTOS_PER_ITEM) {
     throw new Problem('bad-input', `Maximum ${MAX_PHOTOS_PER_ITEM} photos.`);
   }
-  return photos.map(
-    (
-      { id, fileKey, printKey, printBytes, thumbnailKey, widthPx, heightPx, takenAt },
-      sortOrder,
-    ) => ({
-      ...owner,
-      id,
-      fileKey,
-      printKey,
-      printBytes,
-      thumbnailKey,
-      widthPx,
-      heightPx,
-      takenAt,
-      sortOrder,
-    }),
-  );
+  return photos.map((photo, sortOrder) => ({
+    ...owner,
+    ...renditionsOf(photo),
+    id: photo.id,
+    takenAt: photo.takenAt,
+    markupJson: photo.markup ? JSON.stringify(valid(markupSchema, photo.markup)) : null,
+    sortOrder,
+  }));
+}
+
+/** The files of saved photos that are still as the camera gave them. */
+export async function listShots(db: Db): Promise<FileKey[]> {
+  const rows = await db
+    .selectFrom('photos')
+    .select('fileKey')
+    .distinct()
+    .whereRef('printKey', '=', 'fileKey')
+    .execute();
+  return rows.map(({ fileKey }) => fileKey);
+}
+
+/** Gives a shot its three sizes. The user sees the same photo, so the project's date stays. */
+export async function developShot({ db }: Change, shotKey: FileKey, photo: Photo): Promise<void> {
+  await db
+    .updateTable('photos')
+    .set(renditionsOf(photo))
+    .where('fileKey', '=', shotKey)
+    .whereRef('printKey', '=', 'fileKey')
+    .execute();
 }

@@ -1,5 +1,6 @@
 import type { Logo } from '../domain/company';
 import type { FileKey, NewFileKey } from '../domain/file-key';
+import { filesOfPhoto, type Photo } from '../domain/photo';
 import type { NewPlan } from '../domain/plan';
 import type { OpenDatabase, SqlConnection } from '../platform/database/types';
 import type { FileStore } from '../platform/files/types';
@@ -13,6 +14,7 @@ import { kyselyOn } from './kysely-driver';
 import { getLogo, setLogo } from './logo';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations/migrations';
+import { developShot, listShots } from './photos';
 import {
   addPlan,
   deletePlan,
@@ -28,6 +30,7 @@ import { addExport, deleteExport, listExports, snapshot, type NewExport } from '
 import { getSettings, saveSettings } from './settings';
 import { changeSketch, listShapes } from './sketches';
 import { addSignature, deleteSignature, listSignatures } from './signatures';
+import { editSuggestions, getSuggestions, latestLocation, resetSuggestions } from './suggestions';
 import { sweep } from './sweep';
 import type { Change, Db } from './tables';
 
@@ -97,6 +100,11 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     restoreItemStatus: writes(restoreItemStatus),
     placeItem: writes(placeItem),
     deleteItem: writes(deleteItem),
+    listShots: reads(listShots),
+    developShot: (shotKey: FileKey, photo: Photo) =>
+      writes(developShot)(shotKey, photo).finally(() =>
+        queue.discard(filesOfPhoto(photo)).catch(() => {}),
+      ),
 
     getDraft: reads(getDraft),
     latestDraft: reads(latestDraft),
@@ -117,6 +125,10 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
 
     getSettings: reads(getSettings),
     saveSettings: writes(saveSettings),
+    getSuggestions: reads(getSuggestions),
+    editSuggestions: writes(editSuggestions),
+    resetSuggestions: writes(resetSuggestions),
+    latestLocation: reads(latestLocation),
     getLogo: reads(getLogo),
     setLogo: (logo: Logo | null) =>
       writes(setLogo)(logo).catch(discarding(logo ? [logo.fileKey] : [])),

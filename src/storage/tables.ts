@@ -17,6 +17,8 @@ export interface PlacementColumns {
   y: number | null;
 }
 
+export type PhotoColumns = Omit<Photo, 'markup'> & { markupJson: string | null };
+
 /** The tables as the last migration leaves them. */
 export interface Tables {
   files: { key: FileKey; referenceCount: number; isVerified: 0 | 1 };
@@ -26,6 +28,7 @@ export interface Tables {
     lastItemNumber: Generated<number>;
     backedUpAt: Generated<Instant | null>;
   };
+  suggestionEdits: { id: string; title: string; trade: string; isHidden: 0 | 1 };
   logos: Logo & { id: 1 };
   signatures: Signature & { sequence: Generated<number>; visitId: string };
   visits: {
@@ -60,14 +63,14 @@ export interface Tables {
       completedAt: Instant | null;
       updatedAt: Instant;
     };
-  photos: Photo & { visitId: string; itemId: string; sortOrder: number };
+  photos: PhotoColumns & { visitId: string; itemId: string; sortOrder: number };
   drafts: PlacementColumns & {
     sequence: Generated<number>;
     itemId: string;
     visitId: string;
     fieldsJson: string;
   };
-  draftPhotos: Photo & { itemId: string; sortOrder: number };
+  draftPhotos: PhotoColumns & { itemId: string; sortOrder: number };
   reportExports: Omit<ReportExport, 'includedComplete'> & {
     sequence: Generated<number>;
     includedComplete: 0 | 1;

@@ -31,6 +31,7 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
   await store.saveSettings({
     ...(await store.getSettings()),
     units: 'ft',
+    afterPin: 'camera',
     defaultPreparedBy: 'Site office',
   });
   const details = {
@@ -78,7 +79,21 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
   const placement = { planId: plan.id, at: { x: 0.1, y: 2 / 3 } };
   const photos = [
     await newPhoto('PK\x03\x04 PK\x07\x08 PK\x01\x02 PK\x05\x06 in a photo'),
-    await newPhoto('A photo'),
+    {
+      ...(await newPhoto('A photo')),
+      markup: {
+        marks: [
+          {
+            kind: 'arrow',
+            points: [
+              [0.1, 0.2],
+              [0.5, 0.5],
+            ],
+          },
+        ],
+        caption: 'Here',
+      },
+    },
   ];
   await store.saveItem(
     draft(
@@ -104,6 +119,7 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
   await store.addExport({ ...report, projectId, fileKey: await newFile('pdf', 'A report') });
   await store.addSignature(projectId, { name: 'The tenant', path: 'M1.5 1Q2 2 3 3L9 9' });
   await store.setLogo({ fileKey: await newFile('jpg', 'A logo'), widthPx: 600, heightPx: 200 });
+  await store.editSuggestions([{ title: 'Mould', trade: 'Roofer', isHidden: false }]);
   return projectId;
 }
 
@@ -136,5 +152,12 @@ export async function contentsOf({ store, files }: Kit) {
       exports: await store.listExports(id),
     });
   }
-  return withFileHashes({ settings: await store.getSettings(), projects }, files);
+  return withFileHashes(
+    {
+      settings: await store.getSettings(),
+      suggestions: (await store.getSuggestions()).edits,
+      projects,
+    },
+    files,
+  );
 }

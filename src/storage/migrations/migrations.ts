@@ -4,8 +4,10 @@ import { letterhead } from './1/letterhead';
 import { plans } from './1/plans';
 import { projects } from './1/projects';
 import { shapes } from './1/shapes';
+import { capture } from './2/capture';
 
 /** The statements that lead to each format version, from 1 on. A released version never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [...files, ...projects, ...plans, ...shapes, ...items, ...letterhead],
+  [...capture],
 ];

@@ -1,0 +1,16 @@
+export const capture = [
+  `alter table photos add column markupJson text check (json_valid(markupJson) or markupJson is null)`,
+  `alter table draftPhotos add column markupJson text`,
+  `create index undevelopedPhotos on photos (fileKey) where printKey = fileKey`,
+
+  `alter table settings
+    add column afterPin text not null default 'form' check (afterPin in ('form', 'camera'))`,
+
+  // The id is the folded title.
+  `create table suggestionEdits (
+    id text primary key,
+    title text not null check (title <> ''),
+    trade text not null,
+    isHidden integer not null check (isHidden in (0, 1))
+  ) strict`,
+];
