@@ -5,6 +5,7 @@ import type { PdfEngine } from '../../src/platform/pdf/types';
 import { photoHeic, photoJpeg, QUARTERS } from './photo-fixtures';
 import * as plans from './plan-fixtures';
 import { readPicture } from './read-picture';
+import { titledPdf } from './titled-pdf';
 
 /** How a test hands bytes to a body, and gets back what it drew as something that sharp reads. */
 export interface PictureAccess {
@@ -78,6 +79,20 @@ export const pdfContract: Contract<{ pdf: PdfEngine }> = {
     const picture = await readPicture(jpeg);
     // Both characters have an upright stroke down their middle, which an empty box has not.
     same([picture.colourAt(0.25, 0.36), picture.colourAt(0.75, 0.74)], ['blue', 'blue']);
+    await document.close();
+  },
+
+  async 'reads page labels and bookmarks, even ones that run in a circle'({ pdf, fileOf }) {
+    const sheets = [{ title: 'Cover' }, { label: 'A-101', title: 'Étage 一' }];
+    const document = await pdf.open(await fileOf(titledPdf(sheets)));
+    same(await document.contents(), {
+      labels: ['1', 'A-101'],
+      bookmarks: [
+        { title: 'Sheets', page: null, depth: 0 },
+        { title: 'Cover', page: 1, depth: 1 },
+        { title: 'Étage 一', page: 2, depth: 1 },
+      ],
+    });
     await document.close();
   },
 

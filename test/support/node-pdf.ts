@@ -37,6 +37,7 @@ export function nodePdf(): PdfEngine {
       );
       return {
         pageCount: document.pageCount,
+        contents: async () => document.contents(),
         pageSize: async (page) => document.pageSize(page),
         draw: (...request) => document.draw(...request).then(holdTemporary, explainRefusal),
         toJpegs: (...request) => document.toJpegs(...request).catch(explainRefusal),

@@ -7,6 +7,7 @@ import type { PullSource } from '../hidden-page/serve-jobs';
 import type { JpegRequest } from '../images/types';
 import type { CjkFont } from './cjk-fonts';
 import { openWithPdfium, type PdfiumDocument, type PixelEncoder } from './pdfium';
+import type { PdfContents } from './types';
 
 /** With the fonts that it may need. Their sizes are not known until they are read. */
 export type SharedPdf = SharedSource & { fonts: Record<CjkFont, SharedSource> };
@@ -23,6 +24,7 @@ async function readToEnd(source: ByteSource): Promise<Uint8Array> {
 /** Every job names its file, so a page that has restarted can open it again. Pictures are base64. */
 export type PdfJobs = {
   pageCount(file: SharedPdf): Promise<number>;
+  contents(file: SharedPdf): Promise<PdfContents>;
   pageSize(file: SharedPdf, page: number): Promise<Size>;
   drawPng(file: SharedPdf, page: number, region: Box, sizePx: Size): Promise<string>;
   toJpegs(file: SharedPdf, page: number, requests: readonly JpegRequest[]): Promise<string[]>;
@@ -48,6 +50,7 @@ export function createPdfJobs(
 
   return {
     pageCount: async (file) => (await open(file)).pageCount,
+    contents: async (file) => (await open(file)).contents(),
     pageSize: async (file, page) => (await open(file)).pageSize(page),
     drawPng: async (file, ...request) => toBase64(await (await open(file)).draw(...request)),
     async toJpegs(file, ...request) {

@@ -37,6 +37,7 @@ export function createPdfEngine(fonts: Fonts): { engine: PdfEngine; Host: Compon
       try {
         return {
           pageCount: await run('pageCount', file),
+          contents: () => run('contents', file),
           pageSize: (page) => run('pageSize', file, page),
           draw: async (...request) => cachePng(await run('drawPng', file, ...request)),
           toJpegs: async (...request) => (await run('toJpegs', file, ...request)).map(fromBase64),

@@ -25,6 +25,7 @@ export function createPdfEngine(fonts: Fonts): { engine: PdfEngine; Host: Compon
           pageCount: await call((worker) =>
             worker.open(compiled, source.sizeBytes, read, readFont),
           ),
+          contents: () => call((worker) => worker.contents()),
           pageSize: (page) => call((worker) => worker.pageSize(page)),
           draw: async (...request) => openBlob(await call((worker) => worker.draw(...request))),
           toJpegs: (...request) => call((worker) => worker.toJpegs(...request)),

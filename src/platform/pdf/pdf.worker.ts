@@ -29,6 +29,7 @@ class PdfWorker {
     return this.document.pageCount;
   }
 
+  contents: PdfiumDocument<Blob>['contents'] = () => this.document.contents();
   pageSize: PdfiumDocument<Blob>['pageSize'] = (page) => this.document.pageSize(page);
   draw: PdfiumDocument<Blob>['draw'] = (...request) => this.document.draw(...request);
   toJpegs: PdfiumDocument<Blob>['toJpegs'] = (...request) => this.document.toJpegs(...request);

@@ -4,8 +4,10 @@ import type { ByteSource } from '../files/types';
 import type { Pixels } from '../images/canvas-pictures';
 import type { JpegRequest } from '../images/types';
 import { offerFonts, type CjkFont, type ReadFont } from './cjk-fonts';
+import { readContents } from './contents';
 import { isCutShort } from './cut-short';
 import { refusal } from './refusals';
+import type { PdfContents } from './types';
 
 const CHUNK_BYTES = 2 * 1024 * 1024;
 
@@ -25,6 +27,7 @@ export interface PixelEncoder<Picture> {
 
 export interface PdfiumDocument<Picture> {
   pageCount: number;
+  contents(): PdfContents;
   pageSize(page: number): Size;
   draw(page: number, region: Box, sizePx: Size): Promise<Picture>;
   toJpegs(page: number, requests: readonly JpegRequest[]): Promise<Uint8Array[]>;
@@ -141,7 +144,13 @@ async function openDocument(
     return { width, height, data: new Uint8ClampedArray(buffer) };
   }
 
-  return { pageCount: library.FPDF_GetPageCount(document), pageSize, render, wantedFonts };
+  return {
+    contents: () => readContents(library, document),
+    pageCount: library.FPDF_GetPageCount(document),
+    pageSize,
+    render,
+    wantedFonts,
+  };
 }
 
 export async function openWithPdfium<Picture>(
@@ -152,7 +161,7 @@ export async function openWithPdfium<Picture>(
 ): Promise<PdfiumDocument<Picture>> {
   const fonts = new Map<CjkFont, Uint8Array>();
   let opening = openDocument(wasm, source, fonts);
-  const { pageCount, pageSize } = await opening;
+  const { contents, pageCount, pageSize } = await opening;
 
   async function reopenWith(names: CjkFont[]): ReturnType<typeof openDocument> {
     for (const name of names) fonts.set(name, await readFont(name));
@@ -171,6 +180,7 @@ export async function openWithPdfium<Picture>(
   }
 
   return {
+    contents,
     pageCount,
     pageSize,
     draw: async (page, region, sizePx) => encoder.forScreen(await render(page, region, sizePx)),

@@ -2,12 +2,29 @@ import type { Box, Size } from '../../domain/coordinates';
 import type { ByteSource, HeldUri } from '../files/types';
 import type { JpegRequest } from '../images/types';
 
+export interface Bookmark {
+  title: string;
+  /** Null if it leads to no page of this file. */
+  page: number | null;
+  /** How many bookmarks it lies under. */
+  depth: number;
+}
+
+/** What a file calls its pages. */
+export interface PdfContents {
+  /** One for each page, empty where it has none. */
+  labels: string[];
+  /** In the order that a viewer lists them. */
+  bookmarks: Bookmark[];
+}
+
 /**
  * Pages count from 1, and look as in a viewer: rotated, cropped, on white, with annotations and
  * form fields, and without hidden layers.
  */
 export interface PdfDocument {
   pageCount: number;
+  contents(): Promise<PdfContents>;
   /** In points. */
   pageSize(page: number): Promise<Size>;
   /** For the screen. The region is in points from the page's top left corner. */
