@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { description, version } from './package.json';
 
 const id = 'app.propertydefectchecklist';
+const cameraPermission = 'The camera takes photos of defects and paper plans for your reports.';
 const ground = { light: '#F4F3EF', dark: '#121619' };
 
 /** Plans and backups, as Android and iOS name them. */
@@ -77,9 +78,18 @@ const config: ExpoConfig = {
       },
     ],
     [
+      'expo-camera',
+      {
+        cameraPermission,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes photos of defects and paper plans for your reports.',
+        cameraPermission,
         // Never shown, but App Store Connect wants it of any app that links the Photos library.
         photosPermission: 'Photos that you choose are added to your reports.',
         microphonePermission: false,

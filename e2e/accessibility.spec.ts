@@ -2,6 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/app';
 import { drawingSet, photo } from './support/uploads';
 
+test.use({ permissions: ['camera'] });
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`axe finds nothing on the main screens, ${colorScheme}`, async ({ app }) => {
     const found = [];
@@ -24,7 +26,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await app.tapPlan({ x: 0.5, y: 0.5 });
     await app.addPhotos(await photo());
     await check('Item #1');
-    await app.tap('Photo 1');
+    await app.tap('Take photo');
+    await expect(app.button('Shutter')).toBeEnabled();
+    await check('Item #1');
+    await app.tap('Details', 'Photo 1');
     await check('Photo 1 of 1');
     await app.tap('Back');
     await app.saveItem({ title: 'Mark', fields: { Trade: 'Painter' } });
@@ -44,6 +49,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await check('Projects');
     await app.openTab('Settings');
     await check('Settings');
+    await app.tap('Suggested titles');
+    await check('Suggested titles');
 
     expect(found).toEqual([]);
   });

@@ -61,6 +61,14 @@ describe('the Android project', () => {
     expect(read('android/gradle.properties')).toMatch(/^android.minSdkVersion=29$/m);
   });
 
+  it('builds the camera without Google’s scanners', () => {
+    for (const scanner of ['barcode', 'document']) {
+      expect(read('android/gradle.properties')).toContain(
+        `expo.camera.${scanner}-scanner-enabled=false`,
+      );
+    }
+  });
+
   it('can reach Metro in a debug build', async () => {
     expect(await mergedPermissions('debug')).toContain('INTERNET');
   });

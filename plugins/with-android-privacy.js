@@ -48,6 +48,13 @@ module.exports = function withAndroidPrivacy(config) {
       'android.minSdkVersion',
       '29',
     );
+    // With this and its barcode scanner off, expo-camera leaves out Google's ML Kit. It reads them
+    // only when it is built from source, which package.json asks for.
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'expo.camera.document-scanner-enabled',
+      'false',
+    );
     return mod;
   });
   return withAndroidManifest(config, (mod) => {

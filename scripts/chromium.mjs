@@ -35,5 +35,5 @@ function installChromium() {
 export function chromiumLaunchOptions() {
   const executablePath = findChromium() ?? installChromium();
   if (!executablePath) throw new Error('Install Chromium or Chrome, and set CHROMIUM_PATH to it.');
-  return { executablePath, args: quietNetwork };
+  return { executablePath, args: [...quietNetwork, '--use-fake-device-for-media-stream'] };
 }

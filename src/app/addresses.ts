@@ -15,6 +15,7 @@ const config = {
     Tabs: { path: '', screens: { Projects: '', Settings: 'settings' } },
     NewProject: 'new-project',
     ChooseProject: 'choose-project',
+    Suggestions: 'settings/suggestions',
     ProjectHome: project,
     EditProject: `${project}/edit`,
     PlanSetup: `${project}/add-plan`,

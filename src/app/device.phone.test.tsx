@@ -32,6 +32,38 @@ test('a denied camera is explained, with ways to the settings and the library', 
   await app.find('button', 'Photo 1');
 });
 
+test('the viewfinder has a torch and zoom, and Save keeps a shot that is still being taken', async () => {
+  await app.startItem();
+  await app.tap('Take photo', 'Torch', 'Zoom in');
+  expect(screen.getByTestId('camera').props).toMatchObject({
+    enableTorch: true,
+    zoom: Platform.OS === 'ios' ? 0.14 : 0.25,
+  });
+  await app.press('checkbox', 'Door sticks');
+  phonePickers.camera.push(await photoJpeg());
+  await app.tap('Shutter', 'Save', '#1 Door sticks');
+  await app.find('button', 'Photo 1');
+  expect((await app.field('Trade')).props.value).toBe('Carpenter');
+  expect(picturesOnDisk()).toHaveLength(3);
+});
+
+test('if the viewfinder cannot start, the system’s camera takes the photo', async () => {
+  await app.startItem();
+  phonePickers.isCameraBroken = true;
+  phonePickers.camera.push(await photoJpeg());
+  await app.tap('Take photo');
+  await app.find('button', 'Photo 1');
+});
+
+test('a shot that a full disk refuses says so', async () => {
+  await app.startItem();
+  await app.tap('Take photo');
+  phonePickers.camera.push(await photoJpeg());
+  phoneDisk.isFull = true;
+  await app.shoot();
+  await app.find('heading', 'Not enough storage');
+});
+
 test('a due date is picked from the calendar, as that local day, and cleared', async () => {
   const lateEvening = new Date(2027, 1, 28, 23, 30);
   await app.startItem();
@@ -104,21 +136,24 @@ onIos('a file from a computer is listed in Plan Setup', async () => {
   await app.find('heading', 'From the office');
 });
 
-onAndroid('a shot taken after Android ended the app joins the item that asked for it', async () => {
-  await app.startItem();
-  await app.fill({ Title: 'First' });
-  await app.tap('Save', 'Add item');
-  await app.fill({ Title: 'Second' });
-  await app.tap('Save', '#1 First', 'Take photo');
-  phonePickers.pending.push({ name: 'shot.jpg', bytes: await photoJpeg() });
-  await app.relaunch();
+onAndroid(
+  'a photo picked after Android ended the app joins the item that asked for it',
+  async () => {
+    await app.startItem();
+    await app.fill({ Title: 'First' });
+    await app.tap('Save', 'Add item');
+    await app.fill({ Title: 'Second' });
+    await app.tap('Save', '#1 First', 'Choose photos');
+    phonePickers.pending.push({ name: 'shot.jpg', bytes: await photoJpeg() });
+    await app.relaunch();
 
-  await app.find('button', 'Photo 1');
-  await app.find('heading', 'Item #1');
-  await app.tap('Save', '#2 Second');
-  await app.find('heading', 'Item #2');
-  expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull();
-});
+    await app.find('button', 'Photo 1');
+    await app.find('heading', 'Item #1');
+    await app.tap('Save', '#2 Second');
+    await app.find('heading', 'Item #2');
+    expect(screen.queryByRole('button', { name: 'Photo 1' })).toBeNull();
+  },
+);
 
 test('a backup goes to the share sheet, and is restored on a new phone through "Open in"', async () => {
   await app.startItem();

@@ -1,3 +1,4 @@
+import { Viewfinder } from '../platform/camera/viewfinder';
 import { openDatabase } from '../platform/database/database';
 import { DayPicker } from '../platform/day-picker/day-picker';
 import { openFileStore } from '../platform/files/files';
@@ -25,6 +26,7 @@ export async function openDevice(): Promise<Device> {
     pickers,
     sharing: createSharing(files),
     DayPicker,
+    Viewfinder,
     hosts: [pdf.Host, pictures.Host],
   };
 }

@@ -9,7 +9,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { ItemEditorScreen } from '../screens/item-editor/item-editor-screen';
-import { PhotoViewerScreen } from '../screens/item-editor/photo-viewer-screen';
+import { OpenDrafts, OpenDraftsContext } from '../screens/item-editor/open-drafts';
+import { PhotoViewerScreen } from '../screens/photo-viewer/photo-viewer-screen';
 import { ItemListScreen } from '../screens/item-list/item-list-screen';
 import { PlanEditorScreen } from '../screens/plan-editor/plan-editor-screen';
 import { PlanSetupScreen } from '../screens/plan-setup/plan-setup-screen';
@@ -22,6 +23,7 @@ import { ReportScreen } from '../screens/report/report-screen';
 import { ReportViewerScreen } from '../screens/report/report-viewer-screen';
 import { SignScreen } from '../screens/report/sign-screen';
 import type { Routes } from '../screens/routes';
+import { SuggestionsScreen } from '../screens/settings/suggestions-screen';
 import { useTheme } from '../ui/theme';
 import { linking } from './addresses';
 import { IncomingFiles } from './incoming-files';
@@ -42,6 +44,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
     border: theme.rule,
   };
   const container = useNavigationContainerRef<Routes>();
+  const [drafts] = useState(() => new OpenDrafts());
   const [ready, setReady] = useState(false);
 
   return (
@@ -53,26 +56,29 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="NewProject" component={NewProjectScreen} />
-        <Stack.Screen name="ChooseProject" component={ChooseProjectScreen} />
-        <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
-        <Stack.Screen name="EditProject" component={EditProjectScreen} />
-        <Stack.Screen name="PlanSetup" component={PlanSetupScreen} />
-        <Stack.Screen name="PlanEditor" component={PlanEditorScreen} options={PANNING} />
-        <Stack.Screen name="ItemList" component={ItemListScreen} />
-        <Stack.Screen
-          name="ItemEditor"
-          component={ItemEditorScreen}
-          getId={({ params }) => params.itemId}
-        />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PANNING} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen name="ReadyReports" component={ReadyReportsScreen} />
-        <Stack.Screen name="Sign" component={SignScreen} options={PANNING} />
-        <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
-      </Stack.Navigator>
+      <OpenDraftsContext value={drafts}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="NewProject" component={NewProjectScreen} />
+          <Stack.Screen name="ChooseProject" component={ChooseProjectScreen} />
+          <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
+          <Stack.Screen name="EditProject" component={EditProjectScreen} />
+          <Stack.Screen name="PlanSetup" component={PlanSetupScreen} />
+          <Stack.Screen name="PlanEditor" component={PlanEditorScreen} options={PANNING} />
+          <Stack.Screen name="ItemList" component={ItemListScreen} />
+          <Stack.Screen
+            name="ItemEditor"
+            component={ItemEditorScreen}
+            getId={({ params }) => params.itemId}
+          />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PANNING} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="ReadyReports" component={ReadyReportsScreen} />
+          <Stack.Screen name="Sign" component={SignScreen} options={PANNING} />
+          <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
+          <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+        </Stack.Navigator>
+      </OpenDraftsContext>
       {ready && <IncomingFiles navigation={container} />}
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { isProblem } from '../domain/problem';
 import { Arrivals, ArrivalsContext } from '../queries/arrivals';
+import { developShots } from '../queries/item-drafts';
 import { ServicesContext } from '../queries/services';
 import { createQueryClient } from '../queries/stored';
 import { StoppedScreen } from '../screens/stopped-screen';
@@ -26,6 +27,8 @@ export function RunningApp({
     const timer = setTimeout(() => tidy(services).catch(onDamaged), TIDY_AFTER_MS);
     return () => clearTimeout(timer);
   }, [services, onDamaged]);
+
+  useEffect(() => developShots(services, client), [services, client]);
 
   function backToProjects(): void {
     client.clear();

@@ -4,6 +4,7 @@ import type { ItemDraft } from '../domain/item';
 import { isProblem } from '../domain/problem';
 import type { TabOptions } from '../platform/database/types';
 import type { Device } from '../platform/types';
+import { Darkroom } from '../queries/darkroom';
 import type { Services } from '../queries/services';
 import { openStore } from '../storage/store';
 import { HEADING_FONT } from '../ui/theme';
@@ -31,7 +32,8 @@ export async function start(device: Device, tab: TabOptions): Promise<Started> {
   const draft = await store.latestDraft();
   // With a draft, one of the copies may be a photo that Android is about to hand back.
   if (!draft) await device.pickers.forget().catch(() => {});
-  return { services: { device, store, media }, draft };
+  const darkroom = new Darkroom(store, media);
+  return { services: { device, store: darkroom.patientStore(), media, darkroom }, draft };
 }
 
 /**

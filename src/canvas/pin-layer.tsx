@@ -1,11 +1,13 @@
 import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { pointIn, type Fraction, type ScreenPoint } from '../domain/coordinates';
 import type { Pin } from '../domain/item';
 import { pinName } from '../domain/pin-mark';
 import { isInView, sheetBox } from '../domain/viewport';
 import { MOVING_LAYER } from './browser-input';
+import { ClusterFigure } from './cluster-figure';
+import { type Cluster, type Markers } from './pin-clusters';
 import { PinFigure } from './pin-figure';
 import { layoutSize, SheetLayer, stretchOver } from './sheet-layer';
 import type { Camera } from './use-camera';
@@ -14,28 +16,36 @@ import type { LiftedPin } from './use-pin-tool';
 /** Up to this many pins are each moved in every frame. More than that move as one layer. */
 const MAX_FOLLOWERS = 40;
 
+const spotInCrowd = ({ x, y }: Fraction): ViewStyle => ({
+  left: `${x * 100}%`,
+  top: `${y * 100}%`,
+});
+
 interface PinLayerProps {
   camera: Camera;
-  pins: readonly Pin[];
+  markers: Markers;
   highlightedItemId: string | undefined;
   lifted: LiftedPin | undefined;
-  onPress(itemId: string): void;
+  onPress(itemIds: string[]): void;
+  onClusterPress(cluster: Cluster): void;
 }
 
 export function PinLayer({
   camera,
-  pins,
+  markers,
   highlightedItemId,
   lifted,
   onPress,
+  onClusterPress,
 }: PinLayerProps): ReactElement {
   const { stage, settled, live, jumpTo } = camera;
 
   const near = useMemo(() => {
-    if (pins.length <= MAX_FOLLOWERS) return pins;
+    const all = [...markers.pins, ...markers.clusters];
+    if (all.length <= MAX_FOLLOWERS) return all;
     const margin = Math.min(stage.width, stage.height);
-    return pins.filter(({ at }) => isInView(stage, settled, at, margin));
-  }, [pins, stage, settled]);
+    return all.filter(({ at }) => isInView(stage, settled, at, margin));
+  }, [markers, stage, settled]);
 
   const reveal = useCallback(
     (at: Fraction) => {
@@ -46,17 +56,31 @@ export function PinLayer({
   );
 
   const isCrowded = near.length > MAX_FOLLOWERS;
-  const button = (pin: Pin): ReactElement => (
-    <PinButton
-      key={pin.itemId}
-      pin={pin}
-      isInCrowd={isCrowded}
-      isRinged={pin.itemId === highlightedItemId}
-      isLeftBehind={pin.itemId === lifted?.pin.itemId}
-      onPress={onPress}
-      onFocus={reveal}
-    />
-  );
+  const button = (pin: Pin | Cluster): ReactElement =>
+    'count' in pin ? (
+      <ClusterFigure
+        key={pin.key}
+        cluster={pin}
+        role="button"
+        aria-label={`${pin.count} pins, ${pin.openCount} open. Zoom in`}
+        accessible
+        focusable
+        onClick={() => onClusterPress(pin)}
+        onAccessibilityTap={() => onClusterPress(pin)}
+        onFocus={() => reveal(pin.focus)}
+        style={isCrowded && spotInCrowd(pin.at)}
+      />
+    ) : (
+      <PinButton
+        key={pin.itemId}
+        pin={pin}
+        isInCrowd={isCrowded}
+        isRinged={pin.itemId === highlightedItemId}
+        isLeftBehind={pin.itemId === lifted?.pin.itemId}
+        onPress={onPress}
+        onFocus={reveal}
+      />
+    );
 
   return (
     <>
@@ -65,7 +89,11 @@ export function PinLayer({
       ) : (
         near.map((pin) => (
           // On a phone, a follower given a new spot would show the old one for a frame.
-          <Follower key={`${pin.itemId} ${pin.at.x} ${pin.at.y}`} camera={camera} at={pin.at}>
+          <Follower
+            key={`${'count' in pin ? pin.key : pin.itemId} ${pin.at.x} ${pin.at.y}`}
+            camera={camera}
+            at={pin.at}
+          >
             {button(pin)}
           </Follower>
         ))
@@ -84,7 +112,7 @@ interface PinButtonProps {
   isInCrowd: boolean;
   isRinged: boolean;
   isLeftBehind: boolean;
-  onPress(itemId: string): void;
+  onPress(itemIds: string[]): void;
   onFocus(at: Fraction): void;
 }
 
@@ -105,13 +133,10 @@ const PinButton = memo(function PinButton({
       aria-label={pinName(pin)}
       accessible
       focusable
-      onClick={() => onPress(pin.itemId)}
-      onAccessibilityTap={() => onPress(pin.itemId)}
+      onClick={() => onPress([pin.itemId])}
+      onAccessibilityTap={() => onPress([pin.itemId])}
       onFocus={() => onFocus(pin.at)}
-      style={[
-        isInCrowd && { left: `${pin.at.x * 100}%`, top: `${pin.at.y * 100}%` },
-        isLeftBehind && styles.leftBehind,
-      ]}
+      style={[isInCrowd && spotInCrowd(pin.at), isLeftBehind && styles.leftBehind]}
     />
   );
 });

@@ -86,7 +86,7 @@ test('opens a pin once for a tap, and once for a screen reader', async () => {
   const { onTap, onPinPress } = await openCanvas();
   await tapPlan(PIN.at);
   await fireEvent(screen.getByRole('button', { name: 'Pin 3, open' }), 'accessibilityTap');
-  expect(onPinPress.mock.calls).toEqual([['crack'], ['crack']]);
+  expect(onPinPress.mock.calls).toEqual([[['crack']], [['crack']]]);
   expect(onTap).not.toHaveBeenCalled();
 });
 
@@ -96,7 +96,7 @@ test('moves a pin as far as the finger went, and keeps it there while it is save
   expect(onPinMove.mock.calls).toEqual([['crack', near({ x: 0.7, y: 0.5 })]]);
 
   await tapPlan({ x: 0.7, y: 0.5 });
-  expect(onPinPress).toHaveBeenCalledWith('crack');
+  expect(onPinPress).toHaveBeenCalledWith(['crack']);
 });
 
 test('puts a pin back when its move cannot be saved', async () => {
@@ -106,7 +106,7 @@ test('puts a pin back when its move cannot be saved', async () => {
   expect(onPinMove).toHaveBeenCalledWith('crack', near({ x: 1, y: 0.5 }));
 
   await tapPlan(PIN.at);
-  expect(onPinPress).toHaveBeenCalledWith('crack');
+  expect(onPinPress).toHaveBeenCalledWith(['crack']);
 });
 
 test('abandons a drag when a second finger lands', async () => {
@@ -126,7 +126,12 @@ test('keeps the same spot in the middle when the phone is turned', async () => {
 });
 
 test('names every pin of a crowded plan', async () => {
-  const pins = Array.from({ length: 60 }, (_, n) => ({ ...PIN, itemId: `${n}`, number: n + 1 }));
+  const pins = Array.from({ length: 60 }, (_, n) => ({
+    ...PIN,
+    itemId: `${n}`,
+    number: n + 1,
+    at: { x: (n % 10) / 10, y: Math.floor(n / 10) / 5 },
+  }));
   await openCanvas({ pins });
   expect(screen.getAllByRole('button', { name: /^Pin \d+, open$/ })).toHaveLength(60);
 });

@@ -2,10 +2,11 @@ import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react
 import { StyleSheet } from 'react-native';
 import type { Fraction, PlanPoint, Sheet } from '../domain/coordinates';
 import type { Pin } from '../domain/item';
-import { FIT, zoomed, type Insets } from '../domain/viewport';
+import { MAX_ZOOM, FIT, zoomed, type Insets } from '../domain/viewport';
 import { DetailLayer, type DrawDetail } from './detail-layer';
 import { FullPicture } from './full-picture';
 import { Magnifier } from './magnifier';
+import { clusterPins, type Cluster } from './pin-clusters';
 import { PinLayer } from './pin-layer';
 import { SceneLayer, type DrawScene } from './scene-layer';
 import { SheetLayer } from './sheet-layer';
@@ -45,7 +46,8 @@ export interface PlanCanvasProps {
   initialFocus?: Fraction;
   insets: Insets;
   onTap(at: Fraction): void;
-  onPinPress(itemId: string): void;
+  /** With more than one where pins overlap. */
+  onPinPress(itemIds: string[]): void;
   /** If this rejects, the pin goes back. Telling the user why is up to the caller. */
   onPinMove(itemId: string, at: Fraction): Promise<void>;
 }
@@ -79,7 +81,18 @@ export function PlanCanvas({
     [storedPins, highlightedItemId],
   );
   const { pins, move } = usePinMoves(stacked, onPinMove);
-  const tool = usePinTool(camera, pins, { onTap, onPinPress, onPinDrop: move });
+  const {
+    stage,
+    settled: { zoom },
+    jumpTo,
+  } = camera;
+  const markers = useMemo(() => {
+    const size = { width: stage.fit.width * zoom, height: stage.fit.height * zoom };
+    return zoom < MAX_ZOOM ? clusterPins(pins, size, highlightedItemId) : { pins, clusters: [] };
+  }, [pins, stage, zoom, highlightedItemId]);
+  const onClusterPress = ({ focus }: Cluster): void =>
+    jumpTo(zoomed({ zoom, centre: focus }, FOCUS_ZOOM));
+  const tool = usePinTool(camera, markers, { onTap, onPinPress, onClusterPress, onPinDrop: move });
 
   useImperativeHandle(ref, () => ({
     fit: () => camera.jumpTo(FIT),
@@ -102,10 +115,11 @@ export function PlanCanvas({
       <SceneLayer camera={camera} sheet={sheet} draw={drawShapes} spare={SPARE_SHAPES} />
       <PinLayer
         camera={camera}
-        pins={pins}
+        markers={markers}
         highlightedItemId={highlightedItemId}
         lifted={tool.lifted}
         onPress={onPinPress}
+        onClusterPress={onClusterPress}
       />
       <SceneLayer camera={camera} sheet={sheet} draw={drawAids} spare={0} />
       {magnified && (

@@ -24,14 +24,15 @@ export const ScenePicture = memo(function ScenePicture({ scene, region, unitsPer
       viewBox={`${x} ${y} ${width} ${height}`}
       preserveAspectRatio="none"
     >
-      {scene.paths.map(({ path, colour, strokeWidth, dash }, index) => (
+      {scene.paths.map(({ path, colour, strokeWidth, dash, isRound }, index) => (
         <Path
           key={index}
           d={path}
           fill={strokeWidth ? 'none' : colour}
           stroke={strokeWidth ? colour : 'none'}
           strokeWidth={strokeWidth}
-          strokeLinecap="square"
+          strokeLinecap={isRound ? 'round' : 'square'}
+          strokeLinejoin={isRound ? 'round' : 'miter'}
           strokeDasharray={dash && [dash, dash]}
         />
       ))}

@@ -4,7 +4,8 @@ import { fractionIn, point, pointIn, type Fraction, type ScreenPoint } from '../
 import { holds } from '../domain/geometry';
 import type { Pin } from '../domain/item';
 import { sheetBox } from '../domain/viewport';
-import { pinAt } from './pin-hit';
+import { type Cluster, type Markers } from './pin-clusters';
+import { clusterAt, pinsUnder, pinAt } from './pin-hit';
 import type { Camera } from './use-camera';
 import type { PointerPhase, Tool } from './use-touch-gesture';
 
@@ -19,13 +20,15 @@ export interface LiftedPin {
 
 interface PinActions {
   onTap(at: Fraction): void;
-  onPinPress(itemId: string): void;
+  onPinPress(itemIds: string[]): void;
+  onClusterPress(cluster: Cluster): void;
   onPinDrop(itemId: string, at: Fraction): void;
 }
 
 interface Press {
   start: ScreenPoint;
   pin: Pin | undefined;
+  cluster: Cluster | undefined;
   hasMoved: boolean;
   lifting?: ReturnType<typeof setTimeout>;
 }
@@ -33,8 +36,8 @@ interface Press {
 /** A tap places or opens a pin, and a long press picks one up. */
 export function usePinTool(
   { stage, live }: Camera,
-  pins: readonly Pin[],
-  { onTap, onPinPress, onPinDrop }: PinActions,
+  { pins, clusters }: Markers,
+  { onTap, onPinPress, onClusterPress, onPinDrop }: PinActions,
 ): Tool & { lifted: LiftedPin | undefined } {
   const press = useRef<Press>(undefined);
   const [liftedPin, setLiftedPin] = useState<Pin>();
@@ -60,14 +63,15 @@ export function usePinTool(
     const sheet = sheetBox(stage, live.get());
 
     if (phase === 'down') {
-      const pin = pinAt(pins, sheet, at);
+      const cluster = clusterAt(clusters, sheet, at);
+      const pin = cluster ? undefined : pinAt(pins, sheet, at);
       const lifting = pin && setTimeout(() => lift(pin), LONG_PRESS_MS);
-      press.current = { start: at, pin, hasMoved: false, lifting };
+      press.current = { start: at, pin, cluster, hasMoved: false, lifting };
       return;
     }
 
     if (!press.current) return;
-    const { start, pin, hasMoved } = press.current;
+    const { start, pin, cluster, hasMoved } = press.current;
     const carried = ({ at: from }: Pin): Fraction => {
       const tip = pointIn<ScreenPoint>(sheet, from);
       return fractionIn(sheet, point<ScreenPoint>(tip.x + at.x - start.x, tip.y + at.y - start.y));
@@ -82,7 +86,8 @@ export function usePinTool(
     release();
     if (phase === 'cancel') return;
     if (pin && hasMoved) onPinDrop(pin.itemId, carried(pin));
-    else if (pin) onPinPress(pin.itemId);
+    else if (pin) onPinPress(pinsUnder(pins, sheet, pin).map(({ itemId }) => itemId));
+    else if (cluster) onClusterPress(cluster);
     else if (holds(sheet, start)) onTap(fractionIn(sheet, start));
   }
 

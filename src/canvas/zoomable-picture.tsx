@@ -1,11 +1,13 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ScreenPoint, Size } from '../domain/coordinates';
+import type { ScreenPoint, Sheet } from '../domain/coordinates';
 import { FIT, zoomedAbout } from '../domain/viewport';
 import { FullPicture } from './full-picture';
+import { SceneLayer, type DrawScene } from './scene-layer';
 import { SheetLayer } from './sheet-layer';
 import { Surface } from './surface';
 import { useCamera } from './use-camera';
+import { usePen, type Pen } from './use-pen';
 import type { PointerPhase } from './use-touch-gesture';
 
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
@@ -15,12 +17,22 @@ const DOUBLE_TAP_ZOOM = 3;
 
 interface ZoomablePictureProps {
   uri: string;
-  size: Size;
+  sheet: Sheet;
+  draw: DrawScene;
+  /** Takes one finger, which otherwise pans. */
+  pen?: Pen;
   label: string;
 }
 
-export function ZoomablePicture({ uri, size, label }: ZoomablePictureProps): ReactElement {
-  const camera = useCamera({ x: 0, y: 0, ...size }, NO_INSETS, FIT);
+export function ZoomablePicture({
+  uri,
+  sheet,
+  label,
+  draw,
+  pen,
+}: ZoomablePictureProps): ReactElement {
+  const camera = useCamera(sheet, NO_INSETS, FIT);
+  const penTool = usePen(camera, sheet, pen);
   const lastTap = useRef<{ at: ScreenPoint; timeMs: number }>(undefined);
 
   function onPointer(phase: PointerPhase, at: ScreenPoint): void {
@@ -39,10 +51,11 @@ export function ZoomablePicture({ uri, size, label }: ZoomablePictureProps): Rea
   }
 
   return (
-    <Surface camera={camera} tool={{ onPointer }}>
+    <Surface camera={camera} tool={penTool ?? { onPointer }}>
       <SheetLayer camera={camera} style={styles.picture}>
         <FullPicture uri={uri} label={label} />
       </SheetLayer>
+      <SceneLayer camera={camera} sheet={sheet} draw={draw} spare={0.35} />
     </Surface>
   );
 }

@@ -10,9 +10,15 @@ export function draftOf(item: Item): ItemDraft {
 
 /** Whether leaving now would lose something that the user typed, chose or photographed. */
 export function hasChanges(draft: ItemDraft, saved: ItemDraft): boolean {
-  const photoIds = ({ photos }: ItemDraft): string => photos.map((photo) => photo.id).join();
+  const photosIn = ({ photos }: ItemDraft): string =>
+    JSON.stringify(photos.map(({ id, markup }) => [id, markup]));
   return (
     FIELD_NAMES.some((name) => draft.fields[name] !== saved.fields[name]) ||
-    photoIds(draft) !== photoIds(saved)
+    photosIn(draft) !== photosIn(saved)
   );
+}
+
+/** The same defect somewhere else: open, without the photos, and in its own pin's room. */
+export function copiedFields(item: Item): ItemFields {
+  return { ...draftOf(item).fields, status: 'open', ...(item.placement && { locationNote: '' }) };
 }

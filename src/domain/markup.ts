@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { point, pointIn, type Box, type Fraction, type PlanPoint, type Size } from './coordinates';
+import { point, pointIn, type Box, type Fraction, type PlanPoint } from './coordinates';
 import { distance, middleOf, pointAlong, type Segment } from './geometry';
 import { linePath, spell, type Scene } from './scene';
 import { limitedText } from './text';
@@ -31,7 +31,13 @@ const HEAD = 60;
 const CIRCLE_STEPS = 48;
 
 /** The units that marks are painted in, so that they look the same at any resolution. */
-export function photoSheet({ width, height }: Size): Box {
+export function photoSheet({
+  widthPx: width,
+  heightPx: height,
+}: {
+  widthPx: number;
+  heightPx: number;
+}): Box {
   const scale = LONG_SIDE / Math.max(width, height);
   return { x: 0, y: 0, width: width * scale, height: height * scale };
 }

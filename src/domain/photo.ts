@@ -25,3 +25,8 @@ export interface Photo {
 export function filesOfPhoto(photo: Photo): FileKey[] {
   return [photo.fileKey, photo.printKey, photo.thumbnailKey];
 }
+
+/** Whether it is still as the camera gave it. */
+export function isShot({ fileKey, printKey }: Photo): boolean {
+  return printKey === fileKey;
+}

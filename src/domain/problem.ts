@@ -32,6 +32,14 @@ export function storageFull(): Problem {
   );
 }
 
+export function cameraDenied(): Problem {
+  return new Problem(
+    'camera-denied',
+    'The camera is turned off for this app.',
+    'The app needs the camera to photograph defects. Allow it in Settings.',
+  );
+}
+
 /** The user chose to stop, so there is nothing to tell them. */
 export function cancelled(): Problem {
   return new Problem('cancelled', 'Cancelled');

@@ -13,7 +13,7 @@ import {
 import { holds, widened } from './geometry';
 
 const MIN_ZOOM = 0.5;
-const MAX_ZOOM = 8;
+export const MAX_ZOOM = 8;
 
 /**
  * What the user is looking at. It holds no screen size, so it survives a rotation, and as its

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Viewfinder } from './camera/types';
 import type { OpenDatabase } from './database/types';
 import type { DayPicker } from './day-picker/types';
 import type { FileStore } from './files/types';
@@ -22,6 +23,7 @@ export interface Device {
   pickers: Pickers;
   sharing: Sharing;
   DayPicker: DayPicker;
+  Viewfinder: Viewfinder;
   /** Hidden views that must be mounted for `pdf` and `images` to answer. */
   hosts: ComponentType[];
 }

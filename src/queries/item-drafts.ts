@@ -1,23 +1,63 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { clockTimeOf } from '../domain/dates';
 import type { Item, ItemDraft } from '../domain/item';
 import { filesOfPhoto, type Photo } from '../domain/photo';
+import type { Shutter } from '../platform/camera/types';
 import type { PickedFile } from '../platform/pickers/types';
 import { tilesOf } from './plan-tiles';
 import { useServices, type Services } from './services';
-import { useChange, useDeletion, useStored } from './stored';
+import { useChange, useDeletion } from './stored';
 
 export interface ItemAndDraft {
   item: Item | null;
   draft: ItemDraft | null;
+  /** The item that this one duplicates. */
+  original: Item | null;
 }
 
-/** `reader` keeps screens apart: writing a draft refreshes no query, so each must read it anew. */
-export function useItemAndDraft(itemId: string, reader: string): ItemAndDraft | undefined {
-  return useStored(['item and draft', itemId, reader], async (store) => ({
-    item: await store.getItem(itemId),
-    draft: await store.getDraft(itemId),
-  }));
+/** Read once for each `reader`: a form must not be pulled away when it saves or deletes. */
+export function useItemAndDraft(
+  itemId: string,
+  reader: string,
+  originalId?: string,
+): ItemAndDraft | undefined {
+  const { store } = useServices();
+  return useQuery({
+    queryKey: ['item and draft', itemId, reader],
+    staleTime: 'static',
+    queryFn: async () => ({
+      item: await store.getItem(itemId),
+      draft: await store.getDraft(itemId),
+      original: originalId ? await store.getItem(originalId) : null,
+    }),
+  }).data;
+}
+
+export function useItemReader(): (id: string) => Promise<Item | null> {
+  return useServices().store.getItem;
+}
+
+export function developShots({ darkroom }: Services, client: QueryClient): void {
+  void darkroom.develop().then((changed) => changed && void client.invalidateQueries());
+}
+
+/** A shot is a photo as soon as it is on disk. It gets its three sizes once its item is saved. */
+async function keepShot({ store, device }: Services, shoot: Shutter['shoot']): Promise<Photo> {
+  const takenAt = clockTimeOf(new Date());
+  const { bytes, sizePx } = await shoot();
+  const key = store.newFileKey('jpg');
+  await device.files.write(key, bytes);
+  return {
+    id: store.newId(),
+    fileKey: key,
+    printKey: key,
+    printBytes: bytes.length,
+    thumbnailKey: key,
+    widthPx: sizePx.width,
+    heightPx: sizePx.height,
+    takenAt,
+  };
 }
 
 async function makePhoto({ store, media }: Services, file: PickedFile): Promise<Photo> {
@@ -31,6 +71,7 @@ export interface DraftActions {
   save(draft: ItemDraft): Promise<unknown>;
   deleteItem(itemId: string): Promise<void>;
   makePhoto(file: PickedFile): Promise<Photo>;
+  keepShot(shoot: Shutter['shoot']): Promise<Photo>;
   /** For a photo that no draft holds. */
   dropPhoto(photo: Photo): Promise<void>;
 }
@@ -47,11 +88,13 @@ export function useDraftActions(): DraftActions {
       discard: (itemId) => store.discardDraft(itemId),
       async save(draft) {
         await change(() => store.saveItem(draft));
+        developShots(services, client);
         // In the background. If it fails, the first report that needs the tiles says why.
         if (draft.placement) tilesOf(services, client, draft.placement.planId).catch(() => {});
       },
       deleteItem: (itemId) => deletion(() => store.deleteItem(itemId)),
       makePhoto: (file) => makePhoto(services, file),
+      keepShot: (shoot) => keepShot(services, shoot),
       dropPhoto: (photo) => store.discardFiles(filesOfPhoto(photo)),
     };
   }, [services, client, change, deletion]);

@@ -2,11 +2,13 @@ import { createContext, use } from 'react';
 import type { MediaTools } from '../media/tools';
 import type { Device } from '../platform/types';
 import type { Store } from '../storage/store';
+import type { Darkroom } from './darkroom';
 
 export interface Services {
   device: Device;
   store: Store;
   media: MediaTools;
+  darkroom: Darkroom;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -71,6 +71,12 @@ export function typedTexts(content: ReportContent): string[] {
       name,
       ...(shapes[id] ?? []).map((shape) => shape.text ?? ''),
     ]),
-    ...items.flatMap((item) => [item.title, item.description, item.locationNote, item.trade]),
+    ...items.flatMap((item) => [
+      item.title,
+      item.description,
+      item.locationNote,
+      item.trade,
+      ...item.photos.flatMap(({ markup }) => markup?.caption ?? []),
+    ]),
   ];
 }

@@ -3,19 +3,14 @@ import type { PickedFile } from '../platform/pickers/types';
 import { useDevice } from '../queries/services';
 import { useDialogs } from '../ui/dialogs';
 
-/** Takes a photo. If the camera is denied, it explains, and offers up to `limit` from the library. */
-export function useCamera(): (limit: number) => Promise<PickedFile[]> {
+type PickPhotos = (limit: number) => Promise<PickedFile[]>;
+
+/** Explains why the app needs the camera, and offers up to `limit` photos from the library. */
+export function useDeniedCamera(): PickPhotos {
   const { pickers } = useDevice();
   const { choose } = useDialogs();
 
   return async (limit) => {
-    try {
-      const file = await pickers.takePhoto();
-      return file ? [file] : [];
-    } catch (error) {
-      if (!isProblem(error, 'camera-denied')) throw error;
-    }
-
     const route = await choose(
       {
         title: 'Camera access is off',
@@ -35,5 +30,21 @@ export function useCamera(): (limit: number) => Promise<PickedFile[]> {
     if (route === 'library') return pickers.choosePhotos(limit);
     if (route === 'settings') await pickers.openSystemSettings?.();
     return [];
+  };
+}
+
+/** Takes one photo with the system's own camera. */
+export function useCamera(): PickPhotos {
+  const { pickers } = useDevice();
+  const explain = useDeniedCamera();
+
+  return async (limit) => {
+    try {
+      const file = await pickers.takePhoto();
+      return file ? [file] : [];
+    } catch (error) {
+      if (!isProblem(error, 'camera-denied')) throw error;
+      return explain(limit);
+    }
   };
 }

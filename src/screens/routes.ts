@@ -10,17 +10,27 @@ export type Routes = {
   Tabs: undefined;
   NewProject: undefined;
   ChooseProject: undefined;
+  Suggestions: undefined;
   ProjectHome: InProject;
   EditProject: InProject;
   PlanSetup: InProject;
-  /** `show` centres on an item's pin, and `place` waits for a tap to pin an item. */
-  PlanEditor: InProject & { planId: string; show?: string; place?: string; mode?: 'sketch' };
+  /** `show` centres on an item's pin. `place` waits for a tap to pin an item, and `copyOf` to duplicate one. */
+  PlanEditor: InProject & {
+    planId: string;
+    show?: string;
+    place?: string;
+    copyOf?: string;
+    mode?: 'sketch';
+  };
   ItemList: InProject;
   /** `isNew` starts an item, pinned at `x`, `y` if there is a `planId`. `resumed` is set at launch. */
   ItemEditor: InProject & {
     itemId: string;
     isNew?: true;
     resumed?: true;
+    copyOf?: string;
+    /** Opens on the camera. */
+    camera?: true;
     planId?: string;
     x?: number;
     y?: number;

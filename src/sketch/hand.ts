@@ -5,7 +5,7 @@ import type { Context, Edit, Tool } from './context';
 import { sizesOf } from './typed-size';
 
 /** In screen points. Less travel is a tap, and a smaller shape is a slip. */
-const MIN_LENGTH = 5;
+export const MIN_LENGTH = 5;
 
 /** One finger on the sheet. */
 export type Hand =

@@ -48,6 +48,12 @@ import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Archive from 'lucide-react-native/icons/archive';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Circle from 'lucide-react-native/icons/circle';
+import Copy from 'lucide-react-native/icons/copy';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Spline from 'lucide-react-native/icons/spline';
+import Flashlight from 'lucide-react-native/icons/flashlight';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ComponentType, ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
@@ -57,6 +63,12 @@ import { useTheme, type Colour } from './theme';
 const ICONS = {
   add: Plus,
   back: ArrowLeft,
+  arrow: ArrowUpRight,
+  circle: Circle,
+  duplicate: Copy,
+  erase: Eraser,
+  freehand: Spline,
+  torch: Flashlight,
   calendar: Calendar,
   camera: Camera,
   check: Check,

@@ -8,7 +8,8 @@ import { Touchable } from './touchable';
 interface Props {
   label: string;
   icon: IconName;
-  pressed: boolean;
+  /** Left out for one that only does something. */
+  pressed?: boolean;
   /** Shows the icon alone. */
   bare?: boolean;
   onPress(): void;

@@ -88,9 +88,16 @@ export const app = {
     await app.find('button', 'Fit');
   },
 
+  async shoot() {
+    await eventually(() => expect(screen.getByRole('button', { name: 'Shutter' })).toBeEnabled());
+    await app.tap('Shutter');
+  },
+
   async takePhoto(bytes: Uint8Array, place = 1) {
     phonePickers.camera.push(bytes);
     await app.tap('Take photo');
+    await app.shoot();
+    await app.tap('Details');
     await app.find('button', `Photo ${place}`);
   },
 

@@ -20,8 +20,16 @@ export const phonePickers = {
   /** What Android kept when it ended the app with a picker open. */
   pending: [] as Choice[],
   isCameraAllowed: true,
+  /** The app's own viewfinder fails to start. */
+  isCameraBroken: false,
   reset() {
-    Object.assign(phonePickers, { files: [], library: [], camera: [], pending: [] });
+    Object.assign(phonePickers, {
+      files: [],
+      library: [],
+      camera: [],
+      pending: [],
+      isCameraBroken: false,
+    });
     phonePickers.isCameraAllowed = true;
   },
 };

@@ -13,6 +13,7 @@ globalThis._setGestureStateSync = () => {};
 jest.mock('@op-engineering/op-sqlite', () => require('./op-sqlite'));
 
 jest.mock('expo-document-picker', () => require('./expo-document-picker'));
+jest.mock('expo-camera', () => require('./expo-camera'));
 jest.mock('expo-image-picker', () => require('./expo-image-picker'));
 jest.mock('expo-image-manipulator', () => require('./expo-image-manipulator'));
 jest.mock('../../src/platform/pdf/pdf-page.dom', () => require('./hidden-pages').PdfPage);

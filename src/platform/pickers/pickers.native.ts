@@ -11,7 +11,7 @@ import {
 } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { clockTimeOf } from '../../domain/dates';
-import { Problem } from '../../domain/problem';
+import { cameraDenied, Problem } from '../../domain/problem';
 import { openUri } from '../files/open-uri.native';
 import { holdCached } from '../images/picture-cache.native';
 import type { PickedFile, Pickers } from './types';
@@ -53,13 +53,7 @@ export const pickers: Pickers = {
   },
 
   async takePhoto() {
-    if (!(await requestCameraPermissionsAsync()).granted) {
-      throw new Problem(
-        'camera-denied',
-        'The camera is turned off for this app.',
-        'The app needs the camera to photograph defects. Allow it in Settings.',
-      );
-    }
+    if (!(await requestCameraPermissionsAsync()).granted) throw cameraDenied();
     const [photo] = photosOf(await launchCameraAsync(ORIGINAL));
     // iOS hands over a camera shot without its date.
     return photo ? { ...photo, shutterTime: clockTimeOf(new Date()) } : null;
@@ -71,7 +65,7 @@ export const pickers: Pickers = {
   },
 
   async forget() {
-    for (const name of ['ImagePicker', 'DocumentPicker']) {
+    for (const name of ['ImagePicker', 'DocumentPicker', 'Camera']) {
       const folder = new Directory(Paths.cache, name);
       if (folder.exists) folder.delete();
     }

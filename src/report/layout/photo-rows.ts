@@ -1,14 +1,17 @@
 import { fitInside } from '../../domain/coordinates';
 import { spellDay, type ClockTime } from '../../domain/dates';
 import type { Item } from '../../domain/item';
+import { markupScene, NO_MARKUP, photoSheet } from '../../domain/markup';
 import type { Photo } from '../../domain/photo';
 import { gap, type Row } from './flow';
 import { TYPE } from './look';
-import { frame, heightOf, stack, type Mark } from './marks';
+import { tagged, frame, heightOf, stack, type Mark } from './marks';
+import { sceneMarks } from './plan-picture';
 import type { Setting } from './setting';
 
 const SIZES = { small: { perRow: 4, maxHeight: 120 }, large: { perRow: 2, maxHeight: 200 } };
 const GAP = 8;
+const CAPTION = { ...TYPE.label, colour: TYPE.body.colour };
 
 /** A panorama or a sliver is fitted in a more ordinary cell, so its neighbours keep their size. */
 const cellAspect = ({ widthPx, heightPx }: Photo): number =>
@@ -19,8 +22,9 @@ function spellTime(time: ClockTime): string {
   return `${spellDay(time.slice(0, 10), 'short')}, ${time.slice(11, 16)}`;
 }
 
-/** Photos side by side at one height, each whole, with when it was taken below. */
-export function photoRows({ content, type }: Setting, item: Item, x: number, width: number): Row[] {
+/** Photos side by side at one height, each whole, with its marks on it and its caption and time below. */
+export function photoRows(setting: Setting, item: Item, x: number, width: number): Row[] {
+  const { content, type } = setting;
   const { perRow, maxHeight } = SIZES[content.options.photoSize];
   const rows: Row[] = [];
 
@@ -36,9 +40,12 @@ export function photoRows({ content, type }: Setting, item: Item, x: number, wid
       const cell = { x: left, y: 0, width: height * cellAspect(photo), height };
       const shape = { width: photo.widthPx, height: photo.heightPx };
       const box = { ...fitInside(shape, cell), x: left, y: 0 };
-      const caption = photo.takenAt
-        ? type.name(spellTime(photo.takenAt), TYPE.label, cell.width + GAP / 2)
-        : [];
+      const { takenAt, markup = NO_MARKUP } = photo;
+      const region = photoSheet(photo);
+      const caption = [
+        ...(markup.caption ? type.name(markup.caption, CAPTION, cell.width) : []),
+        ...(takenAt ? type.name(spellTime(takenAt), TYPE.label, cell.width + GAP / 2) : []),
+      ];
       marks.push(
         {
           kind: 'picture',
@@ -50,6 +57,7 @@ export function photoRows({ content, type }: Setting, item: Item, x: number, wid
           },
           ...box,
         },
+        ...tagged(null, sceneMarks(setting, { region, box }, markupScene(markup.marks, region))),
         frame(box),
         ...stack(caption, left, box.height + 2),
       );

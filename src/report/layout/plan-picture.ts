@@ -24,7 +24,7 @@ export const SCALE_BAR_HEIGHT = 14;
 
 /** Where a spot of the plan lands on the page. */
 export function onPage(
-  { region, box }: Window,
+  { region, box }: Omit<Window, 'plan'>,
   at: Pick<PlanPoint, 'x' | 'y'>,
 ): { x: number; y: number } {
   const scale = box.width / region.width;
@@ -39,13 +39,23 @@ function viewOf(
   return sceneView(plan, { region, unitsPerPoint: region.width / box.width, textSize, units });
 }
 
-function sceneMarks({ type }: Setting, window: Window, { paths, labels }: Scene): Mark[] {
+export function sceneMarks(
+  { type }: Setting,
+  window: Omit<Window, 'plan'>,
+  { paths, labels }: Scene,
+): Mark[] {
   const origin = onPage(window, point(0, 0));
   const scale = window.box.width / window.region.width;
   return [
-    ...paths.map(({ path, colour, strokeWidth }): Mark => {
+    ...paths.map(({ path, colour, strokeWidth, isRound }): Mark => {
       const paint = strokeWidth
-        ? { stroke: { colour, width: strokeWidth, cap: 'square' as const } }
+        ? {
+            stroke: {
+              colour,
+              width: strokeWidth,
+              cap: isRound ? ('round' as const) : ('square' as const),
+            },
+          }
         : { fill: colour };
       return { kind: 'shape', ...origin, scale, path, ...paint };
     }),

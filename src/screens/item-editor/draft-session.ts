@@ -1,8 +1,10 @@
 import type { ItemDraft, ItemFields } from '../../domain/item';
 import { hasChanges } from '../../domain/item-draft';
 import { Listeners } from '../../domain/listeners';
+import type { Markup } from '../../domain/markup';
 import { MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
 import { cancelled, Problem } from '../../domain/problem';
+import type { Shutter } from '../../platform/camera/types';
 import type { PickedFile } from '../../platform/pickers/types';
 import type { DraftActions } from '../../queries/item-drafts';
 
@@ -24,7 +26,7 @@ export class DraftSession {
 
   constructor(
     private readonly actions: DraftActions,
-    private readonly saved: ItemDraft,
+    private saved: ItemDraft,
     draft: ItemDraft,
   ) {
     this.state = { draft, arriving: 0, keepError: null };
@@ -61,18 +63,34 @@ export class DraftSession {
   async addPhotos(files: readonly PickedFile[]): Promise<void> {
     const taken = files.slice(0, this.roomForPhotos);
     for (const file of files.slice(taken.length)) file.release();
-    this.set({ arriving: this.state.arriving + taken.length });
-
-    const added = taken.map((file) => {
-      const adding = this.imports.then(() => this.addPhoto(file));
-      this.imports = adding.catch(() => {});
-      return adding;
-    });
-    await Promise.all(added);
+    await Promise.all(taken.map((file) => this.enqueue(() => this.actions.makePhoto(file))));
     if (taken.length < files.length) {
       const detail = `${files.length - taken.length} of those you chose could not be added.`;
       throw new Problem('bad-input', `Maximum ${MAX_PHOTOS_PER_ITEM} photos.`, detail);
     }
+  }
+
+  /** Counted from the press of the shutter, so that a quick Save does not leave it behind. */
+  async addShot(shoot: Shutter['shoot']): Promise<void> {
+    if (this.roomForPhotos > 0) await this.enqueue(() => this.actions.keepShot(shoot));
+  }
+
+  markPhoto(id: string, markup: Markup): Promise<void> {
+    const isBlank = markup.marks.length === 0 && markup.caption === '';
+    const photos = this.state.draft.photos.map((photo) =>
+      photo.id === id ? { ...photo, markup: isBlank ? undefined : markup } : photo,
+    );
+    return this.change({ photos });
+  }
+
+  /** What the app fills in by itself is no change of the user's, to be asked about on leaving. */
+  assume(fields: Partial<ItemFields>): void {
+    this.saved = { ...this.saved, fields: { ...this.saved.fields, ...fields } };
+  }
+
+  /** Resolves once every photo that is on its way has arrived or failed. */
+  async arrived(): Promise<void> {
+    await this.imports;
   }
 
   async save(): Promise<void> {
@@ -93,8 +111,15 @@ export class DraftSession {
     if (!this.ended) await this.endWith(() => this.actions.discard(this.saved.itemId));
   }
 
-  private async addPhoto(file: PickedFile): Promise<void> {
-    const photo = await this.actions.makePhoto(file).finally(() => {
+  private enqueue(make: () => Promise<Photo>): Promise<void> {
+    this.set({ arriving: this.state.arriving + 1 });
+    const adding = this.imports.then(() => this.addPhoto(make));
+    this.imports = adding.catch(() => {});
+    return adding;
+  }
+
+  private async addPhoto(make: () => Promise<Photo>): Promise<void> {
+    const photo = await make().finally(() => {
       this.set({ arriving: this.state.arriving - 1 });
     });
     if (this.ended) await this.actions.dropPhoto(photo);

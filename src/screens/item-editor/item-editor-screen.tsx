@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { point, type Fraction } from '../../domain/coordinates';
 import { BLANK_ITEM, type ItemDraft } from '../../domain/item';
-import { draftOf } from '../../domain/item-draft';
+import { copiedFields, draftOf } from '../../domain/item-draft';
 import { useItemAndDraft, type ItemAndDraft } from '../../queries/item-drafts';
 import { Absent } from '../absent';
 import type { Routes, ScreenProps } from '../routes';
@@ -23,19 +23,20 @@ function unchanged(params: Routes['ItemEditor'], { item, draft }: ItemAndDraft):
 }
 
 export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
-  const latest = useItemAndDraft(route.params.itemId, route.key);
-  // The form starts from one reading, and must not be pulled away when it saves or deletes.
-  const [stored, setStored] = useState(latest);
-  if (latest && !stored) setStored(latest);
-
+  const { itemId, copyOf, resumed, camera } = route.params;
+  const stored = useItemAndDraft(itemId, route.key, copyOf);
   const saved = stored && unchanged(route.params, stored);
   if (!stored || !saved) return <Absent what="item" found={stored && null} />;
+
+  const { item, draft, original } = stored;
+  const fresh = original && !item ? { ...saved, fields: copiedFields(original) } : saved;
   return (
     <ItemForm
-      item={stored.item}
+      item={item}
       saved={saved}
-      initial={stored.draft ?? saved}
-      resumed={!!route.params.resumed}
+      initial={draft ?? fresh}
+      resumed={!!resumed}
+      opensCamera={!!camera && !item}
     />
   );
 }

@@ -1,31 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { showDayOf } from '../../domain/dates';
-import {
-  itemFieldsSchema,
-  PRIORITY_LABELS,
-  STATUS_LABELS,
-  type Item,
-  type ItemDraft,
-} from '../../domain/item';
+import { FormProvider, useForm } from 'react-hook-form';
+import { itemFieldsSchema, type Item, type ItemDraft } from '../../domain/item';
 import { useDraftActions } from '../../queries/item-drafts';
+import { useItemActions } from '../../queries/items';
 import { usePlans } from '../../queries/plans';
 import { useProject } from '../../queries/projects';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { FormSegmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
-import { FormTextField } from '../../ui/text-field';
 import { useAttempt, wordingOf } from '../attempt';
-import { DayField } from '../day-field';
 import { useLeaveGuard } from '../leave-guard';
 import { useAppNavigation } from '../routes';
+import { CameraView } from './camera-view';
 import { DraftSession } from './draft-session';
+import { ItemFields } from './item-fields';
+import { useShareSession } from './open-drafts';
+import { usePhotoSources } from './photo-sources';
 import { PhotosField } from './photos-field';
-import { TradeField } from './trade-field';
 
 interface Props {
   /** Null for a new item. */
@@ -33,27 +27,37 @@ interface Props {
   saved: ItemDraft;
   initial: ItemDraft;
   resumed: boolean;
+  opensCamera: boolean;
 }
 
-export function ItemForm({ item, saved, initial, resumed }: Props): ReactElement {
+/** One draft, shown as a form or through the camera. */
+export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props): ReactElement {
   const { projectId, itemId, placement } = saved;
   const navigation = useAppNavigation();
   const { confirm } = useDialogs();
   const attempt = useAttempt();
+  const { newId } = useItemActions();
   const plan = usePlans(projectId)?.find(({ id }) => id === placement?.planId);
-  const { control, handleSubmit, subscribe } = useForm({
+  const form = useForm({
     resolver: zodResolver(itemFieldsSchema),
     defaultValues: initial.fields,
     mode: 'onChange',
   });
+  const { handleSubmit, subscribe } = form;
+
   const project = useProject(projectId);
   // Read once: saving a new item moves the project's counter on.
   const [number, setNumber] = useState(item?.number);
   if (!number && project) setNumber(project.lastItemNumber + 1);
+  const title = number ? `Item #${number}` : ' ';
+
   const actions = useDraftActions();
   const [session] = useState(() => new DraftSession(actions, saved, initial));
   const { keepError } = useSyncExternalStore(session.subscribe, session.getState);
   const allowLeaving = useLeaveGuard(session.unsaved, () => attempt(() => session.discard()));
+  const photos = usePhotoSources(session, resumed);
+  const [isShooting, setIsShooting] = useState(opensCamera);
+  useShareSession(itemId, session);
 
   const isNewPin = !item && placement !== null;
   useEffect(() => {
@@ -70,12 +74,21 @@ export function ItemForm({ item, saved, initial, resumed }: Props): ReactElement
     [subscribe, session],
   );
 
-  const leaveAfter = (work: () => Promise<void>): Promise<void> =>
+  const leaveAfter = (work: () => Promise<void>, leave = navigation.goBack): Promise<void> =>
     attempt(async () => {
       await work();
       allowLeaving();
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) leave();
     });
+
+  const closeCamera = (): Promise<void> => session.arrived().then(() => setIsShooting(false));
+  const save = handleSubmit(() => leaveAfter(() => session.save()), closeCamera);
+
+  function startCopy(): void {
+    const copy = { projectId, copyOf: itemId };
+    if (placement) navigation.popTo('PlanEditor', { ...copy, planId: placement.planId });
+    else navigation.replace('ItemEditor', { ...copy, itemId: newId(), isNew: true });
+  }
 
   async function askToDelete({ number }: Item): Promise<void> {
     const sure = await confirm({
@@ -86,60 +99,71 @@ export function ItemForm({ item, saved, initial, resumed }: Props): ReactElement
     if (sure) await leaveAfter(() => session.deleteItem());
   }
 
+  const unkept = keepError !== null && (
+    <Notice
+      warning
+      message={wordingOf(keepError).title}
+      detail="Your changes are still here, but are not yet on this device’s storage."
+    />
+  );
+
   return (
-    <Screen
-      title={number ? `Item #${number}` : ' '}
-      subtitle={placement ? `On ${plan?.name ?? 'a plan'}` : 'No plan'}
-      footer={
-        <>
-          {keepError !== null && (
-            <Notice
-              warning
-              message={wordingOf(keepError).title}
-              detail="Your changes are still here, but are not yet on this device’s storage."
-            />
-          )}
-          <Button
-            label="Save"
-            tone="main"
-            onPress={handleSubmit(() => leaveAfter(() => session.save()))}
-          />
-        </>
-      }
-    >
-      <Stack padded>
-        <FormTextField control={control} name="title" label="Title" />
-        <PhotosField
+    <FormProvider {...form}>
+      {isShooting ? (
+        <CameraView
+          title={title}
           session={session}
-          resumed={resumed}
-          onView={(photoId) => navigation.navigate('PhotoViewer', { projectId, itemId, photoId })}
+          notice={unkept}
+          onBack={opensCamera ? navigation.goBack : closeCamera}
+          onDetails={closeCamera}
+          onSave={save}
+          onFail={(error) => {
+            setIsShooting(false);
+            photos.withoutViewfinder(error);
+          }}
         />
-        <FormTextField control={control} name="description" label="Description" multiline />
-        <FormTextField
-          control={control}
-          name="locationNote"
-          label="Location note"
-          placeholder="Bedroom 2, north wall"
-        />
-        <TradeField projectId={projectId} control={control} />
-        <FormSegmented
-          control={control}
-          name="priority"
-          label="Priority"
-          options={PRIORITY_LABELS}
-        />
-        <DayField optional control={control} name="dueDate" label="Due date" />
-        <FormSegmented
-          control={control}
-          name="status"
-          label="Status"
-          options={STATUS_LABELS}
-          hint={item?.completedAt ? `Completed ${showDayOf(item.completedAt)}` : undefined}
-        />
-        {item && (
-          <Button label="Delete" icon="delete" tone="danger" onPress={() => askToDelete(item)} />
-        )}
-      </Stack>
-    </Screen>
+      ) : (
+        <Screen
+          title={title}
+          subtitle={placement ? `On ${plan?.name ?? 'a plan'}` : 'No plan'}
+          footer={
+            <>
+              {unkept}
+              <Button label="Save" tone="main" onPress={save} />
+            </>
+          }
+        >
+          <Stack padded>
+            <ItemFields projectId={projectId} item={item}>
+              <PhotosField
+                session={session}
+                onTake={() => setIsShooting(true)}
+                onChoose={photos.choose}
+                onView={(photoId) =>
+                  navigation.navigate('PhotoViewer', { projectId, itemId, photoId })
+                }
+              />
+            </ItemFields>
+            <Stack across wrap gap={8}>
+              <Button
+                grow
+                label="Duplicate"
+                icon="duplicate"
+                onPress={handleSubmit(() => leaveAfter(() => session.save(), startCopy))}
+              />
+              {item && (
+                <Button
+                  grow
+                  label="Delete"
+                  icon="delete"
+                  tone="danger"
+                  onPress={() => askToDelete(item)}
+                />
+              )}
+            </Stack>
+          </Stack>
+        </Screen>
+      )}
+    </FormProvider>
   );
 }

@@ -1,11 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { moveBy } from '../../domain/order';
 import { MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
-import type { PickedFile } from '../../platform/pickers/types';
-import { useArrivals } from '../../queries/arrivals';
-import { useDevice } from '../../queries/services';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { Field } from '../../ui/field';
@@ -14,44 +10,21 @@ import { Waiting } from '../../ui/progress';
 import { Stack } from '../../ui/stack';
 import { CORNER, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { useAttempt } from '../attempt';
-import { useCamera } from '../camera';
-import { StoredPicture } from '../stored-picture';
+import { PhotoTile } from '../photo-tile';
 import type { DraftSession } from './draft-session';
 
 interface Props {
   session: DraftSession;
-  /** The app stopped in the middle of this item, perhaps with a picker open. */
-  resumed: boolean;
+  onTake(): void;
+  onChoose(): void;
   onView(photoId: string): void;
 }
 
-export function PhotosField({ session, resumed, onView }: Props): ReactElement {
+export function PhotosField({ session, onTake, onChoose, onView }: Props): ReactElement {
   const theme = useTheme();
-  const { pickers } = useDevice();
-  const takePhoto = useCamera();
   const { choose } = useDialogs();
-  const attempt = useAttempt();
   const { draft, arriving } = useSyncExternalStore(session.subscribe, session.getState);
   const room = session.roomForPhotos;
-
-  const addFrom = (pick: (limit: number) => Promise<PickedFile[]>): void =>
-    void attempt(async () => {
-      // Android may end the app while the picker is open. A browser must open it within the tap.
-      if (Platform.OS === 'android') await session.keep();
-      await session.addPhotos(await pick(room));
-    });
-
-  useEffect(() => {
-    if (resumed) void attempt(async () => session.addPhotos(await pickers.recoverPhotos()));
-  }, [resumed, pickers, attempt, session]);
-
-  const { waiting, arrivals } = useArrivals();
-  const takesDrops = useIsFocused() && Platform.OS === 'web';
-  useEffect(() => {
-    const dropped = waiting && takesDrops && arrivals.take();
-    if (dropped) void attempt(() => session.addPhotos([dropped]));
-  }, [waiting, takesDrops, arrivals, attempt, session]);
 
   async function showOptions(photo: Photo, index: number): Promise<void> {
     const choice = await choose<-1 | 1 | 'remove'>({ title: `Photo ${index + 1}` }, [
@@ -77,7 +50,7 @@ export function PhotosField({ session, resumed, onView }: Props): ReactElement {
           {draft.photos.map((photo, index) => (
             <View key={photo.id}>
               <Touchable label={`Photo ${index + 1}`} onPress={() => onView(photo.id)} style={tile}>
-                <StoredPicture fileKey={photo.printKey} fit="cover" />
+                <PhotoTile photo={photo} />
               </Touchable>
               <Touchable
                 label={`Options for photo ${index + 1}`}
@@ -98,20 +71,8 @@ export function PhotosField({ session, resumed, onView }: Props): ReactElement {
         </ScrollView>
       )}
       <Stack across wrap gap={8}>
-        <Button
-          grow
-          label="Take photo"
-          icon="camera"
-          disabled={room === 0}
-          onPress={() => addFrom(takePhoto)}
-        />
-        <Button
-          grow
-          label="Choose photos"
-          icon="photos"
-          disabled={room === 0}
-          onPress={() => addFrom(pickers.choosePhotos)}
-        />
+        <Button grow label="Take photo" icon="camera" disabled={room === 0} onPress={onTake} />
+        <Button grow label="Choose photos" icon="photos" disabled={room === 0} onPress={onChoose} />
       </Stack>
     </Field>
   );

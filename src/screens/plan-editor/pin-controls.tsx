@@ -4,6 +4,7 @@ import type { Fraction } from '../../domain/coordinates';
 import { Button } from '../../ui/button';
 import { Floating, FloatingBar, FloatingHint } from '../../ui/floating';
 import { IconButton } from '../../ui/icon-button';
+import { ToolButton } from '../../ui/tool-button';
 
 const ZOOM_STEP = 2;
 
@@ -12,8 +13,11 @@ interface Props {
   hasPins: boolean;
   onPin(at: Fraction): void;
   onList(): void;
-  /** Given while an item from the list waits for its spot. */
-  onCancelPlacing?(): void;
+  /** What waits for its spot: an item from the list, or a duplicate. */
+  placing?: 'item' | 'copy';
+  onCancelPlacing(): void;
+  isCameraFirst: boolean;
+  onCameraFirst(isOn: boolean): void;
 }
 
 export function PinControls({
@@ -21,12 +25,15 @@ export function PinControls({
   hasPins,
   onPin,
   onList,
+  placing,
   onCancelPlacing,
+  isCameraFirst,
+  onCameraFirst,
 }: Props): ReactElement {
   return (
     <>
-      {onCancelPlacing ? (
-        <FloatingHint>Tap the plan where this item is</FloatingHint>
+      {placing ? (
+        <FloatingHint>{`Tap the plan where this ${placing} is`}</FloatingHint>
       ) : (
         !hasPins && <FloatingHint>Tap the plan to pin a defect</FloatingHint>
       )}
@@ -45,10 +52,19 @@ export function PinControls({
           />
         </Floating>
         <Floating across>
-          {onCancelPlacing ? (
+          {placing ? (
             <Button label="Cancel" tone="plain" onPress={onCancelPlacing} />
           ) : (
-            <IconButton label="Item list" icon="list" onPress={onList} />
+            <>
+              <IconButton label="Item list" icon="list" onPress={onList} />
+              <ToolButton
+                bare
+                label="Camera first"
+                icon="camera"
+                pressed={isCameraFirst}
+                onPress={() => onCameraFirst(!isCameraFirst)}
+              />
+            </>
           )}
           <IconButton
             label="Pin the middle of the view"

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlanCanvasHandle } from '../../canvas/plan-canvas';
@@ -7,11 +7,13 @@ import type { Pin } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
 import type { Units } from '../../domain/settings';
 import { useItemActions } from '../../queries/items';
+import { useSettings, useSettingsActions } from '../../queries/settings';
 import type { Editor } from '../../sketch/editor';
 import { Floating, FloatingBar } from '../../ui/floating';
 import { ToolButton } from '../../ui/tool-button';
 import { useAttempt } from '../attempt';
 import { useAppNavigation, type Routes } from '../routes';
+import { useOpenPin } from './open-pin';
 import { PinControls } from './pin-controls';
 import { PlanSurface } from './plan-surface';
 import { PlanTitle } from './plan-title';
@@ -31,13 +33,16 @@ interface Props {
 }
 
 export function PlanView({ plan, pins, editor, units, params }: Props): ReactElement {
-  const { projectId, planId, show, place, mode } = params;
+  const { projectId, planId, show, place, copyOf, mode } = params;
   const navigation = useAppNavigation();
   const safe = useSafeAreaInsets();
   const canvas = useRef<PlanCanvasHandle>(null);
   const items = useItemActions();
   const questions = useSketchQuestions(editor, units);
   const attempt = useAttempt();
+  const openPin = useOpenPin(projectId);
+  const settings = useSettingsActions();
+  const isCameraFirst = useSettings()?.afterPin === 'camera';
   const isSketching = mode === 'sketch';
   const isDrawn = plan.source === 'sketch';
 
@@ -55,6 +60,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
       });
     } else {
       const { x, y } = at;
+      if (copyOf) navigation.setParams({ copyOf: undefined });
       navigation.push('ItemEditor', {
         projectId,
         itemId: items.newId(),
@@ -62,6 +68,8 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
         planId,
         x,
         y,
+        copyOf,
+        camera: isCameraFirst || undefined,
       });
     }
   }
@@ -72,11 +80,6 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
     void attempt(() => saving);
     return saving;
   }
-
-  const openItem = useCallback(
-    (itemId: string) => navigation.navigate('ItemEditor', { projectId, itemId }),
-    [navigation, projectId],
-  );
 
   return (
     <View style={styles.view}>
@@ -97,7 +100,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
         }}
         onQuestion={(question) => attempt(() => questions.answer(question))}
         onTap={pinAt}
-        onPinPress={openItem}
+        onPinPress={openPin}
         onPinMove={movePin}
       />
       <View style={[styles.controls, safe]}>
@@ -119,7 +122,9 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
               label="Sketch mode"
               icon="draw"
               pressed={isSketching}
-              onPress={() => navigation.setParams({ mode: 'sketch', place: undefined })}
+              onPress={() =>
+                navigation.setParams({ mode: 'sketch', place: undefined, copyOf: undefined })
+              }
             />
           </Floating>
         </FloatingBar>
@@ -137,7 +142,12 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
             hasPins={pins.length > 0}
             onPin={pinAt}
             onList={() => navigation.navigate('ItemList', { projectId })}
-            onCancelPlacing={place ? () => navigation.setParams({ place: undefined }) : undefined}
+            placing={place ? 'item' : copyOf ? 'copy' : undefined}
+            onCancelPlacing={() => navigation.setParams({ place: undefined, copyOf: undefined })}
+            isCameraFirst={isCameraFirst}
+            onCameraFirst={(isOn) =>
+              attempt(() => settings.save({ afterPin: isOn ? 'camera' : 'form' }))
+            }
           />
         )}
       </View>

@@ -3,12 +3,14 @@ import { useSettingsActions, useSettingsForForm, useStorageIsKept } from '../../
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { Notice } from '../../ui/notice';
+import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { SectionTape } from '../../ui/tape';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../attempt';
 import { useBackups } from '../backup/backups';
+import { useAppNavigation } from '../routes';
 import { SettingsForm } from './settings-form';
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   const { deleteAllData } = useSettingsActions();
   const { prompt, tell } = useDialogs();
   const { backUp } = useBackups();
+  const navigation = useAppNavigation();
   const attempt = useAttempt();
 
   async function askToDeleteAll(): Promise<void> {
@@ -43,6 +46,13 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen tab title="Settings">
       {settings && <SettingsForm key={version} stored={settings} />}
+      <SectionTape>On site</SectionTape>
+      <Row
+        label="Suggested titles"
+        detail="One-tap defects, each with its trade"
+        icon="list"
+        onPress={() => navigation.navigate('Suggestions')}
+      />
       <SectionTape>Your data</SectionTape>
       <Stack padded>
         <Text colour="faint">

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ItemFields } from '../../domain/item';
+import { Chip } from '../../ui/chip';
+import { FloatingHint } from '../../ui/floating';
+import { LastRoomChip } from './room-name';
+import { useTitleSuggestions } from './title-suggestions';
+
+const ROWS = [0, 1];
+const MAX_CHIPS = 32;
+
+/** What the item says so far, and the likeliest titles in two rows that scroll together. */
+export function CameraSuggestions({ projectId }: { projectId: string }): ReactElement {
+  const { control } = useFormContext<ItemFields>();
+  const [title, trade, location] = useWatch({ control, name: ['title', 'trade', 'locationNote'] });
+  const { suggestions, pick } = useTitleSuggestions();
+  const summary = [title || 'What is wrong?', trade, location].filter(Boolean).join(' · ');
+
+  return (
+    <View>
+      <FloatingHint>{summary}</FloatingHint>
+      <LastRoomChip projectId={projectId} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="group" aria-label="Suggested titles">
+          {ROWS.map((row) => (
+            <View key={row} style={styles.row}>
+              {suggestions
+                .slice(0, MAX_CHIPS)
+                .filter((_, index) => index % ROWS.length === row)
+                .map((one) => (
+                  <Chip
+                    key={one.title}
+                    label={one.title}
+                    selected={one.title === title}
+                    onPress={() => pick(one)}
+                  />
+                ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 } });

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScenePicture } from '../canvas/scene-picture';
+import { fitInside } from '../domain/coordinates';
+import { markupScene, photoSheet } from '../domain/markup';
+import type { Photo } from '../domain/photo';
+import { StoredPicture } from './stored-picture';
+
+/** The middle of a photo, with its marks. It fills its parent, which must be square. */
+export function PhotoTile({ photo }: { photo: Photo }): ReactElement {
+  const sheet = photoSheet(photo);
+  return (
+    <>
+      <StoredPicture fileKey={photo.printKey} fit="cover" />
+      {photo.markup && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <ScenePicture
+            scene={markupScene(photo.markup.marks, sheet)}
+            region={fitInside({ width: 1, height: 1 }, sheet)}
+            unitsPerPoint={1}
+          />
+        </View>
+      )}
+    </>
+  );
+}
