@@ -7,6 +7,8 @@ export const preparedBySchema = limitedText(100);
 
 export const projectFieldsSchema = z.object({
   name: limitedText(MAX_PROJECT_NAME_CHARACTERS).min(1, 'Enter a name.'),
+  /** A defect list, or a rental condition record. Left out, it is a defect list. */
+  kind: z.enum(['defects', 'rental']).optional(),
   address: limitedText(200),
   client: limitedText(100),
   preparedBy: preparedBySchema,
@@ -16,7 +18,10 @@ export const projectFieldsSchema = z.object({
 
 export type ProjectFields = z.infer<typeof projectFieldsSchema>;
 
+export type ProjectKind = NonNullable<ProjectFields['kind']>;
+
 export interface Project extends ProjectFields {
+  kind: ProjectKind;
   id: string;
   createdAt: Instant;
   updatedAt: Instant;

@@ -9,7 +9,7 @@ async function selectProjects(db: Db, id?: string): Promise<ProjectSummary[]> {
     .innerJoin('visits', 'visits.projectId', 'projects.id')
     .select(['projects.id', 'name', 'address', 'client', 'notes', 'createdAt', 'updatedAt'])
     .select(['inspectionDate', 'preparedBy', 'itemCount', 'openCount', 'lastItemNumber'])
-    .select('backedUpAt')
+    .select(['kind', 'backedUpAt'])
     .where('closedAt', 'is', null)
     .$if(id !== undefined, (query) => query.where('projects.id', '=', id!))
     .orderBy('updatedAt', 'desc')

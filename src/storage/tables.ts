@@ -5,7 +5,7 @@ import type { FileKey } from '../domain/file-key';
 import type { ItemFields } from '../domain/item';
 import type { Photo } from '../domain/photo';
 import type { NewPlan } from '../domain/plan';
-import type { Project } from '../domain/project';
+import { type ProjectKind, type Project } from '../domain/project';
 import type { ReportExport } from '../domain/report';
 import type { Settings } from '../domain/settings';
 import type { Shape } from '../domain/shape';
@@ -24,7 +24,8 @@ export interface Tables {
   files: { key: FileKey; referenceCount: number; isVerified: 0 | 1 };
   foundFiles: { fileKey: FileKey };
   settings: Settings & { id: 1 };
-  projects: Omit<Project, 'inspectionDate' | 'preparedBy'> & {
+  projects: Omit<Project, 'inspectionDate' | 'preparedBy' | 'kind'> & {
+    kind: Generated<ProjectKind>;
     lastItemNumber: Generated<number>;
     backedUpAt: Generated<Instant | null>;
   };
