@@ -15,6 +15,7 @@ export const PROJECT_TABLES = {
   items: 'projectId = ?',
   itemRecords: OF_VISITS,
   photos: 'itemId in (select id from items where projectId = ?)',
+  claims: 'itemId in (select id from items where projectId = ?)',
   reportExports: 'projectId = ?',
   signatures: OF_VISITS,
 } satisfies Partial<Record<keyof Tables, string>>;

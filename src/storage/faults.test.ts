@@ -4,6 +4,7 @@ import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
 
 const SIGNATURE = { name: 'Site office', path: 'M1 1L9 9' };
 const SUGGESTION = { title: 'Mould', trade: 'Roofer', isHidden: false };
+const CLAIM = { trade: 'Tiler', isFixed: true, note: '', issuedAt: '2027-01-06T09:00:00.000Z' };
 
 async function buildScene() {
   const { store, folder, newPlan, newPhoto, newDraft, newExport } = await testStore();
@@ -15,6 +16,9 @@ async function buildScene() {
   const photos = [await newPhoto(), { ...shot, printKey: shot.fileKey }];
   const saved = newDraft(projectId, {}, { placement, photos });
   const item = await store.saveItem(saved);
+  await store.acceptClaims(projectId, [{ ...CLAIM, itemId: item.id }]);
+  const rejectedAt = await store.rejectClaims(projectId, item.id);
+  await store.acceptClaims(projectId, [{ ...CLAIM, itemId: item.id }]);
   const draft = newDraft(projectId, {}, { placement, photos: [await newPhoto()] });
   await store.saveDraft(draft);
   const report = await store.addExport(await newExport(projectId));
@@ -45,6 +49,7 @@ async function buildScene() {
     draft,
     report,
     signature,
+    rejectedAt,
     unsaved,
   };
 }
@@ -77,6 +82,12 @@ const ACTIONS = {
   placeItem: (s) => [s.item.id, pinAt(s.otherPlan.id)],
   developShot: (s) => [s.saved.photos[1].fileKey, s.unsaved.photos[0]],
   deleteItem: (s) => [s.item.id],
+  acceptClaims: (s) => [
+    s.projectId,
+    ['A', 'B'].map((note) => ({ ...CLAIM, itemId: s.item.id, note })),
+  ],
+  rejectClaims: (s) => [s.projectId, s.item.id],
+  restoreClaims: (s) => [s.projectId, s.item.id, s.rejectedAt],
   saveDraft: (s) => [{ ...s.draft, photos: s.unsaved.photos }],
   discardDraft: (s) => [s.draft.itemId],
   addExport: (s) => [s.unsaved.report],

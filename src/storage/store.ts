@@ -6,6 +6,7 @@ import type { OpenDatabase, SqlConnection } from '../platform/database/types';
 import type { FileStore } from '../platform/files/types';
 import { ActionQueue } from './action-queue';
 import { addArchive, getArchive, markBackedUp } from './archive';
+import { acceptClaims, listClaims, listProjectClaims, rejectClaims, restoreClaims } from './claims';
 import { deleteAllData } from './delete-all';
 import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
 import { deleteItem, placeItem, restoreItemStatus, saveItem, setItemStatus } from './item-changes';
@@ -105,6 +106,12 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
       writes(developShot)(shotKey, photo).finally(() =>
         queue.discard(filesOfPhoto(photo)).catch(() => {}),
       ),
+
+    listClaims: reads(listClaims),
+    listProjectClaims: reads(listProjectClaims),
+    acceptClaims: writes(acceptClaims),
+    rejectClaims: writes(rejectClaims),
+    restoreClaims: writes(restoreClaims),
 
     getDraft: reads(getDraft),
     latestDraft: reads(latestDraft),

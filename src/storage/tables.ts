@@ -1,4 +1,5 @@
 import type { Generated, Kysely } from 'kysely';
+import type { Claim } from '../domain/claim';
 import type { Logo } from '../domain/company';
 import type { CalendarDay, Instant } from '../domain/dates';
 import type { FileKey } from '../domain/file-key';
@@ -65,6 +66,7 @@ export interface Tables {
       updatedAt: Instant;
     };
   photos: PhotoColumns & { visitId: string; itemId: string; sortOrder: number };
+  claims: Omit<Claim, 'isFixed'> & { sequence: Generated<number>; isFixed: 0 | 1 };
   drafts: PlacementColumns & {
     sequence: Generated<number>;
     itemId: string;

@@ -95,7 +95,7 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
       },
     },
   ];
-  await store.saveItem(
+  const { id: itemId } = await store.saveItem(
     draft(
       { description: '裂缝 <5 mm', trade: 'Tiler', dueDate: '2027-02-01' },
       { placement, photos },
@@ -107,6 +107,10 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
       { photos: [await newPhoto('Another')] },
     ),
   );
+  const claim = { itemId, trade: 'Tiler', isFixed: true, issuedAt: '2027-01-06T09:00:00.000Z' };
+  await store.acceptClaims(projectId, [{ ...claim, note: '' }]);
+  await store.rejectClaims(projectId, itemId);
+  await store.acceptClaims(projectId, [{ ...claim, note: 'Плитка заменена' }]);
   await store.deleteItem((await store.saveItem(draft({}))).id);
   await store.saveDraft(draft({ title: 'Half writ' }, { photos: [await newPhoto('In a draft')] }));
   const report = {
@@ -149,6 +153,7 @@ export async function contentsOf({ store, files }: Kit) {
       counts,
       lastItemNumber,
       ...(await store.snapshot(id)),
+      claims: await store.listProjectClaims(id),
       exports: await store.listExports(id),
     });
   }

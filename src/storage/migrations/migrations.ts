@@ -5,10 +5,11 @@ import { plans } from './1/plans';
 import { projects } from './1/projects';
 import { shapes } from './1/shapes';
 import { capture } from './2/capture';
+import { claims } from './2/claims';
 import { projectKind } from './2/project-kind';
 
 /** The statements that lead to each format version, from 1 on. A released version never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [...files, ...projects, ...plans, ...shapes, ...items, ...letterhead],
-  [...capture, ...projectKind],
+  [...capture, ...projectKind, ...claims],
 ];
