@@ -21,6 +21,7 @@ const config = {
     PlanSetup: `${project}/add-plan`,
     PlanEditor: `${project}/plans/:planId`,
     ItemList: `${project}/items`,
+    ImportList: `${project}/import-list`,
     ItemEditor: { path: `${project}/items/:itemId`, parse: { x: Number, y: Number } },
     PhotoViewer: `${project}/items/:itemId/photos/:photoId`,
     Report: `${project}/report`,
@@ -44,6 +45,7 @@ function stackTo(place: Place): Place[] {
     ItemEditor: planId
       ? { name: 'PlanEditor', params: { projectId, planId } }
       : { name: 'ItemList', params: { projectId } },
+    ImportList: { name: 'ItemList', params: { projectId } },
     PhotoViewer: { name: 'ItemEditor', params: { projectId, itemId } },
     ReportViewer: report,
     ReadyReports: report,

@@ -11,7 +11,7 @@ import type { Routes } from '../screens/routes';
 import { useDialogs } from '../ui/dialogs';
 
 /** Screens that take a file themselves. Only a browser drops photos on an item. */
-const TAKERS = ['PlanSetup', ...(Platform.OS === 'web' ? ['ItemEditor'] : [])];
+const TAKERS = ['PlanSetup', 'ImportList', ...(Platform.OS === 'web' ? ['ItemEditor'] : [])];
 /** Screens on the way to one that takes it. */
 const WAITERS = ['ChooseProject', 'NewProject'];
 

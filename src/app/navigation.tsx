@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+import { ImportListScreen } from '../screens/import-list/import-list-screen';
 import { ItemEditorScreen } from '../screens/item-editor/item-editor-screen';
 import { OpenDrafts, OpenDraftsContext } from '../screens/item-editor/open-drafts';
 import { PhotoViewerScreen } from '../screens/photo-viewer/photo-viewer-screen';
@@ -66,6 +67,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
           <Stack.Screen name="PlanSetup" component={PlanSetupScreen} />
           <Stack.Screen name="PlanEditor" component={PlanEditorScreen} options={PANNING} />
           <Stack.Screen name="ItemList" component={ItemListScreen} />
+          <Stack.Screen name="ImportList" component={ImportListScreen} />
           <Stack.Screen
             name="ItemEditor"
             component={ItemEditorScreen}

@@ -50,7 +50,7 @@ export function showClockTime(time: ClockTime): string {
   return `${showDay(time.slice(0, 10))}, ${time.slice(11, 16)}`;
 }
 
-const MONTHS =
+export const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );

@@ -11,11 +11,14 @@ export const STATUS_LABELS = { open: 'Open', complete: 'Complete' } as const;
 export type Priority = keyof typeof PRIORITY_LABELS;
 export type Status = keyof typeof STATUS_LABELS;
 
+/** In characters. */
+export const ITEM_LIMITS = { title: 120, description: 2000, locationNote: 200, trade: 100 };
+
 export const itemFieldsSchema = z.object({
-  title: limitedText(120).min(1, 'Enter a title.'),
-  description: limitedText(2000),
-  locationNote: limitedText(200),
-  trade: limitedText(100),
+  title: limitedText(ITEM_LIMITS.title).min(1, 'Enter a title.'),
+  description: limitedText(ITEM_LIMITS.description),
+  locationNote: limitedText(ITEM_LIMITS.locationNote),
+  trade: limitedText(ITEM_LIMITS.trade),
   priority: z.enum(['low', 'normal', 'high']),
   dueDate: calendarDaySchema.nullable(),
   status: z.enum(['open', 'complete']),

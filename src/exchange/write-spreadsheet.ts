@@ -9,7 +9,7 @@ export type SpreadsheetFormat = 'xlsx' | 'csv';
  * Text that a spreadsheet would run as a formula, which gets an apostrophe in front. Text that
  * already has such an apostrophe gets another, so that taking one off always restores it.
  */
-const FORMULA = /^'*[=+\-@\t\r]/;
+export const FORMULA = /^'*[=+\-@\t\r]/;
 
 function toCsv({ columns, rows }: ItemTable): Uint8Array {
   const fields = columns.map((column) => column.heading);

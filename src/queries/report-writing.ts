@@ -117,7 +117,7 @@ export async function writeList(
   options: ReportOptions,
   format: SpreadsheetFormat,
 ): Promise<WrittenReport> {
-  const { writeSpreadsheet } = await import('../exchange/write-spreadsheet');
+  const { writeSpreadsheet } = await import('./spreadsheet-engine');
   const snapshot = await store.snapshot(projectId);
   const now = new Date();
   const table = itemTable(snapshot, options, now);

@@ -23,6 +23,7 @@ export type Routes = {
     mode?: 'sketch';
   };
   ItemList: InProject;
+  ImportList: InProject;
   /** `isNew` starts an item, pinned at `x`, `y` if there is a `planId`. `resumed` is set at launch. */
   ItemEditor: InProject & {
     itemId: string;

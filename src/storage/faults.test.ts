@@ -77,6 +77,7 @@ const ACTIONS = {
   changeSketch: (s) => [s.plan.id, { ...GROWN, carry: { itemIds: [s.item.id], dx: 5, dy: 5 } }],
   'saveItem, from a draft': (s) => [s.draft],
   'saveItem, replacing a photo': (s) => [{ ...s.saved, photos: s.unsaved.photos }],
+  addItems: (s) => [s.projectId, [s.saved.fields, { ...s.saved.fields, status: 'complete' }]],
   setItemStatus: (s) => [s.item.id, 'complete'],
   restoreItemStatus: (s) => [s.item.id, COMPLETE],
   placeItem: (s) => [s.item.id, pinAt(s.otherPlan.id)],

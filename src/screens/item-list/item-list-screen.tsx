@@ -6,6 +6,7 @@ import { useProject } from '../../queries/projects';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Absent } from '../absent';
+import { ImportListButton } from '../import-list/import-list-button';
 import type { ScreenProps } from '../routes';
 import { ItemListPane } from './item-list-pane';
 
@@ -21,6 +22,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
       fixed
       title="Item list"
       subtitle={project ? showCounts(project.counts) : ' '}
+      actions={<ImportListButton projectId={projectId} />}
       footer={
         <Button
           label="Add item"

@@ -1,0 +1,132 @@
+import type { CalendarDay } from '../../domain/dates';
+import type {
+  ColumnUse,
+  ListChoices,
+  ListColumn,
+  ListedItem,
+  ListPreview,
+  RemarkKind,
+} from '../../domain/list-import';
+import { orderOf, readDay, type DayReading } from './days';
+import { headingKey, rankOf } from './headings';
+import { itemRowsOf, type ItemRow } from './item-rows';
+import { fitText } from './item-text';
+import { isOwnExport } from './match-columns';
+import type { Row } from './sheet';
+import type { Table } from './table';
+import { isBlank, PRIORITY_WORDS, STATUS_WORDS, WordReader } from './words';
+
+type Reading = Pick<ListPreview, 'items' | 'remarks' | 'statuses' | 'priorities' | 'days'>;
+
+const DAY_USES: ColumnUse[] = ['dueDate', 'completedOn', 'createdOn'];
+
+/** A list has few different dates, so each is read once. */
+function readDays(rows: Row[], columns: ListColumn[]): Map<string, DayReading | null> {
+  const readings = new Map<string, DayReading | null>();
+  for (const { index } of columns.filter(({ use }) => DAY_USES.includes(use))) {
+    for (const { cells } of rows) {
+      const text = cells[index];
+      if (text && !readings.has(text)) readings.set(text, readDay(text));
+    }
+  }
+  return readings;
+}
+
+/** Whatever a field cannot take is kept as a labelled line of the description. */
+export function readItems(table: Table, columns: ListColumn[], choices: ListChoices): Reading {
+  const remarks: Reading['remarks'] = {};
+  function remark(kind: RemarkKind, row: Row): void {
+    const rows = (remarks[kind] ??= []);
+    if (rows.at(-1) !== row) rows.push(row);
+  }
+
+  const rows = itemRowsOf(table, columns, remark);
+  const readings = readDays(rows, columns);
+  const days = orderOf(readings, choices.dayOrder);
+  const statuses = new WordReader(STATUS_WORDS, choices.statuses);
+  const priorities = new WordReader(PRIORITY_WORDS, choices.priorities);
+
+  const byUse: Partial<Record<ColumnUse, ListColumn[]>> = {};
+  for (const column of columns) (byUse[column.use] ??= []).push(column);
+  // The room goes first, because a report takes the start of a location note for it.
+  const closeness = ({ heading }: ListColumn): number =>
+    Math.min(99, rankOf(headingKey(heading), 'locationNote'));
+  byUse.locationNote?.sort((a, b) => closeness(a) - closeness(b));
+
+  const isOwn = isOwnExport(table);
+  const headedWidth = table.headings.findLastIndex(Boolean) + 1;
+
+  function itemOf(row: ItemRow): ListedItem {
+    const lines: string[] = [];
+    const cellOf = ({ index }: ListColumn): string => row.cells[index] ?? '';
+    const plain = (text: string): string => (isOwn ? text : text.replace(/\r\n?/g, '\n'));
+    const oneLine = (text: string): string => (isOwn ? text : text.replace(/\s+/g, ' '));
+    const filled = (use: ColumnUse): ListColumn[] =>
+      byUse[use]?.filter((column) => !isBlank(cellOf(column))) ?? [];
+    const texts = (use: ColumnUse): string[] =>
+      (isOwn ? (byUse[use] ?? []) : filled(use)).map(cellOf).filter(Boolean);
+    const keep = (column: ListColumn): void =>
+      void lines.push(`${column.heading}: ${plain(cellOf(column))}`);
+
+    function word<Value>(use: ColumnUse, reader: WordReader<Value>): Value | undefined {
+      const [column] = filled(use);
+      if (!column) return undefined;
+      const { value, isGuess } = reader.read(cellOf(column));
+      if (isGuess) keep(column);
+      return value;
+    }
+
+    function day(use: ColumnUse): CalendarDay | null {
+      const [column] = filled(use);
+      if (!column) return null;
+      const reading = readings.get(cellOf(column));
+      if (typeof reading === 'string') return reading;
+      const inOrder = reading?.[days?.order ?? 'dmy'];
+      const read = inOrder ?? reading?.dmy ?? reading?.mdy ?? null;
+      if (!inOrder) remark(read ? 'swapped-day' : 'unreadable-day', row);
+      if (!read) keep(column);
+      return read;
+    }
+
+    filled('line').forEach(keep);
+    if (headedWidth > 0 && row.cells.length > headedWidth) remark('spilled', row);
+
+    // "Level: 2" and "Unit: 4" would mean nothing as "2, 4".
+    const places = isOwn
+      ? texts('locationNote')
+      : filled('locationNote').map((column) =>
+          closeness(column) !== 1 &&
+          table.headings[column.index] &&
+          /^[a-z]?\d*[a-z]?$/i.test(cellOf(column))
+            ? `${column.heading.replace(/ (no\.?|number|#)$/i, '')} ${cellOf(column)}`
+            : cellOf(column),
+        );
+    if (row.section && !places.includes(row.section)) places.push(row.section);
+    if (row.sheet) lines.push(`Sheet: ${row.sheet}`);
+
+    const priority = word('priority', priorities) ?? 'normal';
+    const stated = word('status', statuses);
+    const [dueDate, createdOn, closedOn] = [day('dueDate'), day('createdOn'), day('completedOn')];
+    const status = stated ?? (closedOn ? 'complete' : 'open');
+    if (status === 'open' && closedOn) filled('completedOn').forEach(keep);
+    if (status === 'complete' && !closedOn) remark('undated', row);
+
+    const text = {
+      title: oneLine(texts('title').join(' ')),
+      description: plain(texts('description').join('\n\n')),
+      locationNote: oneLine(places.join(', ')),
+      trade: oneLine(texts('trade').join(', ')),
+    };
+    return {
+      ...fitText(text, lines, (kind) => remark(kind, row)),
+      priority,
+      status,
+      dueDate,
+      createdOn,
+      completedOn: status === 'complete' ? closedOn : null,
+    };
+  }
+
+  const items = rows.map(itemOf);
+  return { items, remarks, days, statuses: statuses.words, priorities: priorities.words };
+}

@@ -1,0 +1,102 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { PRIORITY_LABELS, STATUS_LABELS } from '../../domain/item';
+import {
+  COLUMN_USES,
+  withUse,
+  type ListChoices,
+  type ListedItem,
+  type OpenList,
+} from '../../domain/list-import';
+import { countOf } from '../../domain/text';
+import { Button } from '../../ui/button';
+import { useDialogs } from '../../ui/dialogs';
+import type { HeaderProps } from '../../ui/header';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { SectionTape } from '../../ui/tape';
+import { Text } from '../../ui/text';
+import { dayOptions, dayQuestion, FileRows } from './file-rows';
+import { FirstItems } from './first-items';
+import { MatchRow, optionsOf } from './match-row';
+import { Remarks } from './remarks';
+import { WordRows } from './word-rows';
+
+interface Props {
+  header: HeaderProps;
+  list: OpenList;
+  onImport(items: ListedItem[]): Promise<void>;
+}
+
+export function ListReview({ header, list, onImport }: Props): ReactElement {
+  const { choose } = useDialogs();
+  const [choices, setChoices] = useState<ListChoices>({});
+  const preview = useMemo(() => list.preview(choices), [list, choices]);
+  const { items, columns, days, sheets } = preview;
+  const change = (changes: ListChoices): void => setChoices({ ...choices, ...changes });
+
+  async function importItems(): Promise<void> {
+    if (!days || days.order) return onImport(items);
+    const dayOrder = await choose({ title: dayQuestion(days) }, dayOptions(days));
+    if (!dayOrder) return;
+    change({ dayOrder });
+    await onImport(list.preview({ ...choices, dayOrder }).items);
+  }
+
+  if (sheets.mustAsk) {
+    return (
+      <Screen {...header}>
+        <Stack padded>
+          <Text>This workbook has several lists. Which do you want?</Text>
+        </Stack>
+        {sheets.names.map((name, sheet) => (
+          <Row
+            key={sheet}
+            icon="spreadsheet"
+            label={name}
+            detail={countOf(sheets.rowCounts[sheet]!, 'row')}
+            onPress={() => change({ sheet })}
+          />
+        ))}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...header}
+      footer={
+        <Button label="Import" tone="main" disabled={items.length === 0} onPress={importItems} />
+      }
+    >
+      <Remarks preview={preview} choices={choices} onChange={change} />
+      <SectionTape>Columns</SectionTape>
+      {columns.map(({ index, heading, examples, use }) => (
+        <MatchRow
+          key={index}
+          label={heading}
+          detail={examples.join(' · ').replace(/\s+/g, ' ') || 'Empty'}
+          question={`What is “${heading}”?`}
+          options={optionsOf(COLUMN_USES)}
+          value={use}
+          isFaint={use === 'nothing'}
+          onChange={(chosen) => change({ uses: withUse(columns, index, chosen) })}
+        />
+      ))}
+      <WordRows
+        title="Statuses"
+        words={preview.statuses}
+        labels={STATUS_LABELS}
+        onChange={(key, value) => change({ statuses: { ...choices.statuses, [key]: value } })}
+      />
+      <WordRows
+        title="Priorities"
+        words={preview.priorities}
+        labels={PRIORITY_LABELS}
+        onChange={(key, value) => change({ priorities: { ...choices.priorities, [key]: value } })}
+      />
+      <FileRows preview={preview} onChange={change} />
+      <FirstItems items={items} />
+    </Screen>
+  );
+}
