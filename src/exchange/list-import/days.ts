@@ -37,7 +37,8 @@ function withMonthName(parts: string[], at: number): CalendarDay | undefined {
 export function readDay(text: string): DayReading | null {
   if (text.length > LONGEST_DAY) return null;
   const bare = text.normalize('NFKC').toLowerCase().replace(TIME, '').replace(/^'/, '');
-  const serial = /^(\d\d)[, ]?(\d{3})([.,]\d+)?$/.exec(bare);
+  if (/^\d\.\d+e\+?0?4$/.test(bare)) return fromSerial(Math.floor(Number(bare)));
+  const serial = /^(\d\d)[,.' ]?(\d{3})([.,]\d+)?$/.exec(bare);
   if (serial) return fromSerial(Number(serial[1]! + serial[2]!));
 
   const parts = bare

@@ -4,7 +4,7 @@ import { TOP_ROWS } from './sheet';
 
 export type Field = Exclude<ColumnUse, 'line' | 'nothing'>;
 
-const DEFECT = '(defect|issue|snag|deficiency|punch|punch item|punch list item|task|item|work)s?';
+const DEFECT = '(defect|issue|snag|deficiency|punch|punch ?(list )?item|task|item|work)s?';
 const FINISHED =
   '(completed?|completion|closed?|closed out|resolved|fixed|rectified|done|sign(ed)? off)';
 
@@ -14,7 +14,7 @@ const PATTERNS: Record<Field, string[]> = {
     'title',
     `${DEFECT} (title|name|summary)|subject|summary|short description|titel|titre|titulo|titolo`,
     '(defect|issue|snag|deficiency|problem|fault|observation|finding|task)s?|mangel',
-    'punch( list)? item|(defect|snag) (issue|item)|issue defect|items?',
+    'punch ?(list )?item|(defect|snag) (issue|item)|issue defect|items?',
     'name',
   ],
   description: [
@@ -25,7 +25,7 @@ const PATTERNS: Record<Field, string[]> = {
   ],
   locationNote: [
     'room( (name|no|number|area|location))?|(area|location) room|space|raum|piece',
-    'location( (note|notes|details?|name|area|path))?|(area|defect|issue) location|where|ort|lieu|ubicacion|locatie',
+    'location( (note|notes|details?|description|name|area|path))?|(area|defect|issue) location|where|ort|lieu|ubicacion|locatie',
     'area|zone',
     '(unit|apartment|apt|flat|plot|lot|suite)( no| number)?',
     'level|floor|storey',
@@ -33,7 +33,7 @@ const PATTERNS: Record<Field, string[]> = {
   ],
   trade: [
     'trades?|gewerk|corps d etat|oficio',
-    '(responsible|assigned) trade|trade (name|responsible|package|contractor)|(to |work |trade )?package|discipline',
+    '(responsible|assigned) trade|trade (name|category|type|responsible|package|contractor)|(to |work |trade )?package|discipline',
     '(responsible |assigned )?(sub ?)?contractor( name)?|subbie|sub|(responsible|assignee|assigned) company|company responsible',
     'assignees?( name)?|assigned( to)?|responsible( party| person)?|responsibility|action by|ball in court|allocated to',
     'company|vendor|supplier|owner|who',

@@ -10,6 +10,10 @@ export interface ItemRow extends Row {
 const TOTAL = /^(grand |sub-? ?)?totals?( (items|rows|count|defects))?:? *\d*$/i;
 const isFigure = (cell: string): boolean => /^\W{0,2}\d[\d.,\s]*\W?$/.test(cell);
 
+/** A rule, a row of dashes, or hints such as "(dd/mm/yyyy)" under the headings. */
+const isDecoration = (cell: string): boolean =>
+  /^([-–—=_*`~.:| ]+|\(.*\)|\[.*\]|[dmy/.-]{8,10})$/i.test(cell);
+
 function isTotal([first, ...others]: string[]): boolean {
   return TOTAL.test(first!) && others.every(isFigure);
 }
@@ -34,14 +38,15 @@ export function itemRowsOf(
   const textColumns = columns.filter(({ use }) => use === 'title' || use === 'description');
   const isLone = (row: Row): boolean =>
     filledCells(row).length === 1 && !textColumns.some(({ index }) => row.cells[index]);
-  const isSection = (row: Row): boolean => isLone(row) && !isFigure(row.cells.at(-1)!);
+  const isSection = (row: Row): boolean => isLone(row) && ![isFigure, isDecoration].some((is) => is(row.cells.at(-1)!));
   // Where a list does not open with a section, a lone cell further down is a stray note.
   const hasSections = table.rows.length > 1 && isSection(table.rows[0]!);
   let section: Row | undefined;
 
   for (const row of table.above) remark('above-headings', row);
   return table.rows.flatMap((row, index) => {
-    if (isTotal(filledCells(row)) || repeatsHeadings(row, table.headings)) {
+    const cells = filledCells(row);
+    if (isTotal(cells) || cells.every(isDecoration) || repeatsHeadings(row, table.headings)) {
       remark('no-item', row);
     } else if (hasSections && isSection(row) && index < table.rows.length - 1) {
       section = row;

@@ -2,7 +2,7 @@ import type { ColumnUse, ListColumn } from '../../domain/list-import';
 import { readDay } from './days';
 import { headingKey, rankOf, type Field } from './headings';
 import { labelOf, type Table } from './table';
-import { isBlank, meaningOf, PRIORITY_WORDS, STATUS_WORDS } from './words';
+import { isBlank, meaningOf, PRIORITY_WORDS, STATUS_WORDS, type Vocabulary } from './words';
 
 const SAMPLE_CELLS = 200;
 const EXAMPLES = 3;
@@ -66,68 +66,60 @@ function columnsOf(table: Table): Column[] {
   });
 }
 
-/** For fields that no heading names, goes by what the columns hold. */
-function matchByContent(columns: Column[], table: Table): void {
-  const used = (...uses: ColumnUse[]): Column[] => columns.filter(({ use }) => uses.includes(use));
-  const isMostly = (column: Column, test: (cell: string) => boolean): boolean =>
-    shareOf(column, (cell) => cell.length > 3 && cell.length < 25 && !isFlag(cell) && test(cell)) >=
-    0.8;
+const usedFor = (columns: Column[], ...uses: ColumnUse[]): Column[] =>
+  columns.filter(({ use }) => uses.includes(use));
 
-  const status = used('line').find((column) =>
-    isMostly(column, (cell) => !meaningOf(cell, STATUS_WORDS).isGuess),
-  );
-  const priority = used('line').find(
-    (column) =>
-      shareOf(
-        column,
-        (cell) => /^\w{3,8}$/.test(cell) && !meaningOf(cell, PRIORITY_WORDS).isGuess,
-      ) >= 0.8,
-  );
-  if (table.score < 2 && columns.length > 1) {
-    if (status && used('status').length === 0) status.use = 'status';
-    if (priority && used('priority').length === 0) priority.use = 'priority';
-  }
+/** Under headings that mean nothing to us, a column of "Open" and "Closed" is still the status. */
+function matchWords(columns: Column[], use: ColumnUse, vocabulary: Vocabulary<string>): void {
+  const isKnown = (cell: string): boolean =>
+    /^\w+( \w+)?$/.test(cell) && cell.length > 2 && !meaningOf(cell, vocabulary).isGuess;
+  const column = usedFor(columns, 'line').find((column) => shareOf(column, isKnown) >= 0.8);
+  if (column && usedFor(columns, use).length === 0) column.use = use;
+}
 
-  const enough = Math.min(table.rows.length, SAMPLE_CELLS) / 2;
-  const named = used('title', 'description');
-  if (
-    named.some(
-      ({ key, sample, use }) =>
-        sample.length >= enough || (sample.length > 0 && rankOf(key, use as Field) === 0),
-    )
-  )
-    return;
-  const wordiness = ({ sample }: Column): number => sample.filter(isProse).join('').length;
-  const [wordiest] = used('line').sort((a, b) => wordiness(b) - wordiness(a));
-  if (wordiest && named.every((column) => wordiness(column) < wordiness(wordiest))) {
-    wordiest.use =
-      used('description').length > 0 && used('title').length === 0 ? 'title' : 'description';
-  }
+/** If no heading names the defect, or only a sparse "Notes" does, it is the column with the most prose. */
+function matchProse(columns: Column[], rowCount: number): void {
+  const named = usedFor(columns, 'title', 'description');
+  const isEnough = ({ key, sample }: Column): boolean =>
+    sample.length >=
+    (Math.min(rankOf(key, 'title'), rankOf(key, 'description')) < 2
+      ? 1
+      : Math.min(rowCount, SAMPLE_CELLS) / 2);
+  if (named.some(isEnough)) return;
+
+  const prose = ({ sample }: Column): number => sample.filter(isProse).join('').length;
+  const [wordiest] = usedFor(columns, 'line').sort((a, b) => prose(b) - prose(a));
+  if (!wordiest || prose(wordiest) <= Math.max(0, ...named.map(prose))) return;
+  wordiest.use = named.length === 1 && named[0]!.use === 'description' ? 'title' : 'description';
+}
+
+/** Empty columns, another tool's own flags, and the unnamed row counter that scripts write. */
+function isNoise({ key, sample }: Column): boolean {
+  const first = Number(sample[0]);
+  const isCounter = !key && first < 2 && sample.every((cell, at) => Number(cell) === first + at);
+  return isCounter || sample.every(isFlag);
 }
 
 export function matchColumns(table: Table): ListColumn[] {
   const columns = columnsOf(table);
+  for (const column of columns) {
+    if (rankOf(column.key, 'locationNote') < Infinity) column.use = 'locationNote';
+  }
   for (const field of MATCHING_ORDER) {
     const rank = ({ key }: Column): number => rankOf(key, field);
-    const [best] = columns
-      .filter((column) => column.use === 'line' && rank(column) < Infinity && suits(column, field))
+    const [best] = usedFor(columns, 'line')
+      .filter((column) => rank(column) < Infinity && suits(column, field))
       .sort((a, b) => Number(!a.sample.length) - Number(!b.sample.length) || rank(a) - rank(b));
     if (best) best.use = field;
   }
-  for (const column of columns) {
-    const isPlace = rankOf(column.key, 'locationNote') < Infinity;
-    if (column.use === 'line' && isPlace) column.use = 'locationNote';
+  if (table.score < 2 && columns.length > 1) {
+    matchWords(columns, 'status', STATUS_WORDS);
+    matchWords(columns, 'priority', PRIORITY_WORDS);
   }
-
   const isOwn = isOwnExport(table);
-  if (!isOwn) matchByContent(columns, table);
-  return columns.map((column) => {
-    const { key, sample, ...matched } = column;
-    const isRowCount =
-      !table.headings[column.index] &&
-      sample.length > 1 &&
-      sample.every((cell, at) => Number(cell) - Number(sample[0]) === at && Number(sample[0]) < 2);
-    const isNoise = sample.every(isFlag) || isRowCount || (isOwn && OWN_EXTRAS.includes(key));
-    return matched.use === 'line' && isNoise ? { ...matched, use: 'nothing' } : matched;
-  });
+  if (!isOwn) matchProse(columns, table.rows.length);
+  for (const column of usedFor(columns, 'line')) {
+    if (isNoise(column) || (isOwn && OWN_EXTRAS.includes(column.key))) column.use = 'nothing';
+  }
+  return columns.map(({ key, sample, ...column }) => column);
 }

@@ -64,14 +64,14 @@ async function readFile(file: ByteSource): Promise<(encoding?: string) => Conten
   return (encoding) => (encoding ? read(encoding) : first);
 }
 
+/** A list comes before a table of some other kind, and a longer one before a shorter. */
 function bestOf(tables: Table[]): number {
-  const merits = tables.map(
-    (table) =>
-      Number(looksLikeList(table)) * 1e9 +
-      Math.min(table.score, 2) * 1e6 * Math.sign(table.rows.length) +
-      table.rows.length,
+  const standing = (table: Table): number =>
+    Number(looksLikeList(table)) + Number(table.score > 1 && table.rows.length > 0);
+  const [best] = [...tables].sort(
+    (a, b) => standing(b) - standing(a) || b.rows.length - a.rows.length,
   );
-  return merits.indexOf(Math.max(...merits));
+  return tables.indexOf(best!);
 }
 
 const likenessOf = ({ title, description, locationNote }: ItemFields): string =>

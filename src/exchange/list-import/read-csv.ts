@@ -8,8 +8,11 @@ import { MAX_ROWS, notAList, rowOf, TOP_ROWS, tooManyRows, type Row, type Sheet 
 const SEPARATORS = ['\t', ',', ';', '|'];
 const SAMPLE_CHARACTERS = 100_000;
 
-/** Binary data, or a PDF, web page or JSON under a spreadsheet's name. */
-const OTHER_FORMAT = /\0|^\s*(%PDF-|<[?!]|<(html|table|meta)\b|\{\\rtf|\[?\s*\{\s*")/i;
+/** A PDF, web page or JSON can come under a spreadsheet's name. */
+const OTHER_FORMAT = /^\s*(%PDF-|<[?!]|<(html|table|meta)\b|\{\\rtf|\[?\s*\{\s*")/i;
+const BINARY = /([\0-\x08\x0e-\x1f][^]*){2}/;
+/** Padding, and the mark with which DOS programs end a file. */
+const DEBRIS = /\0+|\x1a(?=\s*$)/g;
 
 /**
  * Mends what hands do and Papa Parse would misread: mixed line ends, a space before an opening
@@ -51,13 +54,12 @@ function separatorOf(text: string): string {
 }
 
 export function readCsv(text: string): Sheet {
-  if (OTHER_FORMAT.test(text)) throw notAList();
+  if (OTHER_FORMAT.test(text) || BINARY.test(text.slice(0, 80))) throw notAList();
   const delimiter = separatorOf(text);
   const rows: Row[] = [];
   let number = 0;
 
-  // DOS programs end a file with this character.
-  Papa.parse<string[]>(mend(text.replace(/\x1a\s*$/, ''), delimiter), {
+  Papa.parse<string[]>(mend(text.replace(DEBRIS, ''), delimiter), {
     delimiter,
     newline: '\n',
     step({ data, errors }) {

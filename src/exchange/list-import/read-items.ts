@@ -8,10 +8,9 @@ import type {
   RemarkKind,
 } from '../../domain/list-import';
 import { orderOf, readDay, type DayReading } from './days';
-import { headingKey, rankOf } from './headings';
 import { itemRowsOf, type ItemRow } from './item-rows';
 import { fitText } from './item-text';
-import { isOwnExport } from './match-columns';
+import { textReader, tidy } from './row-text';
 import type { Row } from './sheet';
 import type { Table } from './table';
 import { isBlank, PRIORITY_WORDS, STATUS_WORDS, WordReader } from './words';
@@ -48,25 +47,16 @@ export function readItems(table: Table, columns: ListColumn[], choices: ListChoi
 
   const byUse: Partial<Record<ColumnUse, ListColumn[]>> = {};
   for (const column of columns) (byUse[column.use] ??= []).push(column);
-  // The room goes first, because a report takes the start of a location note for it.
-  const closeness = ({ heading }: ListColumn): number =>
-    Math.min(99, rankOf(headingKey(heading), 'locationNote'));
-  byUse.locationNote?.sort((a, b) => closeness(a) - closeness(b));
-
-  const isOwn = isOwnExport(table);
+  const textOf = textReader(table, columns);
   const headedWidth = table.headings.findLastIndex(Boolean) + 1;
 
   function itemOf(row: ItemRow): ListedItem {
     const lines: string[] = [];
     const cellOf = ({ index }: ListColumn): string => row.cells[index] ?? '';
-    const plain = (text: string): string => (isOwn ? text : text.replace(/\r\n?/g, '\n'));
-    const oneLine = (text: string): string => (isOwn ? text : text.replace(/\s+/g, ' '));
     const filled = (use: ColumnUse): ListColumn[] =>
       byUse[use]?.filter((column) => !isBlank(cellOf(column))) ?? [];
-    const texts = (use: ColumnUse): string[] =>
-      (isOwn ? (byUse[use] ?? []) : filled(use)).map(cellOf).filter(Boolean);
     const keep = (column: ListColumn): void =>
-      void lines.push(`${column.heading}: ${plain(cellOf(column))}`);
+      void lines.push(`${column.heading}: ${tidy(cellOf(column))}`);
 
     function word<Value>(use: ColumnUse, reader: WordReader<Value>): Value | undefined {
       const [column] = filled(use);
@@ -91,17 +81,6 @@ export function readItems(table: Table, columns: ListColumn[], choices: ListChoi
     filled('line').forEach(keep);
     if (headedWidth > 0 && row.cells.length > headedWidth) remark('spilled', row);
 
-    // "Level: 2" and "Unit: 4" would mean nothing as "2, 4".
-    const places = isOwn
-      ? texts('locationNote')
-      : filled('locationNote').map((column) =>
-          closeness(column) !== 1 &&
-          table.headings[column.index] &&
-          /^[a-z]?\d*[a-z]?$/i.test(cellOf(column))
-            ? `${column.heading.replace(/ (no\.?|number|#)$/i, '')} ${cellOf(column)}`
-            : cellOf(column),
-        );
-    if (row.section && !places.includes(row.section)) places.push(row.section);
     if (row.sheet) lines.push(`Sheet: ${row.sheet}`);
 
     const priority = word('priority', priorities) ?? 'normal';
@@ -111,14 +90,8 @@ export function readItems(table: Table, columns: ListColumn[], choices: ListChoi
     if (status === 'open' && closedOn) filled('completedOn').forEach(keep);
     if (status === 'complete' && !closedOn) remark('undated', row);
 
-    const text = {
-      title: oneLine(texts('title').join(' ')),
-      description: plain(texts('description').join('\n\n')),
-      locationNote: oneLine(places.join(', ')),
-      trade: oneLine(texts('trade').join(', ')),
-    };
     return {
-      ...fitText(text, lines, (kind) => remark(kind, row)),
+      ...fitText(textOf(row), lines, (kind) => remark(kind, row)),
       priority,
       status,
       dueDate,

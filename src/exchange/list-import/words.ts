@@ -2,7 +2,7 @@ import type { Priority, Status } from '../../domain/item';
 import type { ListWord } from '../../domain/list-import';
 import { searchable } from '../../domain/text';
 
-interface Vocabulary<Value> {
+export interface Vocabulary<Value> {
   /** Tried in order. */
   meanings: { pattern: RegExp; value: Value; isGuess?: true }[];
   otherwise: Value;

@@ -37,7 +37,7 @@ const REMARKS: Record<RemarkKind, { what: string; then: string; warning?: true }
     then: 'Each is called “Untitled”.',
     warning: true,
   },
-  'no-item': { what: 'left out', then: 'Each is a total, repeated headings or a lone cell.' },
+  'no-item': { what: 'left out', then: 'Totals, repeated headings and lone cells are not items.' },
   'above-headings': { what: 'above the headings left out', then: '' },
   section: { what: 'read as section names', then: 'Each joins the location of the rows below it.' },
   shortened: {

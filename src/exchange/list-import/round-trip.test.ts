@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+import { itemsOf } from '../../../test/support/lists';
+import { anItem, aPlan, aSnapshot, REPORT_OPTIONS } from '../../../test/support/report-fixtures';
+import { PROJECT, testStore } from '../../../test/support/test-store';
+import { calendarDayOf } from '../../domain/dates';
+import { ITEM_LIMITS, itemFieldsSchema } from '../../domain/item';
+import { itemTable } from '../item-table';
+import { writeSpreadsheet } from '../write-spreadsheet';
+
+const AWKWARD = [
+  ...'=+-@\'",;|\t\n\r <&#\u00a0\u0001',
+  ...['\r\n', '_x0041_', '#N/A', 'n/a', 'TRUE', '007', '3/4/20', '44095', '="1"', 'Title', 'Total'],
+];
+const text = (limit: number) =>
+  fc
+    .oneof(
+      {
+        weight: 9,
+        arbitrary: fc.string({
+          maxLength: 6,
+          unit: fc.oneof(
+            fc.constantFrom(...AWKWARD),
+            fc.string({ unit: 'grapheme', maxLength: 1 }),
+          ),
+        }),
+      },
+      { weight: 1, arbitrary: fc.constantFrom('=', 'é', '👨‍🔬').map((unit) => unit.repeat(limit)) },
+    )
+    .map((typed) => typed.replaceAll('\0', '').trim());
+const moment = fc.date({
+  min: new Date('1990-01-01'),
+  max: new Date('2090-01-01'),
+  noInvalidDate: true,
+});
+const item = fc
+  .record({
+    ...Object.fromEntries(
+      Object.entries(ITEM_LIMITS).map(([field, limit]) => [field, text(limit)]),
+    ),
+    priority: fc.constantFrom('low', 'normal', 'high'),
+    dueDate: fc.option(moment.map(calendarDayOf)),
+    createdAt: moment.map((date) => date.toISOString()),
+    completedAt: fc.option(
+      moment.map((date) => date.toISOString()),
+      { freq: 2 },
+    ),
+    placement: fc.option(fc.constant({ planId: 'plan', at: { x: 0.5, y: 0.5 } })),
+  })
+  .map((fields) => ({ ...fields, status: fields.completedAt ? 'complete' : 'open' }))
+  .filter(({ title }) => title !== '');
+
+const essence = (item) => ({
+  ...itemFieldsSchema.parse(item),
+  days: [item.createdAt, item.completedAt].map((at) => at && calendarDayOf(new Date(at))),
+});
+
+test.each(['csv', 'xlsx'])('our own %s export comes back equal', async (format) => {
+  const { store } = await testStore();
+  await fc.assert(
+    fc.asyncProperty(fc.array(item, { minLength: 1, maxLength: 6 }), async (fields) => {
+      const items = fields.map((item, index) => anItem(index + 1, item));
+      const table = itemTable(aSnapshot(items, [aPlan()]), REPORT_OPTIONS, new Date());
+      const projectId = await store.createProject(PROJECT);
+
+      await store.addItems(projectId, await itemsOf(await writeSpreadsheet(table, format)));
+
+      expect((await store.snapshot(projectId)).items.map(essence)).toEqual(items.map(essence));
+    }),
+    { seed: 7, numRuns: 40 },
+  );
+});
