@@ -36,6 +36,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await check('Set, page 1');
     await app.tap('Item list');
     await check('Item list');
+    const list = 'Snags\nTitle,Status,Due\nGap,Void,2/9/2020';
+    await app.pick('Import a list', { name: 'Snags.csv', buffer: Buffer.from(list) });
+    await check('1 item to add');
+    await app.backTo('Item list');
     await app.backTo('Set, page 1');
     await app.tap('Back');
     await check('Unit 1');

@@ -38,7 +38,8 @@ export function itemRowsOf(
   const textColumns = columns.filter(({ use }) => use === 'title' || use === 'description');
   const isLone = (row: Row): boolean =>
     filledCells(row).length === 1 && !textColumns.some(({ index }) => row.cells[index]);
-  const isSection = (row: Row): boolean => isLone(row) && ![isFigure, isDecoration].some((is) => is(row.cells.at(-1)!));
+  const isSection = (row: Row): boolean =>
+    isLone(row) && ![isFigure, isDecoration].some((is) => is(row.cells.at(-1)!));
   // Where a list does not open with a section, a lone cell further down is a stray note.
   const hasSections = table.rows.length > 1 && isSection(table.rows[0]!);
   let section: Row | undefined;
