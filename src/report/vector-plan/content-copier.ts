@@ -1,4 +1,4 @@
-import { PdfDict, PdfStream } from '@libpdf/core';
+import { PdfDict, PdfStream, type PdfObject } from '@libpdf/core';
 import type { Breathe } from '../breathe';
 import { joined, without } from './bytes';
 import { ContentReader, type Operand } from './content-reader';
@@ -7,7 +7,8 @@ import { OPERATORS, TAG_OPERATORS } from './drawing-keys';
 import { measureOf, type Measure } from './font-widths';
 import { EVERYWHERE, IDENTITY, type Bounds, type Matrix } from './geometry';
 import { escapeName, ObjectCopier } from './object-copier';
-import { Sight } from './sight';
+import { applySettings, isPlainSpace } from './settings';
+import { Sight, toolOf } from './sight';
 import type { Source } from './source';
 import { Unsafe } from './unsafe';
 
@@ -41,6 +42,7 @@ interface Scope {
 export class ContentCopier {
   readonly objects: ObjectCopier;
   private readonly measures = new Map<PdfDict, Measure>();
+  private readonly hatches = new Set<PdfObject | undefined>();
   private bytesRead = 0;
   private depth = 0;
 
@@ -91,6 +93,7 @@ export class ContentCopier {
         } else if (operator === 'Do' || operator === 'Tf') {
           throw new Unsafe('a missing resource');
         }
+        this.chooseBrush(scope, operator, name);
       } else if (TAG_OPERATORS.has(operator)) {
         tags.push([reader.start, reader.end]);
         if (operands[0] === 'OC') {
@@ -112,7 +115,8 @@ export class ContentCopier {
 
     if (resource instanceof PdfDict) {
       if (table === 'Font') await this.font(resource, scope);
-      if (table === 'ExtGState') await this.graphicsState(resource, scope);
+      const mask = table === 'ExtGState' && applySettings(source, resource, scope.sight);
+      if (mask) await this.offPage(mask, scope);
       if (resource.has('OC')) source.requireShown(source.dictionary(resource, 'OC'));
       if (table === 'Pattern' && resource instanceof PdfStream) await this.offPage(resource, scope);
       if (table === 'XObject' && resource instanceof PdfStream) {
@@ -127,7 +131,8 @@ export class ContentCopier {
     const { source, objects } = this;
     const matrix = form.has('Matrix') ? source.numbers(source.get(form, 'Matrix')) : IDENTITY;
     const box = source.numbers(source.get(form, 'BBox'));
-    await sight.inForm(matrix as Matrix, box as unknown as Bounds, async () => {
+    const place = { matrix: matrix as Matrix, box: box as unknown as Bounds };
+    await sight.inForm({ ...place, isGroup: form.has('Group') }, async () => {
       const copy = await this.content([form], source.dictionary(form, 'Resources') ?? outer, sight);
       const { Filter: _filter, DecodeParms: _parameters, ...own } = objects.dictionary(form);
       if (!objects.copies.has(form)) {
@@ -138,15 +143,21 @@ export class ContentCopier {
 
   /** A pattern's cell or a mask, which has no one place on the page. */
   private async offPage(form: PdfStream, { resources }: Scope): Promise<void> {
-    if (!this.objects.copies.has(form)) await this.form(form, resources, new Sight(EVERYWHERE));
+    if (this.objects.copies.has(form)) return;
+    const sight = new Sight(EVERYWHERE);
+    await this.form(form, resources, sight);
+    if (sight.coats.hasText) throw new Unsafe('text in a pattern or a mask');
+    if (sight.coats.isEmpty) this.hatches.add(form);
   }
 
-  private async graphicsState(settings: PdfDict, scope: Scope): Promise<void> {
+  private chooseBrush({ resources, sight }: Scope, operator: string, name: string): void {
     const { source } = this;
-    if (settings.has('Font')) throw new Unsafe('text that cannot be measured');
-    scope.sight.state.opacity = source.number(settings, 'ca') ?? scope.sight.state.opacity;
-    const mask = source.get(source.dictionary(settings, 'SMask'), 'G');
-    if (mask instanceof PdfStream) await this.offPage(mask, scope);
+    if (/^cs$/i.test(operator)) {
+      sight.setBrush(toolOf(operator), { isPlain: isPlainSpace(source, resources, name) });
+    } else if (/^scn$/i.test(operator)) {
+      const pattern = source.get(source.dictionary(resources, 'Pattern'), name);
+      sight.setBrush(toolOf(operator), { isHatch: this.hatches.has(pattern) });
+    }
   }
 
   private async font(font: PdfDict, scope: Scope): Promise<void> {

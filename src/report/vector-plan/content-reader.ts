@@ -23,7 +23,7 @@ export class ContentReader {
 
   constructor(private readonly bytes: Uint8Array) {}
 
-  /** Moves to the next operation. An inline image is one `ID`, with its dictionary as operands. */
+  /** Moves to the next operation. An inline image is one `ID`, with its dictionary and data. */
   next(): boolean {
     const { bytes } = this;
     const open: Operand[][] = [];
@@ -57,6 +57,7 @@ export class ContentReader {
         else {
           this.operator = word;
           this.end = word === 'ID' ? this.endOfImage(at) : at;
+          if (word === 'ID') list.push(bytes.subarray(at + 1, this.end - 2));
           return true;
         }
       } else {

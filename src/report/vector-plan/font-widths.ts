@@ -2,8 +2,8 @@ import { PdfArray, PdfDict, PdfNumber } from '@libpdf/core';
 import type { Source } from './source';
 import { Unsafe } from './unsafe';
 
-/** How far a string moves the pen, as a multiple of the font size, and how many glyphs it has. */
-export type Measure = (text: Uint8Array) => { width: number; glyphs: number; spaces: number };
+/** A string's glyphs, with how far each moves the pen as a multiple of the font size. */
+export type Measure = (text: Uint8Array) => { width: number; isSpace: boolean }[];
 
 /** The standard fonts list no widths. This is Courier's, and wider than the others' average. */
 const UNLISTED_WIDTH = 600;
@@ -17,15 +17,11 @@ function simple(source: Source, font: PdfDict): Measure {
   const widths = source.numbers(source.get(font, 'Widths'));
   const first = source.number(font, 'FirstChar') ?? 0;
   const [unit = 0.001] = source.numbers(source.get(font, 'FontMatrix'));
-  return (text) => {
-    let width = 0;
-    let spaces = 0;
-    for (const code of text) {
-      width += widths[code - first] ?? UNLISTED_WIDTH;
-      if (code === SPACE) spaces++;
-    }
-    return { width: width * unit, glyphs: text.length, spaces };
-  };
+  return (text) =>
+    Array.from(text, (code) => ({
+      width: (widths[code - first] ?? UNLISTED_WIDTH) * unit,
+      isSpace: code === SPACE,
+    }));
 }
 
 function composite(source: Source, font: PdfDict): Measure {
@@ -53,11 +49,9 @@ function composite(source: Source, font: PdfDict): Measure {
   }
   const usual = source.number(glyphs, 'DW') ?? 1000;
 
-  return (text) => {
-    let width = 0;
-    for (let at = 0; at + 1 < text.length; at += 2) {
-      width += widths.get(text[at]! * 256 + text[at + 1]!) ?? usual;
-    }
-    return { width: width / 1000, glyphs: text.length / 2, spaces: 0 };
-  };
+  return (text) =>
+    Array.from({ length: text.length >> 1 }, (_, at) => ({
+      width: (widths.get(text[2 * at]! * 256 + text[2 * at + 1]!) ?? usual) / 1000,
+      isSpace: false,
+    }));
 }

@@ -18,6 +18,15 @@ export function multiply(first: Matrix, second: Matrix): Matrix {
   ];
 }
 
+export function inverse([a, b, c, d, e, f]: Matrix): Matrix {
+  const area = a * d - b * c;
+  return [d / area, -b / area, -c / area, a / area, (c * f - d * e) / area, (b * e - a * f) / area];
+}
+
+/** How much it enlarges, on average. */
+export const scaleOf = (matrix: Matrix): number =>
+  Math.sqrt(Math.abs(matrix[0] * matrix[3] - matrix[1] * matrix[2]));
+
 /** The upright box around `box` once it is transformed. */
 export function transformed(box: Bounds, matrix: Matrix): Bounds {
   const { min, max } = Math;

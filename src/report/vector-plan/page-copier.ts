@@ -43,11 +43,13 @@ export class PageCopier {
     }
     const resources = source.inherited(page, 'Resources');
     const copier = new ContentCopier(source, this.breathe);
+    const sight = new Sight(box);
     const { dictionary, stream } = await copier.content(
       streams,
       resources instanceof PdfDict ? resources : undefined,
-      new Sight(box),
+      sight,
     );
+    await sight.coats.requireAllSeen(this.breathe);
 
     const form = {
       Type: 'XObject',

@@ -1,207 +1,188 @@
+import { Coats, type Letter } from './coats';
 import type { Operand } from './content-reader';
-import type { Measure } from './font-widths';
 import {
   holds,
   IDENTITY,
   multiply,
   overlap,
+  scaleOf,
   transformed,
   type Bounds,
   type Matrix,
 } from './geometry';
+import { BLACK, colourOf, colourOfInline, UNKNOWN, type Colour, type Ink } from './ink';
+import { Outline, type Area } from './outline';
+import { START_TEXT, TEXT_OPERATORS, TextPen, type TextState } from './text-pen';
 import { Unsafe } from './unsafe';
 
 /** Points by which a drawing may overshoot its page or its clip, as borders and tiles do. */
 const SLACK = 4;
-/** Text modes that paint nothing. */
-const UNPAINTED = [3, 7];
-/** A fill narrower than this, in points, is a line and hides nothing. */
-const MIN_COVER = 3;
-/** Points of a line of text that a neighbouring fill may clip without hiding a word. */
-const MAX_NICK = 8;
+/** A stroke narrower than this, in points, hides nothing. */
+const MIN_COVER = 1;
+const UNIT_SQUARE = Outline.ofBox([0, 0, 1, 1]);
 
-const lengthOf = (box: Bounds): number => Math.hypot(box[2] - box[0], box[3] - box[1]);
+export type Tool = 'fill' | 'stroke';
 
-interface State {
-  matrix: Matrix;
-  clip: Bounds;
+/** Which tools each text mode uses. The others paint nothing, or clip to the letters. */
+const TEXT_MODES: Tool[][] = [['fill'], ['stroke'], ['fill', 'stroke']];
+const PATH_OPERATORS = new Set('m l c v y h re'.split(' '));
+const PAINT_OPERATORS = new Set('S s n f F f* B B* b b*'.split(' '));
+const COLOUR_OPERATOR = /^(g|rg|k|cs|scn?)$/i;
+
+interface Brush {
+  colour: Colour;
   opacity: number;
-  isPatterned: boolean;
-  measure: Measure | undefined;
-  fontSize: number;
-  /** The operands of Tc, Tw, Tz, TL, Tr and Ts. */
-  text: Record<string, number>;
+  /** Whether the numbers of its colour space are grey, RGB or CMYK. */
+  isPlain: boolean;
+  /** A pattern of thin lines, through which the page shows. */
+  isHatch: boolean;
 }
+
+interface State extends TextState, Record<Tool, Brush> {
+  clip: Bounds;
+  clips: readonly Area[];
+  lineWidth: number;
+  blend: string;
+  /** By a soft mask or a transfer function, whose effect is not worked out. */
+  isAltered: { mask?: boolean; transfer?: boolean };
+  /** Of the groups that this is inside. */
+  groupOpacity: number;
+}
+
+export const toolOf = (operator: string): Tool => (operator < 'a' ? 'stroke' : 'fill');
 
 /** Follows where a page paints, and stops at anything that a viewer would not show. */
 export class Sight {
   state: State;
+  readonly coats: Coats;
   private readonly saved: State[] = [];
-  private readonly texts: Bounds[] = [];
-  private pen = IDENTITY;
-  private lineStart = IDENTITY;
-  private path: [number, number, number, number] | undefined;
-  private pathSteps = 0;
-  private isBox = false;
-  private isClipping = false;
+  private readonly pen = new TextPen();
+  private outline: Outline | undefined;
+  private clipRule: string | undefined;
 
   constructor(private readonly page: Bounds) {
+    const brush = { colour: BLACK, opacity: 1, isPlain: true, isHatch: false };
+    this.coats = new Coats(page);
     this.state = {
       matrix: IDENTITY,
       clip: page,
-      opacity: 1,
-      isPatterned: false,
+      clips: [],
+      fill: brush,
+      stroke: brush,
+      lineWidth: 1,
+      blend: 'Normal',
+      isAltered: {},
+      groupOpacity: 1,
       measure: undefined,
-      fontSize: 0,
-      text: { Tc: 0, Tw: 0, Tz: 100, TL: 0, Tr: 0, Ts: 0 },
+      text: START_TEXT,
     };
   }
 
   /** Runs `paint` inside a form, whose changes of state end with it. */
-  async inForm(matrix: Matrix, box: Bounds, paint: () => Promise<void>): Promise<void> {
+  async inForm(
+    { matrix, box, isGroup }: { matrix: Matrix; box: Bounds; isGroup: boolean },
+    paint: () => Promise<void>,
+  ): Promise<void> {
     const outer = this.state;
     const outerSaved = this.saved.splice(0);
-    const inner = multiply(matrix, outer.matrix);
-    this.state = { ...outer, matrix: inner, clip: overlap(outer.clip, transformed(box, inner)) };
+    this.state = { ...outer, matrix: multiply(matrix, outer.matrix) };
+    this.clipTo(Outline.ofBox(box).filled(this.state.matrix));
+    if (isGroup) {
+      this.state.groupOpacity = outer.blend === 'Normal' ? this.inkOf('fill').opacity : NaN;
+      this.setBrush('fill', { opacity: 1 });
+      this.setBrush('stroke', { opacity: 1 });
+    }
     await paint();
     this.state = outer;
     this.saved.splice(0, Infinity, ...outerSaved);
   }
 
-  image(): void {
-    const box = transformed([0, 0, 1, 1], this.state.matrix);
-    if (!holds(this.state.clip, box, SLACK)) throw new Unsafe('a cropped image');
+  image(colour = UNKNOWN): void {
+    const area = UNIT_SQUARE.filled(this.state.matrix);
+    if (!holds(this.state.clip, area.box, SLACK)) throw new Unsafe('a cropped image');
+    this.coat({ ...this.inkOf('fill'), colour }, [area], colour === UNKNOWN);
   }
 
-  /** Ignores operators that have no bearing on where things are. */
+  setBrush(tool: Tool, changes: Partial<Brush>): void {
+    this.state[tool] = { ...this.state[tool], ...changes };
+  }
+
+  /** Ignores operators that have no bearing on what shows. */
   follow(operator: string, operands: Operand[]): void {
     const { state } = this;
     const numbers = operands as number[];
-    switch (operator) {
-      case 'l':
-      case 'm':
-      case 'c':
-      case 'v':
-      case 'y':
-        return this.extendPath(numbers[numbers.length - 2]!, numbers[numbers.length - 1]!);
-      case 're':
-        this.isBox = this.pathSteps === 0;
-        this.extendPath(numbers[0]!, numbers[1]!);
-        return this.extendPath(numbers[0]! + numbers[2]!, numbers[1]! + numbers[3]!);
-      case 'S':
-      case 's':
-      case 'n':
-        return this.endPath(operator !== 'n', false);
-      case 'f':
-      case 'F':
-      case 'f*':
-      case 'B':
-      case 'B*':
-      case 'b':
-      case 'b*':
-        return this.endPath(true, true);
-      case 'q':
-        return void this.saved.push({ ...state });
-      case 'Q':
-        return void (this.state = this.saved.pop() ?? state);
-      case 'cm':
-        return void (state.matrix = multiply(operands as unknown as Matrix, state.matrix));
-      case 'W':
-      case 'W*':
-        return void (this.isClipping = true);
-      case 'ID':
-        return this.image();
-      case 'g':
-      case 'rg':
-      case 'k':
-      case 'sc':
-      case 'scn':
-        return void (state.isPatterned = typeof operands[operands.length - 1] === 'string');
-      default:
-        return this.followText(operator, operands);
+    if (PATH_OPERATORS.has(operator)) (this.outline ??= new Outline()).follow(operator, numbers);
+    else if (PAINT_OPERATORS.has(operator)) this.endPath(operator);
+    else if (operator === 'q') this.saved.push({ ...state });
+    else if (operator === 'Q') this.state = this.saved.pop() ?? state;
+    else if (operator === 'cm') state.matrix = multiply(numbers as never, state.matrix);
+    else if (operator === 'w') state.lineWidth = numbers[0]!;
+    else if (operator === 'W' || operator === 'W*') this.clipRule = operator;
+    else if (operator === 'ID') this.image(colourOfInline(operands));
+    else if (operator === 'sh') this.coat({ ...this.inkOf('fill'), colour: UNKNOWN }, []);
+    else if (TEXT_OPERATORS.has(operator)) this.write(this.pen.follow(operator, operands, state));
+    else if (COLOUR_OPERATOR.test(operator)) this.setColour(operator, operands);
+  }
+
+  private setColour(operator: string, operands: Operand[]): void {
+    const tool = toolOf(operator);
+    const name = operator.toLowerCase();
+    const isPlain = name === 'cs' || name.startsWith('sc') ? this.state[tool].isPlain : true;
+    const known = name === 'cs' ? BLACK : colourOf(operands as number[]);
+    const isHatch = name === 'scn' && !isPlain && this.state[tool].isHatch;
+    this.setBrush(tool, { isPlain, isHatch, colour: isPlain ? known : UNKNOWN });
+  }
+
+  private inkOf(tool: Tool): Ink {
+    const { [tool]: brush, blend, isAltered, groupOpacity } = this.state;
+    const opacity = isAltered.mask || isAltered.transfer ? NaN : brush.opacity * groupOpacity;
+    return { colour: brush.colour, opacity, blend };
+  }
+
+  private write(letters: Letter[]): void {
+    if (letters.length === 0) return;
+    const { text, clip, clips } = this.state;
+    const isCropped = ([[x, y] = [NaN, NaN]]: Letter): boolean => !holds(clip, [x, y, x, y], SLACK);
+    if (letters.some(isCropped)) throw new Unsafe('cropped text');
+    const inks = (TEXT_MODES[text.Tr!] ?? []).map((tool) => this.inkOf(tool));
+    this.coats.write({ letters, inks, clips });
+  }
+
+  private endPath(operator: string): void {
+    const { state, outline, clipRule } = this;
+    this.outline = this.clipRule = undefined;
+    if (!outline) return;
+    const { matrix, lineWidth } = state;
+    const [isFilled, isStroked] = [/[fb]/i.test(operator), /[sb]/i.test(operator)];
+    // One filled rectangle is a background, and says nothing where it runs off the page.
+    const mayRunOff = operator === 'n' || (isFilled && outline.isOneBox);
+    if (!mayRunOff && !holds(this.page, transformed(outline.box, matrix), SLACK)) {
+      throw new Unsafe('lines off the page');
     }
-  }
 
-  private followText(operator: string, operands: Operand[]): void {
-    const { state } = this;
-    const [first = 0, second = 0] = operands as number[];
-    const setText = (values: State['text']): void => {
-      state.text = { ...state.text, ...values };
-    };
-    const moveLine = (x: number, y: number): void => {
-      this.pen = this.lineStart = multiply([1, 0, 0, 1, x, y], this.lineStart);
-    };
-
-    if (operator === 'BT') this.pen = this.lineStart = IDENTITY;
-    if (operator === 'Tm') this.pen = this.lineStart = operands as unknown as Matrix;
-    if (operator === 'Tf') state.fontSize = second;
-    if (operator in state.text) setText({ [operator]: first });
-    if (operator === 'TD') setText({ TL: -second });
-    if (operator === '"') setText({ Tw: first, Tc: second });
-    if (operator === 'Td' || operator === 'TD') moveLine(first, second);
-    if (['T*', "'", '"'].includes(operator)) moveLine(0, -state.text.TL!);
-    if (['Tj', 'TJ', "'", '"'].includes(operator)) this.show(operands.slice(-1).flat());
-  }
-
-  private show(parts: readonly Operand[]): void {
-    const { measure, fontSize, text, matrix, clip, opacity } = this.state;
-    if (!measure) throw new Unsafe('text that cannot be measured');
-    let advance = 0;
-    let reach = 0;
-    let hasInk = false;
-    for (const part of parts) {
-      if (typeof part === 'number') advance -= (part * fontSize) / 1000;
-      if (!(part instanceof Uint8Array)) continue;
-      const { width, glyphs, spaces } = measure(part);
-      advance += width * fontSize + glyphs * text.Tc! + spaces * text.Tw!;
-      if (Math.abs(advance) > Math.abs(reach)) reach = advance;
-      hasInk ||= glyphs > spaces;
+    if (isFilled && !state.fill.isHatch) {
+      this.coat(this.inkOf('fill'), [outline.filled(matrix, operator.endsWith('*'))]);
     }
-    const stretch = text.Tz! / 100;
-    // A line through the middle of the letters: if that shows, they can be read.
-    const middle = text.Ts! + fontSize / 3;
-    const box = transformed([0, middle, reach * stretch, middle], multiply(this.pen, matrix));
-    this.pen = multiply([1, 0, 0, 1, advance * stretch, 0], this.pen);
-
-    if (!hasInk) return;
-    if (UNPAINTED.includes(text.Tr!) || opacity === 0) throw new Unsafe('invisible text');
-    if (!holds(clip, box, SLACK)) throw new Unsafe('cropped text');
-    this.texts.push(box);
-  }
-
-  private extendPath(x: number, y: number): void {
-    const path = (this.path ??= [x, y, x, y]);
-    if (x < path[0]) path[0] = x;
-    if (y < path[1]) path[1] = y;
-    if (x > path[2]) path[2] = x;
-    if (y > path[3]) path[3] = y;
-    this.pathSteps++;
-  }
-
-  private endPath(isPainted: boolean, isFilled: boolean): void {
-    const { state, path } = this;
-    if (path) {
-      const box = transformed(path, state.matrix);
-      // One filled rectangle is a background, and says nothing where it runs off the page.
-      const isBlock = isFilled && this.isBox && this.pathSteps === 2;
-      if (isBlock) this.cover(overlap(box, state.clip));
-      else if (isPainted && !holds(this.page, box, SLACK)) throw new Unsafe('lines off the page');
-      if (this.isClipping) state.clip = overlap(state.clip, box);
+    if (isStroked && lineWidth * scaleOf(matrix) >= MIN_COVER) {
+      if (/[sb]/.test(operator)) outline.follow('h', []);
+      this.coat(this.inkOf('stroke'), [outline.stroked(matrix, lineWidth)]);
     }
-    this.path = undefined;
-    this.pathSteps = 0;
-    this.isBox = this.isClipping = false;
+    if (clipRule) this.clipTo(outline.filled(matrix, clipRule === 'W*'));
   }
 
-  private cover(box: Bounds): void {
-    const { opacity, isPatterned } = this.state;
-    if (opacity < 1 || isPatterned || Math.min(box[2] - box[0], box[3] - box[1]) < MIN_COVER)
-      return;
-    const isUnder = (text: Bounds): boolean => {
-      if (text[0] > box[2] || text[2] < box[0] || text[1] > box[3] || text[3] < box[1])
-        return false;
-      return lengthOf(overlap(text, box)) > Math.min(MAX_NICK, 0.6 * lengthOf(text));
-    };
-    if (this.texts.some(isUnder)) throw new Unsafe('text under a box');
+  private clipTo(area: Area): void {
+    this.state.clip = overlap(this.state.clip, area.box);
+    this.state.clips = [...this.state.clips, area];
+  }
+
+  private coat(ink: Ink, areas: Area[], isImage = false): void {
+    const { clip, clips, groupOpacity } = this.state;
+    this.coats.add({
+      // Inside a faded group, it is still solid to the rest of that group.
+      ink: groupOpacity === 1 ? ink : { ...ink, opacity: NaN },
+      box: areas[0] ? overlap(areas[0].box, clip) : clip,
+      areas: [...areas, ...clips],
+      isImage,
+    });
   }
 }
