@@ -25,7 +25,9 @@ async function main() {
     now: () => now,
     newId: () => `id${++count}`,
   });
-  await fillStore({ store, files });
+  const projectId = await fillStore({ store, files });
+  await store.startVisit(projectId, { inspectionDate: '2028-01-06', preparedBy: '' });
+  await store.setOutcome((await store.listStops(projectId))[0].id, 'worse');
   const contents = await contentsOf({ store, files });
   const { key } = await writeBackup({ store, files, now }, null);
   const backup = await files.read(key);

@@ -24,6 +24,8 @@ const config = {
     ImportList: `${project}/import-list`,
     ItemEditor: { path: `${project}/items/:itemId`, parse: { x: Number, y: Number } },
     PhotoViewer: `${project}/items/:itemId/photos/:photoId`,
+    NewVisit: `${project}/new-visit`,
+    Walk: `${project}/walk`,
     Report: `${project}/report`,
     ReadyReports: `${project}/report/ready`,
     Sign: `${project}/report/sign`,

@@ -25,6 +25,8 @@ import { ReportViewerScreen } from '../screens/report/report-viewer-screen';
 import { SignScreen } from '../screens/report/sign-screen';
 import type { Routes } from '../screens/routes';
 import { SuggestionsScreen } from '../screens/settings/suggestions-screen';
+import { NewVisitScreen } from '../screens/visits/new-visit-screen';
+import { WalkScreen } from '../screens/visits/walk-screen';
 import { useTheme } from '../ui/theme';
 import { linking } from './addresses';
 import { IncomingFiles } from './incoming-files';
@@ -74,6 +76,8 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
             getId={({ params }) => params.itemId}
           />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PANNING} />
+          <Stack.Screen name="NewVisit" component={NewVisitScreen} />
+          <Stack.Screen name="Walk" component={WalkScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ReadyReports" component={ReadyReportsScreen} />
           <Stack.Screen name="Sign" component={SignScreen} options={PANNING} />

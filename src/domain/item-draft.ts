@@ -1,17 +1,31 @@
 import { BLANK_ITEM, type Item, type ItemDraft, type ItemFields } from './item';
+import { photosOf } from './photo';
 
 const FIELD_NAMES = Object.keys(BLANK_ITEM) as (keyof ItemFields)[];
 
 export function draftOf(item: Item): ItemDraft {
-  const { id, projectId, number, placement, photos, completedAt, createdAt, updatedAt, ...fields } =
-    item;
+  const {
+    id,
+    projectId,
+    number,
+    placement,
+    photos,
+    outcome,
+    earlier,
+    completedAt,
+    createdAt,
+    updatedAt,
+    ...fields
+  } = item;
   return { itemId: id, projectId, fields, placement, photos };
 }
 
 /** Whether leaving now would lose something that the user typed, chose or photographed. */
 export function hasChanges(draft: ItemDraft, saved: ItemDraft): boolean {
   const photosIn = ({ photos }: ItemDraft): string =>
-    JSON.stringify(photos.map(({ id, markup }) => [id, markup]));
+    JSON.stringify(
+      [...photosOf(photos, false), ...photosOf(photos, true)].map(({ id, markup }) => [id, markup]),
+    );
   return (
     FIELD_NAMES.some((name) => draft.fields[name] !== saved.fields[name]) ||
     photosIn(draft) !== photosIn(saved)
@@ -20,5 +34,10 @@ export function hasChanges(draft: ItemDraft, saved: ItemDraft): boolean {
 
 /** The same defect somewhere else: open, without the photos, and in its own pin's room. */
 export function copiedFields(item: Item): ItemFields {
-  return { ...draftOf(item).fields, status: 'open', ...(item.placement && { locationNote: '' }) };
+  return {
+    ...draftOf(item).fields,
+    status: 'open',
+    closingNote: '',
+    ...(item.placement && { locationNote: '' }),
+  };
 }

@@ -22,6 +22,7 @@ export const itemFieldsSchema = z.object({
   priority: z.enum(['low', 'normal', 'high']),
   dueDate: calendarDaySchema.nullable(),
   status: z.enum(['open', 'complete']),
+  closingNote: limitedText(1000),
 });
 
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
@@ -34,6 +35,7 @@ export const BLANK_ITEM: ItemFields = {
   priority: 'normal',
   dueDate: null,
   status: 'open',
+  closingNote: '',
 };
 
 /** Where an item is. */
@@ -48,14 +50,23 @@ export interface Item extends ItemFields {
   number: number;
   placement: Placement | null;
   photos: Photo[];
+  /** What a walk-through of this visit found, short of a repair. */
+  outcome: 'same' | 'worse' | null;
+  /** Left out at the visit that found it. */
+  earlier?: EarlierItem;
   completedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
 }
 
+/** An item at the visit before. Its photos are from the last visit that took any. */
+export type EarlierItem = Pick<Item, 'title' | 'description' | 'status' | 'photos'>;
+
 /** As much of an item as a list shows. */
 export interface ItemRow
-  extends Pick<Item, 'id' | 'number' | 'placement'>, Omit<ItemFields, 'description'> {
+  extends
+    Pick<Item, 'id' | 'number' | 'placement'>,
+    Omit<ItemFields, 'description' | 'closingNote'> {
   thumbnailKey: FileKey | null;
 }
 

@@ -1,4 +1,4 @@
-import type { ClockTime } from './dates';
+import type { CalendarDay, ClockTime } from './dates';
 import type { FileKey } from './file-key';
 import type { Markup } from './markup';
 
@@ -20,6 +20,10 @@ export interface Photo {
   heightPx: number;
   takenAt: ClockTime | null;
   markup?: Markup;
+  /** Shows the repair. These are counted apart, and follow the others. */
+  isAfter?: true;
+  /** Only on a photo that is shown from an earlier visit. */
+  visitDay?: CalendarDay;
 }
 
 export function filesOfPhoto(photo: Photo): FileKey[] {
@@ -29,4 +33,9 @@ export function filesOfPhoto(photo: Photo): FileKey[] {
 /** Whether it is still as the camera gave it. */
 export function isShot({ fileKey, printKey }: Photo): boolean {
   return printKey === fileKey;
+}
+
+/** An item's photos of the defect, or those of its repair. */
+export function photosOf(photos: readonly Photo[], isAfter: boolean): Photo[] {
+  return photos.filter((photo) => !!photo.isAfter === isAfter);
 }

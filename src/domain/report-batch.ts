@@ -54,5 +54,8 @@ export function fileNameOf(
   extension: string,
 ): string {
   const { trade, part } = namesOf(order);
-  return safeFileName([projectName, trade, calendarDayOf(now), part], extension);
+  return safeFileName(
+    [projectName, order.options.compare ? 'comparison' : '', trade, calendarDayOf(now), part],
+    extension,
+  );
 }

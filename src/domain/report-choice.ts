@@ -68,15 +68,18 @@ export function chooseItems(
   );
 }
 
-export interface ItemGroup {
+export interface ItemGroup<Member = Item> {
   /** As its first item spells it, or '' for items that have none. */
   name: string;
-  items: Item[];
+  items: Member[];
 }
 
 /** In order of name, with the nameless group last. Items keep their order within a group. */
-export function groupItems(items: readonly Item[], by: Grouping): ItemGroup[] {
-  const groups = new Map<string, ItemGroup>();
+export function groupItems<Member extends Pick<Item, 'trade' | 'locationNote'>>(
+  items: readonly Member[],
+  by: Grouping,
+): ItemGroup<Member>[] {
+  const groups = new Map<string, ItemGroup<Member>>();
   for (const item of items) {
     const name = by === 'trade' ? item.trade : roomOf(item);
     const group = groups.get(foldName(name)) ?? { name, items: [] };

@@ -10,12 +10,17 @@ import type { Shape } from './shape';
 import { settingsSchema, type Units } from './settings';
 import type { Signature } from './signature';
 import { limitedText } from './text';
+import { groupByFinding, type Visit } from './visit';
 
 export const reportOptionsSchema = reportChoiceSchema.extend({
   title: limitedText(120).min(1, 'Enter a title.'),
   photoSize: z.enum(['small', 'large']),
   order: z.enum(['number', 'trade', 'room']),
   paper: settingsSchema.shape.paper,
+  /** A closed visit. Left out, it is the open one. */
+  visitId: z.string().optional(),
+  /** Sets the visit against the one before it. */
+  compare: z.boolean().optional(),
 });
 
 export type ReportOptions = z.infer<typeof reportOptionsSchema>;
@@ -23,6 +28,10 @@ export type ReportOptions = z.infer<typeof reportOptionsSchema>;
 /** A project as it stood at one moment, with its plans in order and its items by number. */
 export interface ProjectSnapshot {
   project: Project;
+  visit: Visit;
+  previousVisit: Visit | null;
+  /** Those that the visit before had and this one has not. */
+  removedItems: { number: number }[];
   plans: Plan[];
   /** By the plan's id. */
   shapes: Record<string, Shape[]>;
@@ -51,7 +60,8 @@ export function itemsInOrder(
   today: CalendarDay,
 ): Item[] {
   const chosen = chooseItems(items, options, today);
-  const { order } = options;
+  const { order, compare } = options;
+  if (compare) return groupByFinding(chosen).flatMap((group) => group.items);
   return order === 'number' ? chosen : groupItems(chosen, order).flatMap((group) => group.items);
 }
 

@@ -24,6 +24,7 @@ export function backupPaths(archive: Archive): Map<FileKey, string> {
 
   for (const {
     projects = [],
+    visits = [],
     itemRecords = [],
     photos = [],
     planRevisions = [],
@@ -50,7 +51,9 @@ export function backupPaths(archive: Archive): Map<FileKey, string> {
     for (const { itemId, visitId, fileKey, sortOrder, takenAt } of photos) {
       const { number, title } = records.get(`${itemId} ${visitId}`)!;
       const day = takenAt ? String(takenAt).slice(0, 10) : '';
-      place(fileKey, 'Photos', [`${number}.${Number(sortOrder) + 1}`, title, day]);
+      const visit = visits.find(({ id }) => id === visitId)!;
+      const kind = visits.length > 1 ? `Photos of visit ${Number(visit.number)}` : 'Photos';
+      place(fileKey, kind, [`${number}.${Number(sortOrder) + 1}`, title, day]);
     }
     for (const { fileKey, name } of planRevisions) place(fileKey, 'Plans', [name]);
     for (const { fileKey, createdAt } of reportExports)

@@ -23,7 +23,7 @@ export class Darkroom {
     const { store } = this;
     return {
       ...store,
-      snapshot: (id) => this.working.then(() => store.snapshot(id)),
+      snapshot: (...which) => this.working.then(() => store.snapshot(...which)),
       getArchive: (id) => this.working.then(() => store.getArchive(id)),
       getItem: async (id) => {
         const item = await store.getItem(id);

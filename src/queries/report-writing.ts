@@ -32,7 +32,7 @@ export interface ReportRequest {
 }
 
 function describe(
-  { project }: ProjectSnapshot,
+  { project, visit }: ProjectSnapshot,
   order: ReportOrder,
   now: Date,
   file: { fileKey: FileKey; sizeBytes: number; itemCount: number },
@@ -41,7 +41,9 @@ function describe(
     ...file,
     projectId: project.id,
     fileName: fileNameOf(order, project.name, now, extensionOf(file.fileKey)),
-    label: labelOf(order),
+    label:
+      labelOf(order) ||
+      (order.options.compare ? 'Comparison' : visit.closedAt ? `Visit ${visit.number}` : ''),
     includedComplete: order.options.includeComplete,
   };
 }
@@ -77,7 +79,9 @@ export async function writeReports(
   const { projectId, options, byTrade, signal } = request;
   const [{ writeReport, findUnprintable }, snapshot] = await Promise.all([
     import('./report-engine'),
-    store.snapshot(projectId).then((read) => withTiles(services, client, read, signal)),
+    store
+      .snapshot(projectId, options.visitId)
+      .then((read) => withTiles(services, client, read, signal)),
   ]);
   const unprintable = await findUnprintable(snapshot, options, fonts);
   if (unprintable.length > 0 && !(await request.acceptUnprintable(unprintable))) throw cancelled();
@@ -118,7 +122,7 @@ export async function writeList(
   format: SpreadsheetFormat,
 ): Promise<WrittenReport> {
   const { writeSpreadsheet } = await import('./spreadsheet-engine');
-  const snapshot = await store.snapshot(projectId);
+  const snapshot = await store.snapshot(projectId, options.visitId);
   const now = new Date();
   const table = itemTable(snapshot, options, now);
   const bytes = await writeSpreadsheet(table, format);

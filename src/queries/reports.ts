@@ -13,8 +13,8 @@ export function useExports(projectId: string): ReportExport[] | undefined {
   return useStored(['exports', projectId], (store) => store.listExports(projectId));
 }
 
-export function useSnapshot(projectId: string): ProjectSnapshot | undefined {
-  return useStored(['snapshot', projectId], (store) => store.snapshot(projectId));
+export function useSnapshot(projectId: string, visitId?: string): ProjectSnapshot | undefined {
+  return useStored(['snapshot', projectId, visitId], (store) => store.snapshot(projectId, visitId));
 }
 
 interface ReportActions {

@@ -1,8 +1,11 @@
 import type { CalendarDay } from '../domain/dates';
+import type { Item } from '../domain/item';
+import { photosOf } from '../domain/photo';
 import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
 import type { ReportPart } from '../domain/report-batch';
 import { describeChoice } from '../domain/report-choice';
 import { readTiles, type Tiles } from '../domain/tiles';
+import { earlierWording } from '../domain/visit';
 import type { FileStore } from '../platform/files/types';
 
 /** All that a report may show. Layout never sees the snapshot, so a left-out item cannot leak. */
@@ -13,6 +16,13 @@ export interface ReportContent extends ProjectSnapshot {
   narrowing: string[];
 }
 
+/** An earlier visit's photos print in a comparison, and where this one took none of the defect. */
+function withEarlierPhotos(item: Item, { compare }: ReportOptions): Item {
+  const { earlier, photos } = item;
+  if (!earlier || (!compare && photosOf(photos, false).length > 0)) return item;
+  return { ...item, photos: [...earlier.photos, ...photos] };
+}
+
 /** Its items are in the order in which they print. */
 export function chooseContent(
   snapshot: ProjectSnapshot,
@@ -21,9 +31,10 @@ export function chooseContent(
   part?: ReportPart,
 ): ReportContent {
   const inPart = part && new Set(part.itemIds);
-  const items = itemsInOrder(snapshot.items, options, today).filter(
-    ({ id }) => inPart?.has(id) ?? true,
-  );
+  const items = itemsInOrder(snapshot.items, options, today)
+    .filter(({ id }) => inPart?.has(id) ?? true)
+    .map((item) => withEarlierPhotos(item, options));
+  const narrowing = describeChoice(options, snapshot.plans);
 
   // Leaving out complete items keeps every plan. Any other choice keeps only those with its pins.
   const keepsEveryPlan =
@@ -36,7 +47,8 @@ export function chooseContent(
     items,
     options,
     part,
-    narrowing: describeChoice(options, snapshot.plans),
+    narrowing,
+    removedItems: narrowing.length > 0 ? [] : snapshot.removedItems,
   };
 }
 
@@ -76,6 +88,8 @@ export function typedTexts(content: ReportContent): string[] {
       item.description,
       item.locationNote,
       item.trade,
+      item.closingNote,
+      options.compare ? earlierWording(item) : '',
       ...item.photos.flatMap(({ markup }) => markup?.caption ?? []),
     ]),
   ];

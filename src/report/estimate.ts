@@ -32,8 +32,13 @@ const ITEM_CHARACTERS = 700;
 const PART_SAFETY = 0.95;
 const NOWHERE = { write: async () => {}, finish: async () => {}, abort: async () => {} };
 
-const weightOf = ({ title, description, locationNote, trade }: Item): number =>
-  ITEM_CHARACTERS + title.length + description.length + locationNote.length + trade.length;
+const weightOf = ({ title, description, locationNote, trade, closingNote }: Item): number =>
+  ITEM_CHARACTERS +
+  title.length +
+  description.length +
+  locationNote.length +
+  trade.length +
+  closingNote.length;
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 export async function estimateReport(

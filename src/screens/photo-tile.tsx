@@ -6,8 +6,8 @@ import { markupScene, photoSheet } from '../domain/markup';
 import type { Photo } from '../domain/photo';
 import { StoredPicture } from './stored-picture';
 
-/** The middle of a photo, with its marks. It fills its parent, which must be square. */
-export function PhotoTile({ photo }: { photo: Photo }): ReactElement {
+/** A photo with its marks. It fills its parent, which must be square, or for `whole` of its shape. */
+export function PhotoTile({ photo, whole }: { photo: Photo; whole?: boolean }): ReactElement {
   const sheet = photoSheet(photo);
   return (
     <>
@@ -16,7 +16,7 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactElement {
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <ScenePicture
             scene={markupScene(photo.markup.marks, sheet)}
-            region={fitInside({ width: 1, height: 1 }, sheet)}
+            region={whole ? sheet : fitInside({ width: 1, height: 1 }, sheet)}
             unitsPerPoint={1}
           />
         </View>

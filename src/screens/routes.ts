@@ -37,7 +37,10 @@ export type Routes = {
     y?: number;
   };
   PhotoViewer: InProject & { itemId: string; photoId: string };
-  Report: InProject;
+  NewVisit: InProject;
+  Walk: InProject;
+  /** `visitId` is that of a closed visit. */
+  Report: InProject & { visitId?: string };
   /** `ids` are those of exports, joined by commas. */
   ReadyReports: InProject & { ids: string };
   Sign: InProject;

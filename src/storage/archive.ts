@@ -16,6 +16,7 @@ export const PROJECT_TABLES = {
   itemRecords: OF_VISITS,
   photos: 'itemId in (select id from items where projectId = ?)',
   claims: 'itemId in (select id from items where projectId = ?)',
+  reopenings: OF_VISITS,
   reportExports: 'projectId = ?',
   signatures: OF_VISITS,
 } satisfies Partial<Record<keyof Tables, string>>;

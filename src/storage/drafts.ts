@@ -1,4 +1,4 @@
-import type { ItemDraft, ItemFields } from '../domain/item';
+import { BLANK_ITEM, type ItemDraft } from '../domain/item';
 import { photoOf, PHOTO_COLUMNS, photoRows } from './photos';
 import { NO_PLACEMENT, placementColumns, placementOf } from './placement';
 import type { Change, Db } from './tables';
@@ -16,7 +16,7 @@ export async function getDraft(db: Db, itemId: string): Promise<ItemDraft | null
   return {
     itemId,
     projectId: draft.projectId,
-    fields: JSON.parse(draft.fieldsJson) as ItemFields,
+    fields: { ...BLANK_ITEM, ...JSON.parse(draft.fieldsJson) },
     placement: placementOf(draft),
     photos: await db
       .selectFrom('draftPhotos')

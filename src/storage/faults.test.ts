@@ -82,6 +82,8 @@ const ACTIONS = {
   restoreItemStatus: (s) => [s.item.id, COMPLETE],
   placeItem: (s) => [s.item.id, pinAt(s.otherPlan.id)],
   developShot: (s) => [s.saved.photos[1].fileKey, s.unsaved.photos[0]],
+  setOutcome: (s) => [s.item.id, 'worse'],
+  startVisit: (s) => [s.projectId, { inspectionDate: '2028-01-06', preparedBy: '' }],
   deleteItem: (s) => [s.item.id],
   acceptClaims: (s) => [
     s.projectId,

@@ -8,6 +8,7 @@ import {
   type Status,
 } from '../domain/item';
 import { foldName } from '../domain/text';
+import type { Outcome } from '../domain/visit';
 import { discardDraft } from './drafts';
 import { getItem } from './item-queries';
 import { photoRows } from './photos';
@@ -119,6 +120,21 @@ export async function restoreItemStatus(
   state: StatusState,
 ): Promise<void> {
   await writeStatus(change, found(await getItem(change.db, id), 'item'), state);
+}
+
+/** A repair completes the item, and any other outcome, or none, leaves it open. */
+export async function setOutcome(
+  change: Change,
+  id: string,
+  outcome: Outcome | null,
+): Promise<void> {
+  await setItemStatus(change, id, outcome === 'repaired' ? 'complete' : 'open');
+  const key = await changeItem(change, found(await getItem(change.db, id), 'item'));
+  await change.db
+    .updateTable('itemRecords')
+    .set({ outcome: outcome === 'repaired' ? null : outcome })
+    .where((row) => row.and(key))
+    .execute();
 }
 
 /** Moves the pin of the item's draft too. */

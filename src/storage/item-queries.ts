@@ -3,10 +3,11 @@ import { point } from '../domain/coordinates';
 import type { Item, ItemFilter, ItemRow, Pin } from '../domain/item';
 import type { Photo } from '../domain/photo';
 import { foldName } from '../domain/text';
+import { earlierItems } from './earlier-visits';
 import { photoOf, PHOTO_COLUMNS } from './photos';
 import { placementOf } from './placement';
 import type { Db } from './tables';
-import { currentVisitOf } from './visits';
+import { isVisit, currentVisitOf } from './visits';
 
 const LISTED_COLUMNS = [
   'itemRecords.itemId as id',
@@ -26,6 +27,7 @@ async function selectItems(
   db: Db,
   column: 'items.id' | 'items.projectId',
   value: string,
+  visitId?: string,
 ): Promise<Item[]> {
   const records = db
     .selectFrom('items')
@@ -34,11 +36,12 @@ async function selectItems(
       join.onRef('itemRecords.itemId', '=', 'items.id').onRef('visitId', '=', 'visits.id'),
     )
     .where(column, '=', value)
-    .where('closedAt', 'is', null);
+    .where(isVisit(visitId));
 
   const rows = await records
     .select(LISTED_COLUMNS)
     .select(['items.projectId', 'description', 'completedAt', 'createdAt', 'updatedAt'])
+    .select(['outcome', 'closingNote', 'visits.number as visitNumber'])
     .orderBy('items.number')
     .execute();
   const photoRows = await db
@@ -51,8 +54,16 @@ async function selectItems(
   const photos = new Map<string, Photo[]>(rows.map(({ id }) => [id, []]));
   for (const { itemId, ...photo } of photoRows) photos.get(itemId)!.push(photoOf(photo));
 
-  return rows.map(({ planId, x, y, ...item }) => ({
+  if (!rows[0]) return [];
+  const earlier = await earlierItems(
+    db,
+    rows[0].projectId,
+    rows[0].visitNumber,
+    column === 'items.id' ? value : undefined,
+  );
+  return rows.map(({ planId, x, y, visitNumber, ...item }) => ({
     ...item,
+    ...(earlier.has(item.id) && { earlier: earlier.get(item.id) }),
     placement: placementOf({ planId, x, y }),
     photos: photos.get(item.id)!,
   }));
@@ -62,8 +73,8 @@ export async function getItem(db: Db, id: string): Promise<Item | null> {
   return (await selectItems(db, 'items.id', id))[0] ?? null;
 }
 
-export function allItems(db: Db, projectId: string): Promise<Item[]> {
-  return selectItems(db, 'items.projectId', projectId);
+export function allItems(db: Db, projectId: string, visitId?: string): Promise<Item[]> {
+  return selectItems(db, 'items.projectId', projectId, visitId);
 }
 
 /** One page in number order. The first page is after number 0. */
@@ -83,7 +94,7 @@ export async function listItems(
     )
     .select([...LISTED_COLUMNS, 'thumbnailKey'])
     .where('itemRecords.visitId', '=', currentVisitOf(projectId))
-    .where('number', '>', afterNumber)
+    .where('itemRecords.number', '>', afterNumber)
     .$if(status !== undefined, (query) => query.where('status', '=', status!))
     .$if(trade !== undefined, (query) => query.where('foldedTrade', '=', foldName(trade!)))
     .orderBy('number')
@@ -115,10 +126,10 @@ export async function listPins(db: Db, planId: string): Promise<Pin[]> {
   const rows = await db
     .selectFrom('itemRecords')
     .innerJoin('visits', 'visits.id', 'visitId')
-    .select(['itemId', 'number', 'status', 'x', 'y'])
+    .select(['itemId', 'itemRecords.number', 'status', 'x', 'y'])
     .where('planId', '=', planId)
-    .where('closedAt', 'is', null)
-    .orderBy('number')
+    .where(isVisit())
+    .orderBy('itemRecords.number')
     .execute();
   return rows.map(({ x, y, ...pin }) => ({ ...pin, at: point(x!, y!) }));
 }

@@ -1,6 +1,6 @@
 import type { FileKey } from '../domain/file-key';
 import { markupSchema } from '../domain/markup';
-import { MAX_PHOTOS_PER_ITEM, type Photo } from '../domain/photo';
+import { photosOf, MAX_PHOTOS_PER_ITEM, type Photo } from '../domain/photo';
 import { Problem } from '../domain/problem';
 import { valid } from './refusals';
 import type { Change, Db, PhotoColumns } from './tables';
@@ -15,10 +15,15 @@ export const PHOTO_COLUMNS = [
   'heightPx',
   'takenAt',
   'markupJson',
+  'isAfter',
 ] as const;
 
-export function photoOf({ markupJson, ...photo }: PhotoColumns): Photo {
-  return markupJson === null ? photo : { ...photo, markup: JSON.parse(markupJson) };
+export function photoOf({ markupJson, isAfter, ...photo }: PhotoColumns): Photo {
+  return {
+    ...photo,
+    ...(markupJson !== null && { markup: JSON.parse(markupJson) }),
+    ...(isAfter === 1 && { isAfter: true }),
+  };
 }
 
 function renditionsOf({ fileKey, printKey, printBytes, thumbnailKey, widthPx, heightPx }: Photo) {
@@ -30,15 +35,17 @@ export function photoRows<Owner>(
   owner: Owner,
   photos: readonly Photo[],
 ): (Owner & PhotoColumns & { sortOrder: number })[] {
-  if (photos.length > MAX_PHOTOS_PER_ITEM) {
+  const stages = [photosOf(photos, false), photosOf(photos, true)];
+  if (stages.some(({ length }) => length > MAX_PHOTOS_PER_ITEM)) {
     throw new Problem('bad-input', `Maximum ${MAX_PHOTOS_PER_ITEM} photos.`);
   }
-  return photos.map((photo, sortOrder) => ({
+  return stages.flat().map((photo, sortOrder) => ({
     ...owner,
     ...renditionsOf(photo),
     id: photo.id,
     takenAt: photo.takenAt,
     markupJson: photo.markup ? JSON.stringify(valid(markupSchema, photo.markup)) : null,
+    isAfter: photo.isAfter ? 1 : 0,
     sortOrder,
   }));
 }

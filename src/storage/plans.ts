@@ -3,12 +3,13 @@ import { planNameSchema, type NewPlan, type Plan } from '../domain/plan';
 import { NO_PLACEMENT } from './placement';
 import { found, valid } from './refusals';
 import type { Change, Db } from './tables';
-import { changeProject } from './visits';
+import { isVisit, changeProject } from './visits';
 
 async function selectPlans(
   db: Db,
   column: 'plans.id' | 'plans.projectId',
   value: string,
+  visitId?: string,
 ): Promise<Plan[]> {
   const rows = await db
     .selectFrom('plans')
@@ -18,7 +19,7 @@ async function selectPlans(
     .select(['fileKey', 'pictureKey', 'thumbnailKey', 'tilesKey', 'metresPerUnit'])
     .select(['sheetX', 'sheetY', 'sheetWidth', 'sheetHeight'])
     .where(column, '=', value)
-    .where('closedAt', 'is', null)
+    .where(isVisit(visitId))
     .orderBy('sortOrder')
     .execute();
 
@@ -28,8 +29,8 @@ async function selectPlans(
   }));
 }
 
-export function listPlans(db: Db, projectId: string): Promise<Plan[]> {
-  return selectPlans(db, 'plans.projectId', projectId);
+export function listPlans(db: Db, projectId: string, visitId?: string): Promise<Plan[]> {
+  return selectPlans(db, 'plans.projectId', projectId, visitId);
 }
 
 export async function getPlan(db: Db, id: string): Promise<Plan | null> {

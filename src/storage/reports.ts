@@ -1,4 +1,7 @@
+import type { Project } from '../domain/project';
 import type { ProjectSnapshot, ReportExport } from '../domain/report';
+import type { Visit } from '../domain/visit';
+import { removedItems } from './earlier-visits';
 import { allItems } from './item-queries';
 import { getLogo } from './logo';
 import { listPlans } from './plans';
@@ -8,27 +11,60 @@ import { getSettings } from './settings';
 import { listShapes } from './sketches';
 import { listSignatures } from './signatures';
 import type { Change, Db } from './tables';
-import { changeProject } from './visits';
+import { listVisits, changeProject } from './visits';
 
 export type NewExport = Omit<ReportExport, 'id' | 'createdAt'>;
 
-export async function snapshot(db: Db, projectId: string): Promise<ProjectSnapshot> {
+/** The project's text is that of the day when the visit was closed. */
+async function projectAt(db: Db, projectId: string, visit: Visit): Promise<Project> {
   const { counts, lastItemNumber, backedUpAt, ...project } = found(
     await getProject(db, projectId),
     'project',
   );
-  const plans = await listPlans(db, projectId);
+  const closed = await db
+    .selectFrom('visits')
+    .select([
+      'closedName as name',
+      'closedAddress as address',
+      'closedClient as client',
+      'closedNotes as notes',
+    ])
+    .where('id', '=', visit.id)
+    .where('closedName', 'is not', null)
+    .$castTo<Pick<Project, 'name' | 'address' | 'client' | 'notes'>>()
+    .executeTakeFirst();
+  return {
+    ...project,
+    ...closed,
+    inspectionDate: visit.inspectionDate,
+    preparedBy: visit.preparedBy,
+  };
+}
+
+/** Of the open visit, unless another is named. */
+export async function snapshot(
+  db: Db,
+  projectId: string,
+  visitId?: string,
+): Promise<ProjectSnapshot> {
+  const visits = await listVisits(db, projectId);
+  const visit = found(visitId ? visits.find(({ id }) => id === visitId) : visits.at(-1), 'project');
+  const plans = await listPlans(db, projectId, visit.id);
   const shapes: ProjectSnapshot['shapes'] = {};
-  for (const { id } of plans) shapes[id] = await listShapes(db, id);
+  for (const { id } of plans) shapes[id] = await listShapes(db, id, visit.id);
+  const previousVisit = visits[visits.indexOf(visit) - 1] ?? null;
   const settings = await getSettings(db);
   return {
-    project,
+    project: await projectAt(db, projectId, visit),
+    visit,
+    previousVisit,
+    removedItems: previousVisit ? await removedItems(db, previousVisit.id, visit.id) : [],
     plans,
     shapes,
-    items: await allItems(db, projectId),
+    items: await allItems(db, projectId, visit.id),
     units: settings.units,
     company: { details: settings.companyDetails, logo: await getLogo(db) },
-    signatures: await listSignatures(db, projectId),
+    signatures: await listSignatures(db, projectId, visit.id),
   };
 }
 

@@ -4,11 +4,11 @@ import { valid } from './refusals';
 import type { Change, Db } from './tables';
 import { changeProject, currentVisitOf } from './visits';
 
-export function listSignatures(db: Db, projectId: string): Promise<Signature[]> {
+export function listSignatures(db: Db, projectId: string, visitId?: string): Promise<Signature[]> {
   return db
     .selectFrom('signatures')
     .select(['id', 'name', 'path', 'signedOn'])
-    .where('visitId', '=', currentVisitOf(projectId))
+    .where('visitId', '=', visitId ?? currentVisitOf(projectId))
     .orderBy('sequence')
     .execute();
 }

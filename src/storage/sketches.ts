@@ -5,16 +5,16 @@ import type { Carry, SketchChange } from '../domain/sketch';
 import { getPlan } from './plans';
 import { found } from './refusals';
 import type { Change, Db } from './tables';
-import { changeProject } from './visits';
+import { isVisit, changeProject } from './visits';
 
 /** From the bottom up. */
-export async function listShapes(db: Db, planId: string): Promise<Shape[]> {
+export async function listShapes(db: Db, planId: string, visitId?: string): Promise<Shape[]> {
   const rows = await db
     .selectFrom('shapes')
     .innerJoin('visits', 'visits.id', 'visitId')
     .selectAll('shapes')
     .where('planId', '=', planId)
-    .where('closedAt', 'is', null)
+    .where(isVisit(visitId))
     .orderBy('zIndex')
     .execute();
   return rows.map(({ planId, visitId, ...shape }) => shape);

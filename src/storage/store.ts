@@ -10,7 +10,16 @@ import { addArchive, getArchive, markBackedUp } from './archive';
 import { acceptClaims, listClaims, listProjectClaims, rejectClaims, restoreClaims } from './claims';
 import { deleteAllData } from './delete-all';
 import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
-import { deleteItem, placeItem, restoreItemStatus, saveItem, setItemStatus } from './item-changes';
+import { listStops } from './earlier-visits';
+import {
+  setOutcome,
+  deleteItem,
+  placeItem,
+  restoreItemStatus,
+  saveItem,
+  setItemStatus,
+} from './item-changes';
+import { getHistory } from './item-history';
 import { getItem, listItems, listPins, listTrades } from './item-queries';
 import { kyselyOn } from './kysely-driver';
 import { getLogo, setLogo } from './logo';
@@ -35,6 +44,8 @@ import { addSignature, deleteSignature, listSignatures } from './signatures';
 import { editSuggestions, getSuggestions, latestLocation, resetSuggestions } from './suggestions';
 import { sweep } from './sweep';
 import type { Change, Db } from './tables';
+import { startVisit } from './visit-changes';
+import { listVisits } from './visits';
 
 export interface StoreParts {
   openDatabase: OpenDatabase;
@@ -78,6 +89,12 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     createProject: writes(createProject),
     updateProject: writes(updateProject),
     deleteProject: writes(deleteProject),
+
+    listVisits: reads(listVisits),
+    startVisit: writes(startVisit),
+    listStops: reads(listStops),
+    setOutcome: writes(setOutcome),
+    getHistory: reads(getHistory),
 
     listPlans: reads(listPlans),
     getPlan: reads(getPlan),

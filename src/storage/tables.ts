@@ -3,7 +3,7 @@ import type { Claim } from '../domain/claim';
 import type { Logo } from '../domain/company';
 import type { CalendarDay, Instant } from '../domain/dates';
 import type { FileKey } from '../domain/file-key';
-import type { ItemFields } from '../domain/item';
+import { type Item, type ItemFields } from '../domain/item';
 import type { Photo } from '../domain/photo';
 import type { NewPlan } from '../domain/plan';
 import { type ProjectKind, type Project } from '../domain/project';
@@ -18,7 +18,10 @@ export interface PlacementColumns {
   y: number | null;
 }
 
-export type PhotoColumns = Omit<Photo, 'markup'> & { markupJson: string | null };
+export type PhotoColumns = Omit<Photo, 'markup' | 'isAfter' | 'visitDay'> & {
+  markupJson: string | null;
+  isAfter: 0 | 1;
+};
 
 /** The tables as the last migration leaves them. */
 export interface Tables {
@@ -39,7 +42,12 @@ export interface Tables {
     inspectionDate: CalendarDay;
     preparedBy: string;
     startedAt: Instant;
+    number: Generated<number>;
     closedAt: Instant | null;
+    closedName: string | null;
+    closedAddress: string | null;
+    closedClient: string | null;
+    closedNotes: string | null;
     itemCount: Generated<number>;
     openCount: Generated<number>;
   };
@@ -62,9 +70,17 @@ export interface Tables {
       itemId: string;
       number: number;
       foldedTrade: string;
+      outcome: Item['outcome'];
       completedAt: Instant | null;
       updatedAt: Instant;
     };
+  reopenings: {
+    itemId: string;
+    visitId: string;
+    completedAt: Instant;
+    reopenedAt: Instant;
+    closingNote: string;
+  };
   photos: PhotoColumns & { visitId: string; itemId: string; sortOrder: number };
   claims: Omit<Claim, 'isFixed'> & { sequence: Generated<number>; isFixed: 0 | 1 };
   drafts: PlacementColumns & {

@@ -1,4 +1,5 @@
 import { sql, type Expression } from 'kysely';
+import type { Visit } from '../domain/visit';
 import { found } from './refusals';
 import type { Change, Db } from './tables';
 
@@ -7,12 +8,27 @@ export function currentVisitOf(projectId: string): Expression<string> {
   return sql`(select id from visits where projectId = ${projectId} and closedAt is null)`;
 }
 
+/** For a query that joins `visits`: this one, or else whichever is open. */
+export function isVisit(visitId?: string): Expression<boolean> {
+  return visitId === undefined ? sql`visits.closedAt is null` : sql`visits.id = ${visitId}`;
+}
+
+/** From the first. The last is the open one. */
+export function listVisits(db: Db, projectId: string): Promise<Visit[]> {
+  return db
+    .selectFrom('visits')
+    .select(['id', 'number', 'inspectionDate', 'preparedBy', 'closedAt'])
+    .where('projectId', '=', projectId)
+    .orderBy('number')
+    .execute();
+}
+
 export async function currentVisitId(db: Db, projectId: string): Promise<string> {
   const visit = await db
     .selectFrom('visits')
     .select('id')
     .where('projectId', '=', projectId)
-    .where('closedAt', 'is', null)
+    .where(isVisit())
     .executeTakeFirst();
   return found(visit, 'project').id;
 }

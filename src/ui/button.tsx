@@ -25,6 +25,8 @@ interface Props {
   icon?: IconName;
   tone?: ButtonTone;
   disabled?: boolean;
+  /** For one of several answers: whether it is the chosen one. */
+  pressed?: boolean;
   /** Shares a row equally with the buttons beside it. */
   grow?: boolean;
   /** While a promise that this returns is pending, further presses are ignored. */
@@ -32,9 +34,9 @@ interface Props {
 }
 
 export function Button(props: Props): ReactElement {
-  const { label, icon, tone = 'outline', disabled, grow, onPress } = props;
+  const { label, icon, tone = 'outline', disabled, pressed, grow, onPress } = props;
   const theme = useTheme();
-  const { fill, edge, text }: Tone = TONES[tone];
+  const { fill, edge, text }: Tone = TONES[pressed ? 'main' : tone];
   const [busy, setBusy] = useState(false);
   // State alone would let a second tap through before the next render.
   const running = useRef(false);
@@ -56,10 +58,11 @@ export function Button(props: Props): ReactElement {
       label={label}
       disabled={disabled}
       aria-busy={busy}
+      pressed={pressed}
       onPress={press}
       style={[
         styles.button,
-        tone === 'main' && styles.main,
+        (tone === 'main' || pressed !== undefined) && styles.main,
         grow && styles.grow,
         { backgroundColor: fill && theme[fill], borderColor: edge ? theme[edge] : 'transparent' },
       ]}

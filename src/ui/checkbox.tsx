@@ -47,7 +47,7 @@ export function Checkbox({ label, checked, bare, onChange }: Props): ReactElemen
 
 interface FormProps<Values extends FieldValues> {
   control: Control<Values>;
-  name: FieldPathByValue<Values, boolean>;
+  name: FieldPathByValue<Values, boolean | undefined>;
   label: string;
 }
 

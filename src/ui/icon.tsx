@@ -48,6 +48,8 @@ import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Archive from 'lucide-react-native/icons/archive';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Blend from 'lucide-react-native/icons/blend';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Circle from 'lucide-react-native/icons/circle';
 import Copy from 'lucide-react-native/icons/copy';
@@ -107,6 +109,8 @@ const ICONS = {
   zoomOut: Minus,
   backUp: Archive,
   restore: ArchiveRestore,
+  overlay: Blend,
+  walk: Footprints,
   wall: BrickWall,
   room: Square,
   door: DoorOpen,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { CORNER, useTheme } from './theme';
@@ -19,11 +19,9 @@ interface Props {
 export function ToolButton({ label, icon, pressed, bare, onPress }: Props): ReactElement {
   const theme = useTheme();
   const colour = pressed ? 'onTape' : 'ink';
-  // Phones have no pressed state, and browsers allow no selected state on a button.
-  const state = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: pressed };
   return (
     <Touchable
-      {...state}
+      pressed={pressed}
       label={label}
       onPress={onPress}
       style={[styles.button, !bare && styles.named, pressed && { backgroundColor: theme.tape }]}

@@ -1,18 +1,37 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TARGET } from './theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'aria-label' | 'onPress'> {
   onPress(): void;
   label: string;
+  /** For a button that stays down. */
+  pressed?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Whatever can be tapped: it has a name, fits a thumb and shows that it was pressed. */
-export function Touchable({ label, style, role = 'button', ...rest }: Props): ReactElement {
+export function Touchable({
+  label,
+  style,
+  role = 'button',
+  pressed: isDown,
+  ...rest
+}: Props): ReactElement {
+  // Phones have no pressed state, and browsers allow no selected state on a button.
+  const state = isDown !== undefined && {
+    [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isDown,
+  };
   return (
     <Pressable
       {...rest}
+      {...state}
       role={role}
       aria-label={label}
       onKeyDown={(event) => {

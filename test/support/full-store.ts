@@ -103,14 +103,19 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
   );
   await store.saveItem(
     draft(
-      { title: '../..\\CON', status: 'complete', priority: 'high' },
-      { photos: [await newPhoto('Another')] },
+      { title: '../..\\CON', status: 'complete', priority: 'high', closingNote: 'Done' },
+      { photos: [{ ...(await newPhoto('Another')), isAfter: true }] },
     ),
   );
   const claim = { itemId, trade: 'Tiler', isFixed: true, issuedAt: '2027-01-06T09:00:00.000Z' };
   await store.acceptClaims(projectId, [{ ...claim, note: '' }]);
   await store.rejectClaims(projectId, itemId);
   await store.acceptClaims(projectId, [{ ...claim, note: 'Плитка заменена' }]);
+  await store.restoreItemStatus(itemId, {
+    status: 'complete',
+    completedAt: '2026-01-01T00:00:00.000Z',
+  });
+  await store.setItemStatus(itemId, 'open');
   await store.deleteItem((await store.saveItem(draft({}))).id);
   await store.saveDraft(draft({ title: 'Half writ' }, { photos: [await newPhoto('In a draft')] }));
   const report = {
@@ -154,6 +159,9 @@ export async function contentsOf({ store, files }: Kit) {
       lastItemNumber,
       ...(await store.snapshot(id)),
       claims: await store.listProjectClaims(id),
+      visits: await Promise.all(
+        (await store.listVisits(id)).slice(0, -1).map((visit) => store.snapshot(id, visit.id)),
+      ),
       exports: await store.listExports(id),
     });
   }

@@ -31,6 +31,7 @@ export function anItem(number: number, fields: Partial<Item> = {}): Item {
     title: `Defect ${number}`,
     placement: null,
     photos: [],
+    outcome: null,
     completedAt: null,
     createdAt: CREATED,
     updatedAt: CREATED,
@@ -73,6 +74,7 @@ export function aPlan(fields: Partial<Plan> = {}): Plan {
 export function aSnapshot(items: Item[], plans: Plan[] = [], fields = {}): ProjectSnapshot {
   const project = {
     id: 'project',
+    kind: 'defects',
     name: 'Unit 3 Entry',
     address: '',
     client: '',
@@ -85,6 +87,15 @@ export function aSnapshot(items: Item[], plans: Plan[] = [], fields = {}): Proje
   };
   return {
     project,
+    visit: {
+      id: 'visit',
+      number: 1,
+      inspectionDate: project.inspectionDate,
+      preparedBy: '',
+      closedAt: null,
+    },
+    previousVisit: null,
+    removedItems: [],
     plans,
     items,
     shapes: {},

@@ -4,6 +4,7 @@ import type { Plan } from '../../domain/plan';
 import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
 import type { TextStyle } from '../text/typesetter';
+import { comparisonCounts, comparisonRemarks } from './comparison';
 import { factRows, labelled } from './facts';
 import { beside, Flow, gap, paragraph, totalHeight, type Row } from './flow';
 import { FAINT, INK, TAPE, TYPE } from './look';
@@ -130,7 +131,8 @@ function detailRows({ content: { project }, type, body, today }: Setting): Row[]
   ];
 }
 
-function countRows({ content: { items, options, narrowing }, type, body }: Setting): Row[] {
+function countRows({ content, type, body }: Setting): Row[] {
+  const { items, options, narrowing } = content;
   const { total, open, complete } = countItems(items);
   const urgent = items.filter((item) => item.status === 'open' && item.priority === 'high').length;
   const counts: [string, number][] = options.includeComplete
@@ -142,8 +144,9 @@ function countRows({ content: { items, options, narrowing }, type, body }: Setti
     : [['Open', open]];
   counts.push(['Open, high priority', urgent]);
 
-  const figures = counts.flatMap(([label, count], index) => {
-    const x = body.x + (index * body.width) / COLUMNS;
+  const shown = options.compare ? comparisonCounts(content) : counts;
+  const figures = shown.flatMap(([label, count], index) => {
+    const x = body.x + (index * body.width) / Math.max(COLUMNS, shown.length);
     return [
       text(type.line(label, TYPE.label), x, 12),
       text(type.line(String(count), TYPE.figure), x, 24),
@@ -151,6 +154,7 @@ function countRows({ content: { items, options, narrowing }, type, body }: Setti
   });
   const remarks = [
     total === 0 && 'Report has no items.',
+    ...(options.compare ? comparisonRemarks(content) : []),
     narrowing.length > 0 && `This is not the whole list. ${narrowing.join('. ')}.`,
   ].filter((remark) => remark !== false);
 

@@ -3,8 +3,10 @@ import { PRIORITY_LABELS, STATUS_LABELS, type Item } from '../../domain/item';
 import { PIN_COLOURS, pinMark } from '../../domain/pin-mark';
 import type { Plan } from '../../domain/plan';
 import { isOverdue } from '../../domain/report-choice';
+import { earlierWording, FINDING_LABELS, findingOf } from '../../domain/visit';
 import { CLOSE_UP, closeUp } from './close-up';
-import { factRows, type Fact } from './facts';
+import { FINDING_COLOURS } from './comparison';
+import { labelled, factRows, type Fact } from './facts';
 import { beside, gap, keptWithNext, paragraph, totalHeight, type Row } from './flow';
 import { FAINT, RED, TYPE } from './look';
 import { anchor, pin, rule, tagged, text, textEndingAt, type Mark } from './marks';
@@ -35,7 +37,11 @@ export function itemBlock(setting: Setting, item: Item, plan: Plan | undefined):
   const words = description
     ? [gap(6), ...paragraph(type.lines(description, TYPE.body, textWidth), x, textWidth)]
     : [];
-  const details = beside([...facts, ...words], picture, CLOSE_UP.height);
+  const details = beside(
+    [...facts, ...words, ...noteRows(setting, item, x, textWidth)],
+    picture,
+    CLOSE_UP.height,
+  );
 
   const rows = [...head, ...details, ...photoRows(setting, item, x, width)];
   const keptCount =
@@ -54,9 +60,19 @@ export function continuedRow({ type, body }: Setting, item: Item): Row {
   };
 }
 
-function headingRows({ type, body }: Setting, item: Item): Row[] {
+function noteRows({ content, type }: Setting, item: Item, x: number, width: number): Row[] {
+  const notes = {
+    'Described at the earlier visit as': content.options.compare && earlierWording(item),
+    'Close-out note': item.closingNote,
+  };
+  return Object.entries(notes).flatMap(([label, value]) =>
+    value ? [gap(6), ...labelled(type, { label, value, style: TYPE.body, width }, x)] : [],
+  );
+}
+
+function headingRows({ content, type, body }: Setting, item: Item): Row[] {
   const right = body.x + body.width;
-  const titleWidth = body.width - INDENT - STATUS_WIDTH;
+  const titleWidth = body.width - INDENT - STATUS_WIDTH - (content.options.compare ? 20 : 0);
   const title = type.name(item.title, TYPE.title, titleWidth);
   const [first, ...others] = paragraph(title, body.x + INDENT, titleWidth, 'H3');
   const { tag } = first!.marks[0] ?? {};
@@ -67,13 +83,21 @@ function headingRows({ type, body }: Setting, item: Item): Row[] {
   const badge = pin(type, item, { x: body.x + (width * scale) / 2, y, scale });
 
   const { leading } = TYPE.title;
-  const status = { ...TYPE.tag, leading, colour: PIN_COLOURS[item.status] };
+  const finding = content.options.compare && findingOf(item);
+  const status = {
+    ...TYPE.tag,
+    leading,
+    colour: finding ? FINDING_COLOURS[finding] : PIN_COLOURS[item.status],
+  };
   const priority =
     item.priority === 'high' && item.status === 'open'
       ? { ...TYPE.tag, leading, colour: RED }
       : { ...TYPE.label, leading, size: TYPE.tag.size };
-  const statusLine = type.line(STATUS_LABELS[item.status], status);
-  const pillWidth = 54;
+  const statusLine = type.line(
+    finding ? FINDING_LABELS[content.project.kind][finding] : STATUS_LABELS[item.status],
+    status,
+  );
+  const pillWidth = Math.max(54, statusLine.width + 8);
   const pill: Mark = {
     kind: 'shape',
     x: right - pillWidth,

@@ -2,6 +2,7 @@ import { spellDay } from '../../domain/dates';
 import { STATUS_LABELS, type Item } from '../../domain/item';
 import { PIN_COLOURS } from '../../domain/pin-mark';
 import { isOverdue } from '../../domain/report-choice';
+import { FINDING_LABELS, findingOf } from '../../domain/visit';
 import type { TextStyle } from '../text/typesetter';
 import type { Row } from './flow';
 import { FAINT, INK, TYPE } from './look';
@@ -14,15 +15,24 @@ const CELL: TextStyle = { ...TYPE.fact, size: 8.5, leading: ROW_HEIGHT };
 const HEAD: TextStyle = { ...TYPE.label, leading: ROW_HEIGHT };
 
 /** A line for each item, with the page that it is on and a link to it. Long text ends in "…". */
-export function itemTable({ type, body, today }: Setting): { head(): Row; row(item: Item): Row } {
+export function itemTable({ content, type, body, today }: Setting): {
+  head(): Row;
+  row(item: Item): Row;
+} {
   const table: Tag = { type: 'Table' };
   const columns: [label: string, share: number, read: (item: Item) => string][] = [
     ['No.', 0.065, ({ number }) => String(number)],
-    ['Item', 0.375, ({ title }) => title],
+    ['Item', content.options.compare ? 0.335 : 0.375, ({ title }) => title],
     ['Location', 0.2, ({ locationNote }) => locationNote],
     ['Trade', 0.14, ({ trade }) => trade],
     ['Due', 0.12, ({ dueDate }) => (dueDate ? spellDay(dueDate, 'short') : '')],
-    ['Status', 0.1, (item) => (isOverdue(item, today) ? 'Overdue' : STATUS_LABELS[item.status])],
+    content.options.compare
+      ? ['Finding', 0.14, (item) => FINDING_LABELS[content.project.kind][findingOf(item)]]
+      : [
+          'Status',
+          0.1,
+          (item) => (isOverdue(item, today) ? 'Overdue' : STATUS_LABELS[item.status]),
+        ],
   ];
   const right = body.x + body.width;
 

@@ -3,6 +3,7 @@ import type { Item } from '../../domain/item';
 import { groupItems, NO_NAME } from '../../domain/report-choice';
 import { countOf } from '../../domain/text';
 import type { Breathe } from '../breathe';
+import { comparisonGroups } from './comparison';
 import { layOutCover } from './cover';
 import { Flow, gap, keptWithNext, type Row } from './flow';
 import { continuedRow, itemBlock } from './item-block';
@@ -34,8 +35,9 @@ export async function layOut(
 
   flow.endPage();
   const { order } = options;
-  const groups =
-    order === 'number'
+  const groups = options.compare
+    ? comparisonGroups(setting.content)
+    : order === 'number'
       ? [{ name: 'Items', items }]
       : groupItems(items, order).map((group) => ({ ...group, name: group.name || NO_NAME[order] }));
   const plansById = new Map(plans.map((plan) => [plan.id, plan]));

@@ -2,6 +2,7 @@ import { useRef, useState, useSyncExternalStore, type ReactElement, type ReactNo
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitInside } from '../../domain/coordinates';
+import type { Item } from '../../domain/item';
 import { MAX_PHOTOS_PER_ITEM } from '../../domain/photo';
 import type { Shutter } from '../../platform/camera/types';
 import { useDevice } from '../../queries/services';
@@ -13,6 +14,7 @@ import { Text } from '../../ui/text';
 import { COLUMN_WIDTH } from '../../ui/theme';
 import { ToolButton } from '../../ui/tool-button';
 import { useAttempt } from '../attempt';
+import { StoredPicture } from '../stored-picture';
 import { useSystemBack } from '../system-back';
 import { CameraSuggestions } from './camera-suggestions';
 import type { DraftSession } from './draft-session';
@@ -23,7 +25,10 @@ const BAR_HEIGHT = 64;
 
 interface Props {
   title: string;
+  /** Null for a new item, which alone is offered titles. */
+  item: Item | null;
   session: DraftSession;
+  isAfter: boolean;
   notice: ReactNode;
   onBack(): void;
   onDetails(): unknown;
@@ -33,7 +38,7 @@ interface Props {
 
 /** All that a defect needs, over the live picture: shutter, title and Save. */
 export function CameraView(props: Props): ReactElement {
-  const { title, session, notice, onBack, onDetails, onSave, onFail } = props;
+  const { title, item, session, isAfter, notice, onBack, onDetails, onSave, onFail } = props;
   const { Viewfinder } = useDevice();
   const safe = useSafeAreaInsets();
   const attempt = useAttempt();
@@ -41,8 +46,14 @@ export function CameraView(props: Props): ReactElement {
   const [camera, setCamera] = useState<{ hasTorch: boolean }>();
   const [zoomStep, setZoomStep] = useState(0);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { draft, arriving } = useSyncExternalStore(session.subscribe, session.getState);
-  const isFull = session.roomForPhotos === 0;
+  const [hasOverlay, setHasOverlay] = useState(true);
+  const { draft } = useSyncExternalStore(session.subscribe, session.getState);
+  const { photos, arriving, room } = session.stage(isAfter);
+  const isFull = room === 0;
+  const before = isAfter ? session.stage(false).photos : [];
+  const models = before.length > 0 ? before : (item?.earlier?.photos ?? []);
+  // Each shot is matched to the next earlier one.
+  const model = models[photos.length] ?? models.at(-1);
   useSystemBack(onBack);
 
   // The sensor's shape, because iOS crops a shot to its viewfinder.
@@ -61,6 +72,11 @@ export function CameraView(props: Props): ReactElement {
           onReady={setCamera}
           onFail={onFail}
         />
+        {model && hasOverlay && (
+          <View testID="overlay" style={[StyleSheet.absoluteFill, styles.overlay]}>
+            <StoredPicture fileKey={model.printKey} fit="contain" />
+          </View>
+        )}
       </View>
       <View style={[styles.controls, safe]}>
         <FloatingBar>
@@ -73,6 +89,15 @@ export function CameraView(props: Props): ReactElement {
           </Floating>
           <View>
             <Floating across>
+              {model && (
+                <ToolButton
+                  bare
+                  label="Earlier photo"
+                  icon="overlay"
+                  pressed={hasOverlay}
+                  onPress={() => setHasOverlay(!hasOverlay)}
+                />
+              )}
               {camera?.hasTorch && (
                 <ToolButton
                   bare
@@ -97,18 +122,18 @@ export function CameraView(props: Props): ReactElement {
             </Floating>
           </View>
         </FloatingBar>
-        <ShotStrip photos={draft.photos} arriving={arriving} />
+        <ShotStrip photos={photos} arriving={arriving} />
         <View style={styles.between} />
         {notice}
         {isFull && <FloatingHint>{`Maximum ${MAX_PHOTOS_PER_ITEM} photos.`}</FloatingHint>}
-        <CameraSuggestions projectId={draft.projectId} />
+        {!item && !isAfter && <CameraSuggestions projectId={draft.projectId} />}
         <View style={styles.actions}>
           <View style={styles.between}>
             <Button label="Details" icon="edit" onPress={onDetails} />
           </View>
           <ShutterButton
             disabled={!camera || isFull}
-            onPress={() => attempt(() => session.addShot(() => shutter.current!.shoot()))}
+            onPress={() => attempt(() => session.addShot(() => shutter.current!.shoot(), isAfter))}
           />
           <View style={styles.between}>
             <Button label="Save" tone="main" onPress={onSave} />
@@ -123,6 +148,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: 'black' },
   frame: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
   controls: { position: 'absolute', padding: 8, gap: 8 },
+  overlay: { opacity: 0.35 },
   end: { width: 16 },
   between: { flex: 1 },
   actions: {

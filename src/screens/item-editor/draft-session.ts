@@ -2,7 +2,7 @@ import type { ItemDraft, ItemFields } from '../../domain/item';
 import { hasChanges } from '../../domain/item-draft';
 import { Listeners } from '../../domain/listeners';
 import type { Markup } from '../../domain/markup';
-import { MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
+import { photosOf, MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
 import { cancelled, Problem } from '../../domain/problem';
 import type { Shutter } from '../../platform/camera/types';
 import type { PickedFile } from '../../platform/pickers/types';
@@ -10,8 +10,8 @@ import type { DraftActions } from '../../queries/item-drafts';
 
 export interface DraftState {
   draft: ItemDraft;
-  /** Photos that are picked and still being made. */
-  arriving: number;
+  /** For each photo that is picked and still being made, whether it is an after-photo. */
+  arriving: readonly boolean[];
   /** Why the draft is not on disk, or null. */
   keepError: unknown;
 }
@@ -29,7 +29,7 @@ export class DraftSession {
     private saved: ItemDraft,
     draft: ItemDraft,
   ) {
-    this.state = { draft, arriving: 0, keepError: null };
+    this.state = { draft, arriving: [], keepError: null };
   }
 
   readonly getState = (): DraftState => this.state;
@@ -37,11 +37,14 @@ export class DraftSession {
   readonly subscribe = this.listeners.subscribe;
 
   get unsaved(): boolean {
-    return this.state.arriving > 0 || hasChanges(this.state.draft, this.saved);
+    return this.state.arriving.length > 0 || hasChanges(this.state.draft, this.saved);
   }
 
-  get roomForPhotos(): number {
-    return MAX_PHOTOS_PER_ITEM - this.state.draft.photos.length - this.state.arriving;
+  /** The photos of the defect, or of its repair. */
+  stage(isAfter: boolean): { photos: Photo[]; arriving: number; room: number } {
+    const photos = photosOf(this.state.draft.photos, isAfter);
+    const arriving = this.state.arriving.filter((stage) => stage === isAfter).length;
+    return { photos, arriving, room: MAX_PHOTOS_PER_ITEM - photos.length - arriving };
   }
 
   /** Never rejects: a failure shows in the state, and the form carries on. */
@@ -60,10 +63,12 @@ export class DraftSession {
   }
 
   /** Adds every photo that can be used, in order, and then rejects if one could not. */
-  async addPhotos(files: readonly PickedFile[]): Promise<void> {
-    const taken = files.slice(0, this.roomForPhotos);
+  async addPhotos(files: readonly PickedFile[], isAfter = false): Promise<void> {
+    const taken = files.slice(0, this.stage(isAfter).room);
     for (const file of files.slice(taken.length)) file.release();
-    await Promise.all(taken.map((file) => this.enqueue(() => this.actions.makePhoto(file))));
+    await Promise.all(
+      taken.map((file) => this.enqueue(() => this.actions.makePhoto(file), isAfter)),
+    );
     if (taken.length < files.length) {
       const detail = `${files.length - taken.length} of those you chose could not be added.`;
       throw new Problem('bad-input', `Maximum ${MAX_PHOTOS_PER_ITEM} photos.`, detail);
@@ -71,8 +76,9 @@ export class DraftSession {
   }
 
   /** Counted from the press of the shutter, so that a quick Save does not leave it behind. */
-  async addShot(shoot: Shutter['shoot']): Promise<void> {
-    if (this.roomForPhotos > 0) await this.enqueue(() => this.actions.keepShot(shoot));
+  async addShot(shoot: Shutter['shoot'], isAfter: boolean): Promise<void> {
+    if (this.stage(isAfter).room > 0)
+      await this.enqueue(() => this.actions.keepShot(shoot), isAfter);
   }
 
   markPhoto(id: string, markup: Markup): Promise<void> {
@@ -97,7 +103,7 @@ export class DraftSession {
     const { arriving, draft } = this.state;
     await this.imports;
     // A photo failed, and `addPhotos` has said why. Leaving now would lose it unnoticed.
-    if (this.state.draft.photos.length < draft.photos.length + arriving) {
+    if (this.state.draft.photos.length < draft.photos.length + arriving.length) {
       throw cancelled();
     }
     await this.endWith(() => this.actions.save(this.state.draft));
@@ -111,19 +117,22 @@ export class DraftSession {
     if (!this.ended) await this.endWith(() => this.actions.discard(this.saved.itemId));
   }
 
-  private enqueue(make: () => Promise<Photo>): Promise<void> {
-    this.set({ arriving: this.state.arriving + 1 });
-    const adding = this.imports.then(() => this.addPhoto(make));
+  private enqueue(make: () => Promise<Photo>, isAfter: boolean): Promise<void> {
+    this.set({ arriving: [...this.state.arriving, isAfter] });
+    const adding = this.imports.then(() => this.addPhoto(make, isAfter));
     this.imports = adding.catch(() => {});
     return adding;
   }
 
-  private async addPhoto(make: () => Promise<Photo>): Promise<void> {
+  private async addPhoto(make: () => Promise<Photo>, isAfter: boolean): Promise<void> {
     const photo = await make().finally(() => {
-      this.set({ arriving: this.state.arriving - 1 });
+      this.set({ arriving: this.state.arriving.slice(1) });
     });
     if (this.ended) await this.actions.dropPhoto(photo);
-    else await this.change({ photos: [...this.state.draft.photos, photo] });
+    else
+      await this.change({
+        photos: [...this.state.draft.photos, isAfter ? { ...photo, isAfter } : photo],
+      });
   }
 
   private async endWith(action: () => Promise<unknown>): Promise<void> {

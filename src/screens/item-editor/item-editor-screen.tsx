@@ -36,7 +36,7 @@ export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactEle
       saved={saved}
       initial={draft ?? fresh}
       resumed={!!resumed}
-      opensCamera={!!camera && !item}
+      opensCamera={!!camera}
     />
   );
 }

@@ -14,9 +14,12 @@ import { Stack } from '../../ui/stack';
 import { useAttempt, wordingOf } from '../attempt';
 import { useLeaveGuard } from '../leave-guard';
 import { useAppNavigation } from '../routes';
+import { EarlierPhotos } from '../visits/earlier-photos';
 import { CameraView } from './camera-view';
+import { CloseOut } from './close-out';
 import { DraftSession } from './draft-session';
 import { ItemFields } from './item-fields';
+import { ItemHistory } from './item-history';
 import { useShareSession } from './open-drafts';
 import { usePhotoSources } from './photo-sources';
 import { PhotosField } from './photos-field';
@@ -56,7 +59,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
   const { keepError } = useSyncExternalStore(session.subscribe, session.getState);
   const allowLeaving = useLeaveGuard(session.unsaved, () => attempt(() => session.discard()));
   const photos = usePhotoSources(session, resumed);
-  const [isShooting, setIsShooting] = useState(opensCamera);
+  const [camera, setCamera] = useState(opensCamera ? { isAfter: false } : null);
   useShareSession(itemId, session);
 
   const isNewPin = !item && placement !== null;
@@ -81,7 +84,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
       if (navigation.isFocused()) leave();
     });
 
-  const closeCamera = (): Promise<void> => session.arrived().then(() => setIsShooting(false));
+  const closeCamera = (): Promise<void> => session.arrived().then(() => setCamera(null));
   const save = handleSubmit(() => leaveAfter(() => session.save()), closeCamera);
 
   function startCopy(): void {
@@ -90,14 +93,26 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
     else navigation.replace('ItemEditor', { ...copy, itemId: newId(), isNew: true });
   }
 
-  async function askToDelete({ number }: Item): Promise<void> {
+  async function askToDelete({ number, earlier }: Item): Promise<void> {
     const sure = await confirm({
       title: `Delete item #${number}?`,
-      detail: 'Its photos go with it, and its number is not used again.',
+      detail: earlier
+        ? 'This visit’s photos go with it. Earlier visits keep the item.'
+        : 'Its photos go with it, and its number is not used again.',
       action: 'Delete item',
     });
     if (sure) await leaveAfter(() => session.deleteItem());
   }
+
+  const photosField = (isAfter: boolean): ReactElement => (
+    <PhotosField
+      session={session}
+      isAfter={isAfter}
+      onTake={() => setCamera({ isAfter })}
+      onChoose={() => photos.choose(isAfter)}
+      onView={(photoId) => navigation.navigate('PhotoViewer', { projectId, itemId, photoId })}
+    />
+  );
 
   const unkept = keepError !== null && (
     <Notice
@@ -109,17 +124,19 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
 
   return (
     <FormProvider {...form}>
-      {isShooting ? (
+      {camera ? (
         <CameraView
           title={title}
           session={session}
+          isAfter={camera.isAfter}
+          item={item}
           notice={unkept}
-          onBack={opensCamera ? navigation.goBack : closeCamera}
+          onBack={opensCamera && !camera.isAfter ? navigation.goBack : closeCamera}
           onDetails={closeCamera}
           onSave={save}
           onFail={(error) => {
-            setIsShooting(false);
-            photos.withoutViewfinder(error);
+            setCamera(null);
+            photos.withoutViewfinder(error, camera.isAfter);
           }}
         />
       ) : (
@@ -135,15 +152,13 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
         >
           <Stack padded>
             <ItemFields projectId={projectId} item={item}>
-              <PhotosField
-                session={session}
-                onTake={() => setIsShooting(true)}
-                onChoose={photos.choose}
-                onView={(photoId) =>
-                  navigation.navigate('PhotoViewer', { projectId, itemId, photoId })
-                }
-              />
+              {item?.earlier && <EarlierPhotos photos={item.earlier.photos} height={104} />}
+              {photosField(false)}
             </ItemFields>
+            <CloseOut hasAfterPhotos={session.stage(true).photos.length > 0}>
+              {photosField(true)}
+            </CloseOut>
+            {item && project && <ItemHistory itemId={itemId} kind={project.kind} />}
             <Stack across wrap gap={8}>
               <Button
                 grow

@@ -10,9 +10,9 @@ import { useCamera, useDeniedCamera } from '../camera';
 import type { DraftSession } from './draft-session';
 
 interface PhotoSources {
-  choose(): void;
+  choose(isAfter: boolean): void;
   /** Explains a denied camera. If it failed for another reason, the system's camera is tried. */
-  withoutViewfinder(error: unknown): void;
+  withoutViewfinder(error: unknown, isAfter: boolean): void;
 }
 
 /** Photos from outside the app. `resumed` means that it stopped, perhaps with a picker open. */
@@ -22,15 +22,18 @@ export function usePhotoSources(session: DraftSession, resumed: boolean): PhotoS
   const explain = useDeniedCamera();
   const attempt = useAttempt();
 
-  const addFrom = (pick: (limit: number) => Promise<PickedFile[]>): void =>
+  const addFrom = (pick: (limit: number) => Promise<PickedFile[]>, isAfter: boolean): void =>
     void attempt(async () => {
       // Android may end the app while the picker is open. A browser must open it within the tap.
       if (Platform.OS === 'android') await session.keep();
-      await session.addPhotos(await pick(session.roomForPhotos));
+      await session.addPhotos(await pick(session.stage(isAfter).room), isAfter);
     });
 
   useEffect(() => {
-    if (resumed) void attempt(async () => session.addPhotos(await pickers.recoverPhotos()));
+    // Which picker was open is not kept, and a complete item is the likelier to get after-photos.
+    const isAfter = session.getState().draft.fields.status === 'complete';
+    if (resumed)
+      void attempt(async () => session.addPhotos(await pickers.recoverPhotos(), isAfter));
   }, [resumed, pickers, attempt, session]);
 
   const { waiting, arrivals } = useArrivals();
@@ -41,8 +44,8 @@ export function usePhotoSources(session: DraftSession, resumed: boolean): PhotoS
   }, [waiting, takesDrops, arrivals, attempt, session]);
 
   return {
-    choose: () => addFrom(pickers.choosePhotos),
-    withoutViewfinder: (error) =>
-      addFrom(isProblem(error, 'camera-denied') ? explain : systemCamera),
+    choose: (isAfter) => addFrom(pickers.choosePhotos, isAfter),
+    withoutViewfinder: (error, isAfter) =>
+      addFrom(isProblem(error, 'camera-denied') ? explain : systemCamera, isAfter),
   };
 }

@@ -15,45 +15,56 @@ import type { DraftSession } from './draft-session';
 
 interface Props {
   session: DraftSession;
+  isAfter: boolean;
   onTake(): void;
   onChoose(): void;
   onView(photoId: string): void;
 }
 
-export function PhotosField({ session, onTake, onChoose, onView }: Props): ReactElement {
+export function PhotosField({ session, isAfter, onTake, onChoose, onView }: Props): ReactElement {
   const theme = useTheme();
   const { choose } = useDialogs();
-  const { draft, arriving } = useSyncExternalStore(session.subscribe, session.getState);
-  const room = session.roomForPhotos;
+  useSyncExternalStore(session.subscribe, session.getState);
+  const { photos, arriving, room } = session.stage(isAfter);
+  const [name, noun] = isAfter ? ['After photo', 'after photo'] : ['Photo', 'photo'];
 
   async function showOptions(photo: Photo, index: number): Promise<void> {
-    const choice = await choose<-1 | 1 | 'remove'>({ title: `Photo ${index + 1}` }, [
+    const choice = await choose<-1 | 1 | 'remove'>({ title: `${name} ${index + 1}` }, [
       index > 0 && { label: 'Move earlier', value: -1, icon: 'previous' },
-      index < draft.photos.length - 1 && { label: 'Move later', value: 1, icon: 'next' },
+      index < photos.length - 1 && { label: 'Move later', value: 1, icon: 'next' },
       { label: 'Remove photo', value: 'remove', icon: 'delete', tone: 'danger' },
     ]);
     // Another photo may have arrived while the menu was open.
-    const { photos } = session.getState().draft;
-    if (choice === 'remove') await session.change({ photos: photos.filter((p) => p !== photo) });
-    else if (choice) await session.change({ photos: moveBy(photos, index, choice) });
+    const now = session.stage(isAfter).photos;
+    if (!choice) return;
+    const changed =
+      choice === 'remove' ? now.filter(({ id }) => id !== photo.id) : moveBy(now, index, choice);
+    await session.change({ photos: [...session.stage(!isAfter).photos, ...changed] });
   }
 
   const tile = [styles.tile, { backgroundColor: theme.desk }];
   return (
-    <Field label="Photos" hint={room === 0 ? `Maximum ${MAX_PHOTOS_PER_ITEM} photos.` : undefined}>
+    <Field
+      label={`${name}s`}
+      hint={room === 0 ? `Maximum ${MAX_PHOTOS_PER_ITEM} photos.` : undefined}
+    >
       {room < MAX_PHOTOS_PER_ITEM && (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.strip}
         >
-          {draft.photos.map((photo, index) => (
+          {photos.map((photo, index) => (
             <View key={photo.id}>
-              <Touchable label={`Photo ${index + 1}`} onPress={() => onView(photo.id)} style={tile}>
+              <Touchable
+                label={`${name} ${index + 1}`}
+                onPress={() => onView(photo.id)}
+                style={tile}
+              >
                 <PhotoTile photo={photo} />
               </Touchable>
               <Touchable
-                label={`Options for photo ${index + 1}`}
+                label={`Options for ${noun} ${index + 1}`}
                 onPress={() => showOptions(photo, index)}
                 style={styles.options}
               >
@@ -71,8 +82,14 @@ export function PhotosField({ session, onTake, onChoose, onView }: Props): React
         </ScrollView>
       )}
       <Stack across wrap gap={8}>
-        <Button grow label="Take photo" icon="camera" disabled={room === 0} onPress={onTake} />
-        <Button grow label="Choose photos" icon="photos" disabled={room === 0} onPress={onChoose} />
+        <Button grow label={`Take ${noun}`} icon="camera" disabled={room === 0} onPress={onTake} />
+        <Button
+          grow
+          label={`Choose ${noun}s`}
+          icon="photos"
+          disabled={room === 0}
+          onPress={onChoose}
+        />
       </Stack>
     </Field>
   );

@@ -17,12 +17,13 @@ function PhotoViewer({
   photoId: string;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const { photos } = useSyncExternalStore(session.subscribe, session.getState).draft;
+  const { draft } = useSyncExternalStore(session.subscribe, session.getState);
+  const { photos } = session.stage(!!draft.photos.find(({ id }) => id === photoId)?.isAfter);
   const index = photos.findIndex(({ id }) => id === photoId);
   const photo = photos[index];
   if (!photo) return <Absent what="photo" found={null} />;
 
-  const title = `Photo ${index + 1} of ${photos.length}`;
+  const title = `${photo.isAfter ? 'After photo' : 'Photo'} ${index + 1} of ${photos.length}`;
   const step = (by: number): void => navigation.setParams({ photoId: photos[index + by]?.id });
   const mark = (markup: Markup): void => void session.markPhoto(photoId, markup);
 

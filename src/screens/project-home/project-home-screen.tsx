@@ -10,6 +10,7 @@ import { SectionTape } from '../../ui/tape';
 import { Absent } from '../absent';
 import { useBackups } from '../backup/backups';
 import type { ScreenProps } from '../routes';
+import { VisitRows, WalkRow } from '../visits/visit-rows';
 import { PlansStrip } from './plans-strip';
 import { ProjectHeader } from './project-header';
 
@@ -46,6 +47,7 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
       <ProjectHeader project={project} />
       <SectionTape>Plans</SectionTape>
       <PlansStrip projectId={projectId} plans={plans} onOpen={openPlan} onAdd={addPlan} />
+      <WalkRow projectId={projectId} />
       <Row
         label="Item list"
         icon="list"
@@ -67,6 +69,7 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
         icon="backUp"
         onPress={() => backUp(projectId)}
       />
+      <VisitRows projectId={projectId} />
     </Screen>
   );
 }

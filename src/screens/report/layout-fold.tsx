@@ -12,15 +12,21 @@ const ORDERS = { number: 'By number', trade: 'By trade', room: 'By room' };
 const PAPERS = { a4: 'A4', letter: 'Letter' };
 
 export function LayoutFold({ control }: { control: Control<ReportOptions> }): ReactElement {
-  const order = useWatch({ control, name: 'order' });
+  const [order, compare] = useWatch({ control, name: ['order', 'compare'] });
   const { value: paper, onChange: setPaper } = useController({ control, name: 'paper' }).field;
   const settings = useSettingsActions();
   const attempt = useAttempt();
 
   return (
-    <Fold label="Order and paper" icon="layout" detail={`${ORDERS[order]} · ${PAPERS[paper]}`}>
+    <Fold
+      label="Order and paper"
+      icon="layout"
+      detail={`${compare ? 'New and worse first' : ORDERS[order]} · ${PAPERS[paper]}`}
+    >
       <Stack padded>
-        <FormSegmented control={control} name="order" label="Order" options={ORDERS} />
+        {!compare && (
+          <FormSegmented control={control} name="order" label="Order" options={ORDERS} />
+        )}
         <Field label="Paper" hint="Later reports use this too.">
           <Segmented
             label="Paper"

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { calendarDayOf } from '../../domain/dates';
+import { showDay, calendarDayOf } from '../../domain/dates';
 import { reportOptionsSchema, type ProjectSnapshot, type ReportOptions } from '../../domain/report';
 import { chooseItems, describeChoice, EVERY_ITEM, groupItems } from '../../domain/report-choice';
 import type { Settings } from '../../domain/settings';
@@ -30,7 +30,8 @@ interface Props {
 }
 
 export function ReportForm({ snapshot, settings }: Props): ReactElement {
-  const { project, plans, items } = snapshot;
+  const { project, plans, items, visit, previousVisit } = snapshot;
+  const isClosed = visit.closedAt !== null;
   const { paper, emailLimitMegabytes } = settings;
   const run = useReportRun(project.id, emailLimitMegabytes);
   const { control, handleSubmit } = useForm<ReportOptions>({
@@ -40,6 +41,8 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
       title: 'Defect report',
       photoSize: 'large',
       order: 'number',
+      visitId: isClosed ? visit.id : undefined,
+      compare: previousVisit !== null,
       paper,
     },
     mode: 'onChange',
@@ -55,7 +58,7 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
 
   return (
     <Screen
-      title="Report"
+      title={isClosed ? `Report of visit ${visit.number}` : 'Report'}
       subtitle={`${countOf(chosen.length, 'item')}${size}`}
       footer={
         run.fraction === null ? (
@@ -83,6 +86,13 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
           label="Photo size"
           options={{ small: 'Small', large: 'Large' }}
         />
+        {previousVisit && (
+          <FormCheckbox
+            control={control}
+            name="compare"
+            label={`Compare with the visit of ${showDay(previousVisit.inspectionDate)}`}
+          />
+        )}
         <FormCheckbox control={control} name="includeComplete" label="Include complete items" />
       </Stack>
       <Fold
@@ -93,7 +103,7 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
         <ItemChoice control={control} snapshot={snapshot} />
       </Fold>
       <LayoutFold control={control} />
-      <SignaturesFold projectId={project.id} />
+      {!isClosed && <SignaturesFold projectId={project.id} />}
       {chosen.length > 0 && <SectionTape>Other ways to send</SectionTape>}
       {tradeCount > 1 && (
         <Row

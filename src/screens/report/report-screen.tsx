@@ -5,11 +5,11 @@ import { useSettings } from '../../queries/settings';
 import { Waiting } from '../../ui/progress';
 import { Screen } from '../../ui/screen';
 import { Absent } from '../absent';
-import type { ScreenProps } from '../routes';
+import type { Routes, ScreenProps } from '../routes';
 import { ReportForm } from './report-form';
 
-function ReportOfProject({ projectId }: { projectId: string }): ReactElement {
-  const snapshot = useSnapshot(projectId);
+function ReportOfProject({ projectId, visitId }: Routes['Report']): ReactElement {
+  const snapshot = useSnapshot(projectId, visitId);
   const settings = useSettings();
   if (snapshot && settings) return <ReportForm snapshot={snapshot} settings={settings} />;
   return (
@@ -22,5 +22,5 @@ function ReportOfProject({ projectId }: { projectId: string }): ReactElement {
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const project = useProject(route.params.projectId);
   if (!project) return <Absent what="project" found={project} />;
-  return <ReportOfProject projectId={project.id} />;
+  return <ReportOfProject {...route.params} />;
 }

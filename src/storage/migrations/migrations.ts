@@ -6,10 +6,12 @@ import { projects } from './1/projects';
 import { shapes } from './1/shapes';
 import { capture } from './2/capture';
 import { claims } from './2/claims';
+import { photos } from './2/photos';
 import { projectKind } from './2/project-kind';
+import { visits } from './2/visits';
 
 /** The statements that lead to each format version, from 1 on. A released version never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [...files, ...projects, ...plans, ...shapes, ...items, ...letterhead],
-  [...capture, ...projectKind, ...claims],
+  [...photos, ...capture, ...projectKind, ...visits, ...claims],
 ];

@@ -1,8 +1,4 @@
 export const capture = [
-  `alter table photos add column markupJson text check (json_valid(markupJson) or markupJson is null)`,
-  `alter table draftPhotos add column markupJson text`,
-  `create index undevelopedPhotos on photos (fileKey) where printKey = fileKey`,
-
   `alter table settings
     add column afterPin text not null default 'form' check (afterPin in ('form', 'camera'))`,
 
