@@ -23,6 +23,7 @@ import { ItemHistory } from './item-history';
 import { useShareSession } from './open-drafts';
 import { usePhotoSources } from './photo-sources';
 import { PhotosField } from './photos-field';
+import { useRoomName } from './room-name';
 
 interface Props {
   /** Null for a new item. */
@@ -63,6 +64,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
   useShareSession(itemId, session);
 
   const isNewPin = !item && placement !== null;
+  useRoomName(session, form, isNewPin);
   useEffect(() => {
     // A pin that has just been dropped is already worth keeping.
     if (isNewPin) void session.keep();

@@ -7,6 +7,7 @@ import type { Pin } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
 import type { Units } from '../../domain/settings';
 import { useItemActions } from '../../queries/items';
+import { usePrepareRoomNames } from '../../queries/room-names';
 import { useSettings, useSettingsActions } from '../../queries/settings';
 import type { Editor } from '../../sketch/editor';
 import { Floating, FloatingBar } from '../../ui/floating';
@@ -43,6 +44,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
   const openPin = useOpenPin(projectId);
   const settings = useSettingsActions();
   const isCameraFirst = useSettings()?.afterPin === 'camera';
+  usePrepareRoomNames(planId);
   const isSketching = mode === 'sketch';
   const isDrawn = plan.source === 'sketch';
 
