@@ -67,6 +67,12 @@ test('a builder walks the list again, closes items out and compares the visits',
   expect(pages[0].text).toContain('Not checked at this visit: item 4.');
   expect(pages.at(-1).text).toMatch(/Earlier visit, 1 March 2027.*This visit, 12 April 2027/s);
 
+  await app.tap('Spreadsheet');
+  const csv = (await app.download(() => app.answer('CSV'))).bytes.toString();
+  expect(csv).toMatch(
+    /Photos,Since last visit,Close-out note,After photos.*,0,Fixed,Tile replaced,1/s,
+  );
+
   await app.backTo('Unit 1');
   await app.tap('Report of visit 1');
   const again = await readPdf((await app.share()).bytes);

@@ -11,6 +11,7 @@ export const COLUMN_USES = {
   status: 'Status',
   dueDate: 'Due date',
   completedOn: 'Completed',
+  closingNote: 'Close-out note',
   createdOn: 'Created',
   line: 'Line in description',
   nothing: 'Left out',

@@ -1,6 +1,8 @@
 import { calendarDayOf } from '../domain/dates';
 import { PRIORITY_LABELS, STATUS_LABELS, type Item } from '../domain/item';
+import { photosOf } from '../domain/photo';
 import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
+import { FINDING_LABELS, findingOf } from '../domain/visit';
 
 export interface Column {
   heading: string;
@@ -15,13 +17,15 @@ export interface ItemTable {
   rows: (string | number | null)[][];
 }
 
+type ItemColumn = Column & { read(item: Item): string | number | null };
+
 const dayOf = (instant: string | null): string | null =>
   instant && calendarDayOf(new Date(instant));
 
 /** The items that a report with these options would hold, in its order. */
 export function itemTable(snapshot: ProjectSnapshot, options: ReportOptions, now: Date): ItemTable {
   const planNames = new Map(snapshot.plans.map(({ id, name }) => [id, name]));
-  const columns: (Column & { read(item: Item): string | number | null })[] = [
+  const columns: ItemColumn[] = [
     { heading: 'Number', width: 10, read: (item) => item.number },
     { heading: 'Title', width: 36, read: (item) => item.title },
     { heading: 'Description', width: 56, read: (item) => item.description },
@@ -37,9 +41,20 @@ export function itemTable(snapshot: ProjectSnapshot, options: ReportOptions, now
       width: 24,
       read: (item) => planNames.get(item.placement?.planId ?? '') ?? '',
     },
-    { heading: 'Photos', width: 9, read: (item) => item.photos.length },
+    { heading: 'Photos', width: 9, read: (item) => photosOf(item.photos, false).length },
+  ];
+  const whereUsed: ItemColumn[] = [
+    {
+      heading: 'Since last visit',
+      width: 16,
+      read: (item) =>
+        snapshot.previousVisit && FINDING_LABELS[snapshot.project.kind][findingOf(item)],
+    },
+    { heading: 'Close-out note', width: 40, read: (item) => item.closingNote },
+    { heading: 'After photos', width: 13, read: (item) => photosOf(item.photos, true).length },
   ];
 
   const items = itemsInOrder(snapshot.items, options, calendarDayOf(now));
+  columns.push(...whereUsed.filter(({ read }) => items.some(read)));
   return { columns, rows: items.map((item) => columns.map((column) => column.read(item))) };
 }

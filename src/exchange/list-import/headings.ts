@@ -57,6 +57,7 @@ const PATTERNS: Record<Field, string[]> = {
     `(date (of )?|actual )?${FINISHED}( date| on| at)?|erledigt am`,
     'status (changed|updated)( date| on| at)?',
   ],
+  closingNote: ['(close out|closeout|closing|completion) (note|comment)s?'],
   createdOn: [
     '(date )?(created?|creation|raised|reported|opened|identified|logged|found|added|issued|observed|noted)( date| on| at| time)?|erstellt( am)?',
     '(inspection|open|issue|report) date|date (of )?inspect(ed|ion)|date|datum|fecha',

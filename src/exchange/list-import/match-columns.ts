@@ -19,6 +19,7 @@ const MATCHING_ORDER: Field[] = [
 ];
 /** In the app's own export, these describe the project that the items came from. */
 const OWN_EXTRAS = ['number', 'plan', 'photos'];
+const OPTIONAL_EXTRAS = ['since last visit', 'after photos'];
 
 interface Column extends ListColumn {
   key: string;
@@ -119,7 +120,8 @@ export function matchColumns(table: Table): ListColumn[] {
   const isOwn = isOwnExport(table);
   if (!isOwn) matchProse(columns, table.rows.length);
   for (const column of usedFor(columns, 'line')) {
-    if (isNoise(column) || (isOwn && OWN_EXTRAS.includes(column.key))) column.use = 'nothing';
+    if (isNoise(column) || (isOwn && [...OWN_EXTRAS, ...OPTIONAL_EXTRAS].includes(column.key)))
+      column.use = 'nothing';
   }
   return columns.map(({ key, sample, ...column }) => column);
 }

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../../domain/dates';
+import { itemFieldsSchema } from '../../domain/item';
 import type {
   ColumnUse,
   ListChoices,
@@ -79,6 +80,9 @@ export function readItems(table: Table, columns: ListColumn[], choices: ListChoi
     }
 
     filled('line').forEach(keep);
+    const [noteColumn] = byUse.closingNote ?? [];
+    const note = itemFieldsSchema.shape.closingNote.safeParse(noteColumn ? cellOf(noteColumn) : '');
+    if (noteColumn && !note.success) keep(noteColumn);
     if (headedWidth > 0 && row.cells.length > headedWidth) remark('spilled', row);
 
     if (row.sheet) lines.push(`Sheet: ${row.sheet}`);
@@ -92,6 +96,7 @@ export function readItems(table: Table, columns: ListColumn[], choices: ListChoi
 
     return {
       ...fitText(textOf(row), lines, (kind) => remark(kind, row)),
+      closingNote: note.data ?? '',
       priority,
       status,
       dueDate,

@@ -37,6 +37,7 @@ const item = fc
     ...Object.fromEntries(
       Object.entries(ITEM_LIMITS).map(([field, limit]) => [field, text(limit)]),
     ),
+    closingNote: text(1000),
     priority: fc.constantFrom('low', 'normal', 'high'),
     dueDate: fc.option(moment.map(calendarDayOf)),
     createdAt: moment.map((date) => date.toISOString()),
@@ -59,7 +60,11 @@ test.each(['csv', 'xlsx'])('our own %s export comes back equal', async (format) 
   await fc.assert(
     fc.asyncProperty(fc.array(item, { minLength: 1, maxLength: 6 }), async (fields) => {
       const items = fields.map((item, index) => anItem(index + 1, item));
-      const table = itemTable(aSnapshot(items, [aPlan()]), REPORT_OPTIONS, new Date());
+      const table = itemTable(
+        { ...aSnapshot(items, [aPlan()]), previousVisit: {} },
+        REPORT_OPTIONS,
+        new Date(),
+      );
       const projectId = await store.createProject(PROJECT);
 
       await store.addItems(projectId, await itemsOf(await writeSpreadsheet(table, format)));
