@@ -41,9 +41,11 @@ test('a backup moves a project to another browser, and asks for nothing from the
   await other.page.close();
 });
 
-test('a dropped backup of everything comes back as a copy, and no zip outlives a deletion', async ({
+test('a dropped backup of everything comes back as a copy, and its zip outlasts a deletion only for a while', async ({
   app,
 }) => {
+  await app.page.clock.install();
+  await app.page.reload();
   await makeProject(app);
   await app.backTo('Projects');
   await app.openTab('Settings');
@@ -59,7 +61,28 @@ test('a dropped backup of everything comes back as a copy, and no zip outlives a
     await app.answer('Delete project');
     await app.answer('Delete');
   }
+  await expect.poll(async () => Object.values(await app.storedFiles())).toEqual([bytes.length]);
+  await app.page.clock.fastForward('12:00');
   await expect.poll(() => app.storedFiles()).toEqual({});
+});
+
+test('a backup whose share sheet is dismissed does not count', async ({ app }) => {
+  await app.projectWithoutPlan('Unit 1');
+  const offered = app.page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        navigator.canShare = () => true;
+        navigator.share = async () => {
+          resolve(null);
+          throw new DOMException('', 'AbortError');
+        };
+      }),
+  );
+  await app.tap('Back up');
+  await offered;
+  await expect.poll(() => app.storedFiles()).toEqual({});
+  await app.page.reload();
+  await expect(app.button('Back up')).toContainText('Never backed up');
 });
 
 test('a file that is no backup gets a message', async ({ app }) => {
@@ -106,7 +129,10 @@ test('Settings shows what a restore brought, although it was opened before', asy
   await app.tap('Delete all data');
   await app.fill({ 'Type DELETE to confirm': 'DELETE' });
   await app.answer('Delete everything');
-  await app.answer('OK');
+  await expect(app.dialog).toContainText('Your last backup may still be on its way');
+  expect(Object.values(await app.storedFiles())).toEqual([bytes.length]);
+  await app.answer('Remove it now');
+  await expect.poll(() => app.storedFiles()).toEqual({});
   await expect(app.field(details)).toHaveValue('');
 
   await app.openTab('Projects');

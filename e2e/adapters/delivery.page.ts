@@ -21,7 +21,8 @@ export async function withShareSheet(errorName?: string) {
     mimeType: sent.type,
     bytes: [...new Uint8Array(await sent.arrayBuffer())],
   });
-  return { files, sharing: createSharing(files), lastSent };
+  const willDismiss = () => (errorName = 'AbortError');
+  return { files, sharing: createSharing(files), lastSent, willDismiss };
 }
 
 export async function shareReport(name = REPORT.name) {

@@ -4,8 +4,6 @@ import { createImages } from '../../src/platform/images/images.web';
 import { createPdfEngine } from '../../src/platform/pdf/pdf.web';
 import { openBlob } from '../../src/platform/files/open-blob.web';
 
-export { pickers } from '../../src/platform/pickers/pickers.web';
-
 export const { images } = createImages();
 export const { engine: pdf } = createPdfEngine({
   read: async (name) => Uint8Array.fromBase64(await window.readFont(name)),

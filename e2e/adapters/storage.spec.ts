@@ -50,6 +50,25 @@ test.describe('in one tab', () => {
     expect(observed).toEqual(['application/pdf', 'rejected']);
   });
 
+  test('a file can be written while its worker is replaced, and the old worker then ends', async ({
+    page,
+  }) => {
+    await page.evaluate(async () => {
+      window.files = await adapters.openFileStore();
+      window.writer = await files.create('a.pdf');
+      await writer.write(Uint8Array.of(1));
+      for (let count = 0; count < 450; count++) await files.has('a.pdf');
+    });
+    await expect.poll(() => page.workers().length).toBe(2);
+    const bytes = await page.evaluate(async () => {
+      await writer.write(Uint8Array.of(2));
+      await writer.finish();
+      return [...(await files.read('a.pdf'))];
+    });
+    expect(bytes).toEqual([1, 2]);
+    await expect.poll(() => page.workers().length).toBe(1);
+  });
+
   test('a reload keeps the data, and never looks like a second tab', async ({ page }) => {
     for (const count of [1, 2, 3, 4, 5]) {
       expect(await addProject(page, `Unit ${count}`)).toHaveLength(count);
@@ -108,7 +127,7 @@ test.describe('with a profile on disk', () => {
     await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + spareBytes });
   }
 
-  test('at its quota, a file and a save are storage-full and nothing is lost', async ({
+  test('at its quota, a file and a save are storage-full and nothing is lost, and deleting works', async ({
     loadAdapters,
   }) => {
     const { context, page } = await launch(loadAdapters);
@@ -130,9 +149,16 @@ test.describe('with a profile on disk', () => {
       const { items } = await store.snapshot(projectId);
       return { file, save, files: await files.list(), unsaved: attempts - items.length };
     });
+    await page.reload();
+    const afterDeleting = await page.evaluate(async () => {
+      const { store } = await adapters.start();
+      await store.deleteProject((await store.listProjects())[0].id);
+      return adapters.projectNames(store);
+    });
     await context.close();
 
     expect(observed).toEqual({ file: 'storage-full', save: 'storage-full', files: [], unsaved: 1 });
+    expect(afterDeleting).toEqual([]);
   });
 
   test('a browser killed in the middle of a write comes back as it was', async ({

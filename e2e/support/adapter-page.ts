@@ -32,6 +32,10 @@ export const test = base.extend({
             outfile: join(root, basePath, 'page.js'),
             bundle: true,
             globalName: 'adapters',
+            define: { __DEV__: 'false' },
+            // In the app, Metro gives each font its address.
+            loader: { '.ttf': 'file' },
+            alias: { 'expo-asset': './test/phone/expo-asset.ts' },
             resolveExtensions: ['.web.ts', '.web.tsx', '.ts', '.tsx', '.mjs', '.js', '.json'],
           });
           writeFileSync(join(root, basePath, 'index.html'), HTML);

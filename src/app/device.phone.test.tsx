@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { app, eventually, offered, picturesOnDisk } from '../../test/phone/app';
+import { app, eventually, filesOnDisk, offered, picturesOnDisk } from '../../test/phone/app';
 import androidCalendar from '../../test/phone/android-calendar';
 import { otherApps } from '../../test/phone/other-apps';
 import { phoneDisk } from '../../test/phone/phone-disk';
@@ -163,6 +163,7 @@ test('a backup goes to the share sheet, and is restored on a new phone through "
   await app.find('button', '#1 Cracked tile');
   await app.tap('Back');
   const { name, bytes } = await app.handedOver(() => app.tap('Back up'));
+  await app.answer('Yes');
   await app.text(/^Last backed up/);
 
   await screen.unmount();
@@ -173,6 +174,38 @@ test('a backup goes to the share sheet, and is restored on a new phone through "
   await app.answer('OK');
   await app.tap('Unit 1', 'Item list', '#1 Cracked tile');
   await app.find('button', 'Photo 1');
+});
+
+test('a backup that the user did not send is not counted, and is not kept', async () => {
+  await app.startProject('Unit 1');
+  await app.tap('Skip for now', 'Back up');
+  await app.answer('No');
+  await eventually(() => expect(filesOnDisk(/\.zip$/)).toEqual([]));
+  await app.relaunch();
+  await app.tap('Unit 1');
+  await app.text('Never backed up');
+});
+
+test('a dialog that is raised under a viewer or a share sheet shows, and so does the next', async () => {
+  await app.text('No projects yet');
+  otherApps.isOverApp = true;
+  await act(() => otherApps.openIn(`${offered('Roof.pdf', pagesPdf(1))}.gone`));
+  await app.find('heading', "This file can't be read.");
+  await app.answer('OK');
+  phonePickers.files.push({ name: 'Roof.pdf', bytes: pagesPdf(1) });
+  await app.tap('Restore a backup');
+  await app.find('heading', 'This file is not a backup.');
+});
+
+test('on a full disk the app opens, and a project can be deleted', async () => {
+  await app.startProject('Unit 1');
+  await eventually(() => expect(filesOnDisk(/reserve$/)).toHaveLength(1));
+  phoneDisk.isFull = true;
+  await app.relaunch();
+  await app.tap('Options for Unit 1');
+  await app.answer('Delete project');
+  await app.answer('Delete');
+  await app.text('No projects yet');
 });
 
 test('a photo that a picker left in the cache is gone after the next launch', async () => {

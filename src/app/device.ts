@@ -1,5 +1,6 @@
 import { Viewfinder } from '../platform/camera/viewfinder';
 import { openDatabase } from '../platform/database/database';
+import { reserve } from '../platform/database/reserve';
 import { DayPicker } from '../platform/day-picker/day-picker';
 import { openFileStore } from '../platform/files/files';
 import { fonts } from '../platform/fonts/fonts';
@@ -17,6 +18,7 @@ export async function openDevice(): Promise<Device> {
   const pictures = createImages();
   return {
     openDatabase,
+    reserve,
     files,
     fonts,
     images: pictures.images,

@@ -13,6 +13,7 @@ import { tidy, type Started } from './start';
 
 /** Long enough for the first screen to have read what it shows. */
 const TIDY_AFTER_MS = 2000;
+const CLEAR_EVERY_MS = 60_000;
 
 export function RunningApp({
   services,
@@ -29,6 +30,13 @@ export function RunningApp({
   }, [services, onDamaged]);
 
   useEffect(() => developShots(services, client), [services, client]);
+
+  useEffect(() => {
+    const clear = (): void => void services.device.sharing.clearHandedOver('old').catch(() => {});
+    clear();
+    const timer = setInterval(clear, CLEAR_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [services]);
 
   function backToProjects(): void {
     client.clear();

@@ -37,11 +37,12 @@ export async function start(device: Device, tab: TabOptions): Promise<Started> {
 }
 
 /**
- * Clears what earlier runs left. It rejects only if it finds the database damaged: any other
- * failure loses nothing, and the next launch tries again.
+ * Clears what earlier runs left, and sets room aside. It rejects only if it finds the database
+ * damaged: any other failure loses nothing, and the next launch tries again.
  */
-export async function tidy({ store }: Services): Promise<void> {
+export async function tidy({ device, store }: Services): Promise<void> {
   await store.sweep().catch((error: unknown) => {
     if (isProblem(error, 'database-damaged')) throw error;
   });
+  await device.reserve.keep().catch(() => {});
 }

@@ -10,10 +10,13 @@ import type { Store } from '../storage/store';
 import { damagedBackup, isFileColumn, type Manifest } from './manifest';
 import { asProblem, openBackup } from './open-backup';
 import type { Watcher } from './write-backup';
+import { readingAhead } from './zip/reading-ahead';
 import { readEntry, type ZipEntry } from './zip/zip-reader';
 
 /** Each file waits for the disk, so several are under way at once. */
 const FILES_AT_ONCE = 6;
+/** Each takes this many neighbours at a time, so that it reads on from where it was. */
+const RUN_LENGTH = 60;
 const COPY_MARK = ' (copy)';
 
 export interface Restored {
@@ -97,18 +100,22 @@ export async function restoreBackup(
 ): Promise<Restored> {
   const { manifest, entries } = await openBackup(zip);
   const keys = new Map<FileKey, FileKey>();
-  const waiting = [...entries];
+  const waiting = [...entries].sort(([, a], [, b]) => a.headerOffset - b.headerOffset);
+  let hasFailed = false;
 
   async function extractInTurn(): Promise<void> {
-    for (let next; (next = waiting.pop());) {
-      const [oldKey, entry] = next;
-      const key = store.newFileKey(extensionOf(oldKey));
-      keys.set(oldKey, key);
-      await extract(zip, entry, files, key, signal).catch((error: unknown) => {
-        waiting.length = 0;
-        throw error;
-      });
-      onProgress?.(keys.size / entries.size);
+    const source = readingAhead(zip);
+    while (waiting.length > 0) {
+      for (const [oldKey, entry] of waiting.splice(0, RUN_LENGTH)) {
+        if (hasFailed) return;
+        const key = store.newFileKey(extensionOf(oldKey));
+        keys.set(oldKey, key);
+        await extract(source, entry, files, key, signal).catch((error: unknown) => {
+          hasFailed = true;
+          throw error;
+        });
+        onProgress?.(keys.size / entries.size);
+      }
     }
   }
 

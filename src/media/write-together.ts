@@ -1,9 +1,8 @@
 import type { FileKey } from '../domain/file-key';
+import { readChunks } from '../domain/read-chunks';
 import { writeWhole } from '../domain/write-whole';
 import type { ByteSource } from '../platform/files/types';
 import type { MediaTools } from './tools';
-
-const CHUNK_BYTES = 4 * 1024 * 1024;
 
 export interface NewFiles {
   writeJpeg(bytes: Uint8Array): Promise<FileKey>;
@@ -26,12 +25,9 @@ export async function writeTogether<Result>(
 
   async function copyPdf(source: ByteSource): Promise<FileKey> {
     const key = newFileKey('pdf');
-    await writeWhole(await files.create(key), async (writer) => {
-      for (let offset = 0; offset < source.sizeBytes; offset += CHUNK_BYTES) {
-        const length = Math.min(CHUNK_BYTES, source.sizeBytes - offset);
-        await writer.write(await source.read(offset, length));
-      }
-    });
+    await writeWhole(await files.create(key), (writer) =>
+      readChunks(source, (chunk) => writer.write(chunk)),
+    );
     written.push(key);
     return key;
   }

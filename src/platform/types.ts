@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Viewfinder } from './camera/types';
-import type { OpenDatabase } from './database/types';
+import type { OpenDatabase, Reserve } from './database/types';
 import type { DayPicker } from './day-picker/types';
 import type { FileStore } from './files/types';
 import type { Fonts } from './fonts/types';
@@ -14,6 +14,7 @@ import type { Sharing } from './sharing/types';
 /** Everything that the app asks of the phone or the browser. */
 export interface Device {
   openDatabase: OpenDatabase;
+  reserve: Reserve;
   files: FileStore;
   fonts: Fonts;
   images: Images;

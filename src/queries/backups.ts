@@ -8,12 +8,13 @@ import { useServices } from './services';
 import { useRefillSettingsForm } from './settings';
 import { useChange } from './stored';
 
-const ZIP = { mimeType: 'application/zip', isTemporary: true };
+const ZIP = { mimeType: 'application/zip' };
 
 interface BackupActions {
   /** One project, or with null everything. */
   write(projectId: string | null, watcher: Watcher): Promise<WrittenBackup>;
-  share(backup: WrittenBackup): Promise<void>;
+  /** Its projects count as backed up only if it was sent. */
+  share(backup: WrittenBackup, askIfSent: () => Promise<boolean>): Promise<void>;
   isBackup(file: PickedFile): Promise<boolean>;
   restore(file: PickedFile, watcher: Watcher): Promise<Restored>;
 }
@@ -29,8 +30,8 @@ export function useBackupActions(): BackupActions {
         const { writeBackup } = await import('./backup-engine');
         return writeBackup({ store, files, now: new Date() }, projectId, watcher);
       },
-      async share({ key, name, projectIds, createdAt }) {
-        await sharing.share({ ...ZIP, key, name });
+      async share({ key, name, projectIds, createdAt }, askIfSent) {
+        if (!(await sharing.handOver({ ...ZIP, key, name }, askIfSent))) return;
         await change(() => store.markBackedUp(projectIds, createdAt));
       },
       isBackup: async (file) => (await import('./backup-engine')).isBackup(file),

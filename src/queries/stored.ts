@@ -53,13 +53,13 @@ export function useChange(): Change {
 
 /** A change that deletes, and so also removes the copies that were made for other apps. */
 export function useDeletion(): (action: (store: Store) => Promise<unknown>) => Promise<void> {
-  const { sharing } = useServices().device;
+  const { reserve, sharing } = useServices().device;
   const change = useChange();
   return useCallback(
     async (action) => {
-      await change(action);
+      await reserve.lendTo(() => change(action));
       await sharing.forget();
     },
-    [change, sharing],
+    [change, reserve, sharing],
   );
 }

@@ -24,9 +24,11 @@ export function StoppedScreen({ error, retry, device, onRetry }: Props): ReactEl
   const isUnusable = isProblem(error, 'database-newer') || isProblem(error, 'database-damaged');
 
   async function exportFiles(device: Device): Promise<void> {
-    await device.sharing.share(
-      await withProgress('Gathering your files', (watcher) => rescueFiles(device, watcher)),
+    const zip = await withProgress('Gathering your files', (watcher) =>
+      rescueFiles(device, watcher),
     );
+    // Nothing records this export, so there is no need to ask whether it was sent.
+    await device.sharing.handOver(zip, async () => true);
   }
 
   return (

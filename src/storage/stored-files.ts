@@ -24,10 +24,9 @@ export async function verifyNewFiles(db: Db, files: FileStore): Promise<void> {
     .execute();
 
   for (const { key } of added) {
-    const file = await files.open(key).catch(() => {
+    if (!(await files.has(key))) {
       throw new Problem('not-found', 'A photo or plan is missing', 'Remove it and add it again.');
-    });
-    file.release();
+    }
   }
 }
 

@@ -1,15 +1,17 @@
 import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Sheet } from './sheet';
 
 export interface Wording {
   title: string;
   detail?: string;
+  /** Back and a tap outside do not close it. */
+  isFirm?: boolean;
 }
 
-/** Shows a dialog, and resolves with its answer, or null if cancelled, once it has closed. */
+/** Shows a dialog, and resolves with its answer, or null if cancelled. */
 export type ShowDialog = <Answer>(
-  wording: Wording & { /** Back and a tap outside do not close it. */ isFirm?: boolean },
+  wording: Wording,
   controls: (answer: (value: Answer | null) => void) => ReactNode,
 ) => Promise<Answer | null>;
 
@@ -20,9 +22,7 @@ export const DialogContext = createContext<ShowDialog>(() => {
 interface Dialog extends Wording {
   key: object;
   controls: ReactNode;
-  closing: boolean;
   cancel(): void;
-  finish(): void;
 }
 
 /** Shows dialogs one at a time, in the order asked for. */
@@ -33,26 +33,16 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
     (wording, controls) =>
       new Promise((resolve) => {
         const key = {};
-        let given: Parameters<typeof resolve>[0] = null;
 
-        function finish(): void {
+        function answer(value: Parameters<typeof resolve>[0]): void {
           setQueue((dialogs) => dialogs.filter((dialog) => dialog.key !== key));
-          resolve(given);
-        }
-
-        function answer(value: typeof given): void {
-          given = value;
-          // iOS refuses to present a picker or a share sheet while a dialog is still leaving.
-          if (Platform.OS !== 'ios') return finish();
-          setQueue((dialogs) =>
-            dialogs.map((dialog) => (dialog.key === key ? { ...dialog, closing: true } : dialog)),
-          );
+          resolve(value);
         }
 
         Keyboard.dismiss();
         const cancel = (): void => (wording.isFirm ? undefined : answer(null));
-        const dialog = { ...wording, key, controls: controls(answer), closing: false };
-        setQueue((dialogs) => [...dialogs, { ...dialog, cancel, finish }]);
+        const dialog = { ...wording, key, controls: controls(answer), cancel };
+        setQueue((dialogs) => [...dialogs, dialog]);
       }),
     [],
   );
@@ -62,13 +52,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
     <DialogContext value={show}>
       {children}
       {first && (
-        <Sheet
-          visible={!first.closing}
-          title={first.title}
-          detail={first.detail}
-          onCancel={first.cancel}
-          onDismiss={first.finish}
-        >
+        <Sheet title={first.title} detail={first.detail} onCancel={first.cancel}>
           {first.controls}
         </Sheet>
       )}

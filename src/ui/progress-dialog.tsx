@@ -14,12 +14,12 @@ interface Props {
 
 function Running({ begin, onCancel }: Props): ReactElement {
   const [fraction, setFraction] = useState(0);
-  // Only once it is showing: iOS never reports the closing of a dialog that did not open.
+  // Only once it is showing, so that no work runs without its Cancel button.
   useEffect(() => begin((done) => setFraction(Math.floor(done * 100) / 100)), [begin]);
   return <Progress label="Working" fraction={fraction} onCancel={onCancel} />;
 }
 
-/** Runs long work under a dialog that only its Cancel button stops, and settles once it has closed. */
+/** Runs long work under a dialog that only its Cancel button stops. */
 export function useProgressDialog(): <Result>(
   title: string,
   work: Work<Result>,

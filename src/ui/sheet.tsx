@@ -1,40 +1,50 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Stack } from './stack';
 import { Text } from './text';
 import { CORNER, GUTTER, SCRIM, useTheme } from './theme';
 
 interface Props {
-  visible: boolean;
   title: string;
   detail?: string;
   children: ReactNode;
   onCancel(): void;
-  /** iOS only: it has left the screen. */
-  onDismiss(): void;
 }
 
-/** A dialog at the bottom of the screen, where a thumb reaches it. */
-export function Sheet(props: Props): ReactElement {
-  const { visible, title, detail, children, onCancel, onDismiss } = props;
-  const theme = useTheme();
-  const insets = useSafeAreaInsets();
+/**
+ * On iOS a Modal is presented once, by the app's own view controller. UIKit refuses that while a
+ * preview, a picker or a share sheet is up or leaving, and React Native never tries again. An
+ * overlay is a plain view on the window, so it neither waits for those nor holds them up.
+ */
+function OverEverything({ title, onCancel, children }: Props): ReactElement {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      visible={visible}
       onRequestClose={onCancel}
-      onDismiss={onDismiss}
     >
+      {children}
+    </Modal>
+  );
+}
+
+/** A dialog at the bottom of the screen, where a thumb reaches it. */
+export function Sheet({ title, detail, children, onCancel }: Props): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <OverEverything title={title} onCancel={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
         <View
+          testID="dialog"
+          onAccessibilityEscape={onCancel}
           style={[
             styles.sheet,
             {
@@ -57,7 +67,7 @@ export function Sheet(props: Props): ReactElement {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </OverEverything>
   );
 }
 

@@ -7,8 +7,13 @@ export const REPORT = {
 };
 export const REPORT_BYTES = [37, 80, 68, 70, 0, 255];
 
-/** `lastSent` tells what the other side got: another app, or the browser's share sheet. */
-export const sharingContract: Contract<{ files; sharing; lastSent }> = {
+const BACKUP = { key: 'k2.zip', name: 'Unit [1].zip', mimeType: 'application/zip' };
+
+/**
+ * `lastSent` tells what the other side got: another app, or the browser's share sheet. After
+ * `willDismiss`, the user closes the sheet without sending.
+ */
+export const sharingContract: Contract<{ files; sharing; lastSent; willDismiss }> = {
   'sends the stored bytes under their real name': {
     async observe({ files, sharing, lastSent }) {
       await files.write(REPORT.key, Uint8Array.from(REPORT_BYTES));
@@ -28,6 +33,33 @@ export const sharingContract: Contract<{ files; sharing; lastSent }> = {
       return [await lastSent(), await files.list()];
     },
     expected: [{ name: 'Again.pdf', mimeType: REPORT.mimeType, bytes: REPORT_BYTES }, [REPORT.key]],
+  },
+  'holds a file that was handed over until it is cleared, whatever is deleted meanwhile': {
+    async observe({ files, sharing, lastSent }) {
+      await files.write(BACKUP.key, Uint8Array.of(1, 2));
+      const wasSent = await sharing.handOver(BACKUP, async () => true);
+      const stored = await files.list();
+      await sharing.forget();
+      const held = [await sharing.clearHandedOver('old')];
+      const sent = await lastSent();
+      held.push(await sharing.clearHandedOver('all'), await sharing.clearHandedOver('old'));
+      return { wasSent, stored, sent, held };
+    },
+    expected: {
+      wasSent: true,
+      stored: [],
+      sent: { name: BACKUP.name, mimeType: BACKUP.mimeType, bytes: [1, 2] },
+      held: [1, 0, 0],
+    },
+  },
+  'says that a dismissed file was not handed over, and holds nothing of it': {
+    async observe({ files, sharing, willDismiss }) {
+      await files.write(BACKUP.key, Uint8Array.of(1, 2));
+      willDismiss();
+      const wasSent = await sharing.handOver(BACKUP, async () => false);
+      return [wasSent, await files.list(), await sharing.clearHandedOver('old')];
+    },
+    expected: [false, [], 0],
   },
   'rejects a file that is gone': {
     observe: ({ sharing }) => outcomeOf(sharing.share(REPORT)),

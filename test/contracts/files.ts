@@ -66,6 +66,13 @@ export const filesContract: Contract<FileStore> = {
     },
     expected: ['a.jpg', 'c.pdf'],
   },
+  'says which keys have a file': {
+    async observe(files) {
+      await files.write('a.jpg', bytes());
+      return [await files.has('a.jpg'), await files.has('missing.jpg'), await files.list()];
+    },
+    expected: [true, false, ['a.jpg']],
+  },
   'rejects a key with no file, and does not create one': {
     observe: async (files) => [
       await outcomeOf(files.open('missing.jpg')),

@@ -127,9 +127,9 @@ export function offered(name: string, bytes: Uint8Array) {
   return Platform.OS === 'ios' ? pathToFileURL(path).href : contentUriOf(path);
 }
 
-/** Every picture and PDF in the app's sandbox, caches included. */
-export function picturesOnDisk() {
-  return fs
-    .readdirSync(phoneDisk.root, { recursive: true })
-    .filter((path) => /\.(jpe?g|png|pdf)$/.test(path));
+/** In the app's sandbox, caches included. */
+export function filesOnDisk(pattern: RegExp) {
+  return fs.readdirSync(phoneDisk.root, { recursive: true }).filter((path) => pattern.test(path));
 }
+
+export const picturesOnDisk = () => filesOnDisk(/\.(jpe?g|png|pdf)$|picked$/);

@@ -57,7 +57,8 @@ class Entry {
   }
 
   get name() {
-    return basename(this.path);
+    // The library takes it from the address, which for a provider need not hold the name.
+    return this.contentUri ? 'document:42' : basename(this.path);
   }
 
   get parentDirectory() {
@@ -66,6 +67,7 @@ class Entry {
 
   delete() {
     if (!fs.existsSync(this.path)) throw new Error('Unable to delete: path does not exist');
+    if (fs.statSync(this.path).size > 1e6) phoneDisk.isFull = false;
     fs.rmSync(this.path, { recursive: true });
   }
 }
@@ -140,7 +142,7 @@ export class File extends Entry {
   }
 
   get extension() {
-    return extname(this.path);
+    return extname(this.name);
   }
 
   get size() {
@@ -161,6 +163,9 @@ export class File extends Entry {
   }
 
   open(mode = FileMode.ReadWrite) {
+    if (this.contentUri && otherApps.onlyStreams) {
+      throw new Error('The content provider may not support random access.');
+    }
     const handle = new FileHandle(fs.openSync(this.path, mode === 'r' ? 'r' : 'r+'), mode);
     if (mode === FileMode.Truncate) fs.ftruncateSync(handle.descriptor);
     if (mode === FileMode.Append) handle.offset = this.size;
@@ -206,7 +211,8 @@ export class File extends Entry {
   }
 
   private target(destination: File | Directory, { overwrite = false }) {
-    const file = destination instanceof Directory ? new File(destination, this.name) : destination;
+    const file =
+      destination instanceof Directory ? new File(destination, basename(this.path)) : destination;
     if (file.exists && !overwrite) throw new Error('Destination already exists');
     return file.path;
   }

@@ -1,12 +1,9 @@
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { otherApps } from './other-apps';
 
-/** The native view inside React Native's Modal. On iOS it reports when it has left the screen. */
-export default function ModalHost({ visible, onDismiss, children }) {
-  useEffect(() => {
-    if (visible) return;
-    const timer = setTimeout(onDismiss);
-    return () => clearTimeout(timer);
-  }, [visible, onDismiss]);
-  return <View testID="dialog">{children}</View>;
+/** The native view inside React Native's Modal. iOS tries to present it once, and can refuse. */
+export default function ModalHost({ children }) {
+  const [isRefused] = useState(Platform.OS === 'ios' && otherApps.isOverApp);
+  return isRefused ? null : children;
 }

@@ -6,7 +6,10 @@ import { Platform } from 'react-native';
 const root = mkdtempSync(join(tmpdir(), 'phone disk '));
 const isIos = Platform.OS === 'ios';
 
-/** The app's sandbox as a real folder. Set `isFull` to make every write fail as a phone's would. */
+/**
+ * The app's sandbox as a real folder. Set `isFull` to make every write fail as a phone's would,
+ * until a large file is deleted.
+ */
 export const phoneDisk = {
   root,
   document: join(root, isIos ? 'Documents' : 'files'),

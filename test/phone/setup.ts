@@ -26,7 +26,7 @@ jest.mock('expo-sharing', () => require('./expo-sharing'));
 jest.mock('expo-asset', () => require('./expo-asset'));
 jest.mock('../../src/platform/fonts/font-assets', () => require('./font-assets'));
 
-// React Native's own mock of Modal never reports that it was dismissed.
+// React Native's own mock of Modal always shows.
 jest.unmock('react-native/Libraries/Modal/Modal');
 jest.mock('react-native/Libraries/Modal/RCTModalHostViewNativeComponent', () =>
   require('./modal-host'),

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { open, readFile, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -16,6 +16,8 @@ export async function openNodeFile(path: string): Promise<OpenFile> {
       await handle.read(bytes, 0, bytes.length, offset).finally(() => handle.close());
       return bytes;
     },
+    // As in a browser, whoever goes on using freed bytes finds them gone.
+    free: (bytes) => void bytes.fill(0),
     release() {},
   };
 }
@@ -24,6 +26,7 @@ export function nodeFiles(dir: string): FileStore {
   mkdirSync(dir, { recursive: true });
 
   const files: FileStore = {
+    has: async (key) => existsSync(join(dir, key)),
     open: (key) => openNodeFile(join(dir, key)),
     read: async (key) => new Uint8Array(await readFile(join(dir, key))),
     write: async (key, bytes) =>

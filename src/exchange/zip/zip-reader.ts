@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
+import { readChunks } from '../../domain/read-chunks';
 import type { ByteSource } from '../../platform/files/types';
 
 // fflate's own reader looks for signatures, and so cuts short a photo that happens to hold one.
@@ -12,7 +13,7 @@ const IN_ZIP64 = 0xffffffff;
 const TAIL_BYTES = 22 + 0xffff + 20;
 const MAX_DIRECTORY_BYTES = 128 * 1024 * 1024;
 /** Deflate can expand a thousandfold, so its input is taken in smaller pieces. */
-const READ_BYTES = { stored: 4 * 1024 * 1024, deflated: 64 * 1024 };
+const DEFLATED_CHUNK_BYTES = 64 * 1024;
 
 /** The zip is not whole, or says something impossible. */
 export class BadZip extends Error {}
@@ -96,7 +97,10 @@ export async function listZip(zip: ByteSource): Promise<ZipEntry[]> {
   return entries;
 }
 
-/** Hands over an entry piece by piece, and rejects if it is not the size and CRC that it claims. */
+/**
+ * Hands over an entry piece by piece, and rejects if it is not the size and CRC that it claims. A
+ * piece lasts only until `take` has settled.
+ */
 export async function readEntry(
   zip: ByteSource,
   entry: ZipEntry,
@@ -106,16 +110,16 @@ export async function readEntry(
   if (method !== STORED && method !== DEFLATED) throw new BadZip();
   const header = await viewOf(zip, headerOffset, 30);
   const start = headerOffset + 30 + header.getUint16(26, true) + header.getUint16(28, true);
-  if (start + packedBytes > zip.sizeBytes) throw new BadZip();
+  const end = start + packedBytes;
+  if (end > zip.sizeBytes) throw new BadZip();
 
   const pieces: Uint8Array[] = [];
   const inflate = method === DEFLATED && new Inflate((piece) => pieces.push(piece));
-  const step = inflate ? READ_BYTES.deflated : READ_BYTES.stored;
   let [crc, sizeBytes] = [0, 0];
-  for (let done = 0; done < packedBytes; done += step) {
-    const packed = await zip.read(start + done, Math.min(step, packedBytes - done));
+
+  async function unpack(packed: Uint8Array, offset: number): Promise<void> {
     try {
-      if (inflate) inflate.push(packed, done + packed.length === packedBytes);
+      if (inflate) inflate.push(packed, offset + packed.length === end);
       else pieces.push(packed);
     } catch {
       throw new BadZip();
@@ -127,5 +131,11 @@ export async function readEntry(
       await take(piece);
     }
   }
+
+  await readChunks(zip, unpack, {
+    start,
+    end,
+    chunkBytes: inflate ? DEFLATED_CHUNK_BYTES : undefined,
+  });
   if (sizeBytes !== entry.sizeBytes || crc !== entry.crc) throw new BadZip();
 }

@@ -1,8 +1,8 @@
 import { Zip, ZipPassThrough } from 'fflate';
-import { joinBytes } from '../../domain/bytes';
+import { readChunks } from '../../domain/read-chunks';
+import { writeWhole } from '../../domain/write-whole';
 import type { ByteSource, FileWriter } from '../../platform/files/types';
-
-const BATCH_BYTES = 4 * 1024 * 1024;
+import { inBatches } from './in-batches';
 
 export interface NewEntry {
   name: string;
@@ -25,47 +25,30 @@ export async function writeZip(
   output: FileWriter,
   onStep: (done: number) => void,
 ): Promise<void> {
-  let chunks: Uint8Array[] = [];
-  let heldBytes = 0;
-  let writing = Promise.resolve();
-  const zip = new Zip((error, chunk) => {
+  const made: Uint8Array[] = [];
+  const zip = new Zip((error, bytes) => {
     if (error) throw error;
-    chunks.push(chunk);
-    heldBytes += chunk.length;
+    made.push(bytes);
   });
 
-  /** The next batch is read while this one is written. */
-  async function flush(): Promise<void> {
-    await writing;
-    writing = output.write(joinBytes(chunks));
-    writing.catch(() => {});
-    [chunks, heldBytes] = [[], 0];
-  }
+  await writeWhole(inBatches(output), async (writer) => {
+    async function writeMade(): Promise<void> {
+      for (const bytes of made.splice(0)) await writer.write(bytes);
+    }
 
-  try {
     for (const [index, { name, open }] of entries.entries()) {
       const source = await open();
       const entry = new ZipPassThrough(name);
       zip.add(entry);
-      try {
-        for (let offset = 0; offset < source.sizeBytes; offset += BATCH_BYTES) {
-          onStep(index);
-          entry.push(await source.read(offset, Math.min(BATCH_BYTES, source.sizeBytes - offset)));
-          if (heldBytes >= BATCH_BYTES) await flush();
-        }
-      } finally {
-        source.release?.();
-      }
+      await readChunks(source, (chunk) => {
+        onStep(index);
+        entry.push(chunk);
+        return writeMade();
+      }).finally(() => source.release?.());
       entry.push(new Uint8Array(), true);
     }
     zip.end();
-    await flush();
-    await writing;
+    await writeMade();
     onStep(entries.length);
-    await output.finish();
-  } catch (error) {
-    await writing.catch(() => {});
-    await output.abort();
-    throw error;
-  }
+  });
 }

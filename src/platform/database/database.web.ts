@@ -33,7 +33,7 @@ export const openDatabase: OpenDatabase = async ({ takeOver = false, onTakenOver
       end(openElsewhere());
       onTakenOver?.();
     });
-    await call<Outcome>((database) => database.open(`${storageName()}/database`)).then(rowsOf);
+    await call<Outcome>((database) => database.open(storageName())).then(rowsOf);
     return connection;
   } catch (error) {
     await connection.close();

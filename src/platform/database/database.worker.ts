@@ -1,6 +1,8 @@
 import initSqlite, { type Database, type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import wasmPath from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { expose } from 'comlink';
+import { journalRoom } from './journal-room';
+import { giveLastingProbe } from './lasting-probe';
 import { SQLITE_FULL } from './sqlite-problem';
 import type { SqlRow, SqlValue } from './types';
 
@@ -11,9 +13,10 @@ export type Outcome = { rows: SqlRow[] } | { message: string; resultCode?: numbe
 const HANDOVER_MS = 10_000;
 const RETRY_MS = 50;
 
-async function openPool(sqlite: Sqlite3Static, directory: string): Promise<Database> {
+async function openPool(sqlite: Sqlite3Static, storageName: string): Promise<Database> {
+  await giveLastingProbe(storageName);
   const options = {
-    directory,
+    directory: `${storageName}/database`,
     forceReinitIfPreviouslyFailed: true,
     // Without this, a failed start deletes the pool and the database in it.
     preserveOnInitFailure: true,
@@ -41,9 +44,10 @@ function meansFull(logged: unknown): boolean {
 
 class DatabaseWorker {
   private database?: Database;
+  private keepJournalRoom?: () => void;
   private ranOutOfSpace = false;
 
-  open(directory: string): Promise<Outcome> {
+  open(storageName: string): Promise<Outcome> {
     // The pool calls every failure an I/O error, and gives the cause only to this logger.
     const error = (...logged: unknown[]): void => {
       this.ranOutOfSpace ||= logged.some(meansFull);
@@ -54,7 +58,8 @@ class DatabaseWorker {
     return this.attempt(async () => {
       const init: (options: object) => Promise<Sqlite3Static> = initSqlite;
       const sqlite = await init({ locateFile: () => new URL(wasmPath, location.href).href });
-      this.database = await openPool(sqlite, directory);
+      this.database = await openPool(sqlite, storageName);
+      this.keepJournalRoom = journalRoom(sqlite, this.database);
       return [];
     });
   }
@@ -72,6 +77,8 @@ class DatabaseWorker {
       const { message, resultCode } = error as Error & { resultCode?: number };
       const isFull = this.ranOutOfSpace || meansFull(error);
       return { message, resultCode: isFull ? SQLITE_FULL : resultCode };
+    } finally {
+      this.keepJournalRoom?.();
     }
   }
 }

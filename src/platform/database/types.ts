@@ -11,6 +11,14 @@ export interface SqlConnection {
   close(): Promise<void>;
 }
 
+/** Deleting needs room for SQLite's journal, and must work when the disk has none. */
+export interface Reserve {
+  /** Sets the room aside, unless that is done or the disk is nearly full. */
+  keep(): Promise<void>;
+  /** Runs a deletion, and again with that room if the disk is full. */
+  lendTo<Result>(deletion: () => Promise<Result>): Promise<Result>;
+}
+
 /** Only a browser can run the app twice, so a phone ignores these. */
 export interface TabOptions {
   /** Takes the database from the tab that has it. */

@@ -1,16 +1,27 @@
-export async function filesDirectory(storageName: string): Promise<FileSystemDirectoryHandle> {
+async function directoryIn(storageName: string, name: string): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
   const storage = await root.getDirectoryHandle(storageName, { create: true });
-  return storage.getDirectoryHandle('files', { create: true });
+  return storage.getDirectoryHandle(name, { create: true });
 }
 
-export async function removeIfThere(
-  directory: FileSystemDirectoryHandle,
-  name: string,
-): Promise<void> {
-  try {
-    await directory.removeEntry(name);
-  } catch (error) {
-    if ((error as Error).name !== 'NotFoundError') throw error;
-  }
+export function filesDirectory(storageName: string): Promise<FileSystemDirectoryHandle> {
+  return directoryIn(storageName, 'files');
+}
+
+export function handoverDirectory(storageName: string): Promise<FileSystemDirectoryHandle> {
+  return directoryIn(storageName, 'handed-over');
+}
+
+export async function namesIn(directory: FileSystemDirectoryHandle): Promise<string[]> {
+  const names: string[] = [];
+  for await (const name of directory.keys()) names.push(name);
+  return names;
+}
+
+export function unlessMissing(error: Error): void {
+  if (error.name !== 'NotFoundError') throw error;
+}
+
+export function removeIfThere(directory: FileSystemDirectoryHandle, name: string): Promise<void> {
+  return directory.removeEntry(name).catch(unlessMissing);
 }

@@ -4,10 +4,11 @@ import { storageFull } from '../../domain/problem';
 import { writeWhole } from '../../domain/write-whole';
 import { dataDirectory } from '../data-directory.native';
 import { openUri } from './open-uri.native';
+import { removeIfThere } from './remove-if-there.native';
 import type { FileStore, FileWriter } from './types';
 
 /** File systems refuse writes a little before their free space reaches nothing. */
-const NEARLY_FULL_BYTES = 64 * 1024 * 1024;
+export const NEARLY_FULL_BYTES = 64 * 1024 * 1024;
 
 /** A failed write has no error code, and on iOS its text is in the user's language. */
 export async function noticingFullDisk<T>(write: () => T | Promise<T>): Promise<T> {
@@ -16,10 +17,6 @@ export async function noticingFullDisk<T>(write: () => T | Promise<T>): Promise<
   } catch (error) {
     throw Paths.availableDiskSpace < NEARLY_FULL_BYTES ? storageFull() : error;
   }
-}
-
-function removeIfThere(file: File): void {
-  if (file.exists) file.delete();
 }
 
 function createWriter(file: File): FileWriter {
@@ -41,6 +38,7 @@ export async function openFileStore(): Promise<FileStore> {
   const fileOf = (key: FileKey): File => new File(directory, key);
 
   const files: FileStore = {
+    has: async (key) => fileOf(key).exists,
     open: async (key) => openUri(fileOf(key).uri),
     read: async (key) => fileOf(key).bytes(),
     write: async (key, bytes) =>

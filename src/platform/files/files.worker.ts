@@ -1,6 +1,7 @@
 import { expose } from 'comlink';
 import type { FileKey } from '../../domain/file-key';
-import { filesDirectory, removeIfThere } from './files-directory.web';
+import { filesDirectory, unlessMissing } from './files-directory.web';
+import { freeBytes } from './free-bytes.web';
 
 /** Only a worker can write in place and flush. A page's writer fills a copy and swaps it in. */
 class FilesWorker {
@@ -12,6 +13,10 @@ class FilesWorker {
 
   async start(storageName: string): Promise<void> {
     this.directory = await filesDirectory(storageName);
+  }
+
+  async has(key: FileKey): Promise<boolean> {
+    return Boolean(await this.directory.getFileHandle(key).catch(unlessMissing));
   }
 
   async create(key: FileKey): Promise<void> {
@@ -27,27 +32,26 @@ class FilesWorker {
     if (this.handleOf(key).write(bytes) !== bytes.length) {
       throw new DOMException('The file could not grow.', 'QuotaExceededError');
     }
+    freeBytes(bytes);
   }
 
   finish(key: FileKey): void {
-    this.handleOf(key).flush();
-    this.close(key);
+    try {
+      this.handleOf(key).flush();
+    } finally {
+      this.close(key);
+    }
   }
 
-  async abort(key: FileKey): Promise<void> {
-    this.close(key);
-    await removeIfThere(this.directory, key);
+  close(key: FileKey): void {
+    this.writing.get(key)?.handle.close();
+    this.writing.delete(key);
   }
 
   private handleOf(key: FileKey): FileSystemSyncAccessHandle {
     const handle = this.writing.get(key)?.handle;
     if (!handle) throw new Error(`${key} is not being written.`);
     return handle;
-  }
-
-  private close(key: FileKey): void {
-    this.writing.get(key)?.handle.close();
-    this.writing.delete(key);
   }
 }
 

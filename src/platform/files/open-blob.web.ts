@@ -1,3 +1,4 @@
+import { freeBytes } from './free-bytes.web';
 import type { OpenFile } from './types';
 
 export function openBlob(blob: Blob): OpenFile {
@@ -7,6 +8,7 @@ export function openBlob(blob: Blob): OpenFile {
     sizeBytes: blob.size,
     read: async (offset, length) =>
       new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    free: freeBytes,
     release: () => URL.revokeObjectURL(uri),
   };
 }

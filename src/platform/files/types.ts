@@ -4,6 +4,8 @@ import type { FileKey } from '../../domain/file-key';
 export interface ByteSource {
   sizeBytes: number;
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** Gives back the memory of what `read` returned, without waiting for the collector. */
+  free?(bytes: Uint8Array): void;
 }
 
 /** An address that image views and decoders can load, until it is released. */
@@ -15,6 +17,7 @@ export interface HeldUri {
 export interface OpenFile extends ByteSource, HeldUri {}
 
 export interface FileWriter {
+  /** The bytes may be changed again once this resolves. */
   write(bytes: Uint8Array): Promise<void>;
   /** Resolves once the whole file is on disk. */
   finish(): Promise<void>;
@@ -24,6 +27,7 @@ export interface FileWriter {
 
 /** The app's own files. A full disk rejects with the `storage-full` problem. */
 export interface FileStore {
+  has(key: FileKey): Promise<boolean>;
   open(key: FileKey): Promise<OpenFile>;
   read(key: FileKey): Promise<Uint8Array>;
   /** Leaves nothing behind if it fails. */

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { nanoid } from 'nanoid/non-secure';
 import { noticingFullDisk } from '../files/files.native';
+import { removeIfThere } from '../files/remove-if-there.native';
 import type { HeldUri } from '../files/types';
 
 /** Where expo-image-manipulator saves. Pages of PDFs go there too, so one sweep clears both. */
@@ -8,18 +9,12 @@ const folder = (): Directory => new Directory(Paths.cache, 'ImageManipulator');
 
 /** Pictures are left behind when the system ends the app while it shows them. */
 export function clearPictureCache(): void {
-  if (folder().exists) folder().delete();
+  removeIfThere(folder());
 }
 
 /** The system may empty the cache at any time. */
 export function holdCached(uri: string): HeldUri {
-  const file = new File(uri);
-  return {
-    uri,
-    release() {
-      if (file.exists) file.delete();
-    },
-  };
+  return { uri, release: () => removeIfThere(new File(uri)) };
 }
 
 export async function cachePng(base64: string): Promise<HeldUri> {

@@ -91,6 +91,33 @@ it('explains a file that cannot be read or does not fit', async () => {
   expect(errors).toEqual(['bad-input', 'storage-full']);
 });
 
+describe('a large file', () => {
+  const sizeBytes = 65 * 1024 * 1024;
+
+  async function openLarge() {
+    const original = inOtherApp('backup.zip');
+    fs.truncateSync(original, sizeBytes);
+    const { files } = listen();
+    await otherApps.openIn(addressOf(original));
+    expect([files[0].sizeBytes, [...(await files[0].read(1, 2))]]).toEqual([sizeBytes, [2, 3]]);
+    return { original, file: files[0] };
+  }
+
+  it('is read where it is, and left there', async () => {
+    const { original, file } = await openLarge();
+    expect(cachedFiles()).toEqual([]);
+    expect(file.name).toBe(isIos ? 'backup.zip' : 'A file from another app');
+    file.release();
+    expect(fs.existsSync(original)).toBe(true);
+  });
+
+  (isIos ? it.skip : it)('is copied if its provider can only stream it', async () => {
+    otherApps.onlyStreams = true;
+    await openLarge();
+    expect(cachedFiles()).toHaveLength(1);
+  });
+});
+
 if (isIos) {
   it("removes the system's copy of an attachment", async () => {
     const systemCopy = put(phoneDisk.document, 'Inbox/plan.pdf');

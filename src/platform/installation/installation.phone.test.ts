@@ -1,11 +1,10 @@
+import { installationContract } from '../../../test/contracts/app-files';
 import { installation } from './installation';
 
-it('keeps storage without asking, and leaves updates to the store', async () => {
-  const listener = jest.fn();
-  installation.start();
-  installation.onUpdateReady(listener)();
-  installation.warnBeforeLeaving()();
+it.each(Object.entries(installationContract))('%s', async (_, { observe, expected }) => {
+  expect(await observe(installation)).toEqual(expected);
+});
 
+it('keeps storage without asking', async () => {
   expect(await installation.keepStorage()).toBe(true);
-  expect(listener).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import type { Box, Size } from '../../domain/coordinates';
+import { readChunks } from '../../domain/read-chunks';
 import type { ByteSource } from '../files/types';
 import type { Pixels } from '../images/canvas-pictures';
 import type { JpegRequest } from '../images/types';
@@ -8,8 +9,6 @@ import { readContents } from './contents';
 import { isCutShort } from './cut-short';
 import { refusal } from './refusals';
 import type { PdfContents } from './types';
-
-const CHUNK_BYTES = 2 * 1024 * 1024;
 
 // Values from PDFium's fpdfview.h.
 const ERROR_PASSWORD = 4;
@@ -55,10 +54,7 @@ function allocate(library: WrappedPdfiumModule, sizeBytes: number): number {
 async function loadDocument(library: WrappedPdfiumModule, source: ByteSource): Promise<number> {
   const { sizeBytes } = source;
   const address = allocate(library, sizeBytes);
-  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
-    const chunk = await source.read(offset, Math.min(CHUNK_BYTES, sizeBytes - offset));
-    library.pdfium.HEAPU8.set(chunk, address + offset);
-  }
+  await readChunks(source, (chunk, offset) => library.pdfium.HEAPU8.set(chunk, address + offset));
   if (isCutShort(library.pdfium.HEAPU8.subarray(address, address + sizeBytes))) {
     throw refusal('pdf-damaged');
   }

@@ -11,9 +11,11 @@ import {
 } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { clockTimeOf } from '../../domain/dates';
-import { cameraDenied, Problem } from '../../domain/problem';
+import { cameraDenied } from '../../domain/problem';
 import { openUri } from '../files/open-uri.native';
+import { removeIfThere } from '../files/remove-if-there.native';
 import { holdCached } from '../images/picture-cache.native';
+import { receiveFile, unreadableFile } from '../incoming/receive-file.native';
 import type { PickedFile, Pickers } from './types';
 
 /** With these, both phones copy the file as it is. Any others re-encode it and can lose its date. */
@@ -33,16 +35,13 @@ function photosOf({ assets }: ImagePickerResult): PickedFile[] {
 
 export const pickers: Pickers = {
   async pickFile() {
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true }).catch(
+    // Its own copy would hold up Android's main thread, for as long as a whole backup takes.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false }).catch(
       () => {
-        throw new Problem(
-          'bad-input',
-          "This file can't be read.",
-          'If it is in the cloud, download it to this phone first. Check that there is free space.',
-        );
+        throw unreadableFile();
       },
     );
-    return assets?.[0] ? pickedCopy(assets[0].uri, assets[0].name) : null;
+    return assets?.[0] ? receiveFile(assets[0].uri, assets[0].name) : null;
   },
 
   async choosePhotos(limit) {
@@ -65,10 +64,7 @@ export const pickers: Pickers = {
   },
 
   async forget() {
-    for (const name of ['ImagePicker', 'DocumentPicker', 'Camera']) {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    }
+    for (const name of ['ImagePicker', 'Camera']) removeIfThere(new Directory(Paths.cache, name));
   },
 
   openSystemSettings: () => Linking.openSettings(),

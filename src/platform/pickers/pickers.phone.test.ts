@@ -1,6 +1,8 @@
-import { existsSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { Platform } from 'react-native';
+import { pickersContract } from '../../../test/contracts/pickers';
+import { phoneDisk } from '../../../test/phone/phone-disk';
 import { phonePickers } from '../../../test/phone/phone-pickers';
 import { photoJpeg } from '../../../test/support/photo-fixtures';
 import { readCaptureTime } from '../../media/capture-time';
@@ -8,20 +10,42 @@ import { pickers } from './pickers.native';
 
 const choice = (name: string) => ({ name, bytes: Buffer.from(name) });
 
-beforeEach(phonePickers.reset);
+async function willChoose(picker: string, names: string[]) {
+  if (names.length === 0) return;
+  if (picker === 'camera') phonePickers.camera.push(await photoJpeg());
+  else if (picker === 'library') phonePickers.library.push(names.map(choice));
+  else phonePickers.files.push(choice(names[0]));
+}
 
-test('gives the chosen file, and deletes its copy on release', async () => {
-  phonePickers.files.push(choice('plan'));
-  const file = await pickers.pickFile();
-  expect([file.name, Buffer.from(await file.read(1, 3)).toString()]).toEqual(['plan', 'lan']);
-  file.release();
-  expect(existsSync(fileURLToPath(file.uri))).toBe(false);
+const ownFiles = () =>
+  readdirSync(phoneDisk.root, { recursive: true }).filter(
+    (path) => !path.startsWith('other app') && statSync(join(phoneDisk.root, path)).isFile(),
+  );
+
+beforeEach(() => {
+  phoneDisk.wipe();
+  phonePickers.reset();
 });
 
-test('resolves with nothing when cancelled', async () => {
-  expect(await pickers.pickFile()).toBeNull();
-  expect(await pickers.choosePhotos(4)).toEqual([]);
-  expect(await pickers.takePhoto()).toBeNull();
+test.each(Object.entries(pickersContract))('the pickers %s', async (_, { observe, expected }) => {
+  expect(await observe({ pickers, willChoose })).toEqual(expected);
+});
+
+test('leaves no copy of a file once it is released', async () => {
+  phonePickers.files.push(choice('Plan 1/2'));
+  const file = await pickers.pickFile();
+  expect([file.name, ownFiles().length]).toEqual(['Plan 1/2', 1]);
+  file.release();
+  expect(ownFiles()).toEqual([]);
+});
+
+test('makes no copy of a large file, beyond the one that iOS makes', async () => {
+  phonePickers.files.push({ name: 'backup.zip', bytes: Buffer.alloc(65 * 1024 * 1024, 7) });
+  const file = await pickers.pickFile();
+  expect([file.name, ...(await file.read(file.sizeBytes - 1, 9))]).toEqual(['backup.zip', 7]);
+  expect(ownFiles()).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  file.release();
+  expect(ownFiles()).toEqual([]);
 });
 
 test('explains a provider that fails to hand the file over', async () => {
@@ -35,14 +59,6 @@ test('gives library photos up to the limit, with their own dates', async () => {
   const files = await pickers.choosePhotos(2);
   expect(files.map((file) => file.shutterTime)).toEqual([undefined, undefined]);
   expect(readCaptureTime(await files[0].read(0, files[0].sizeBytes))).toBe('2026-03-14T09:26:53');
-});
-
-test('gives a camera shot the time of the shutter', async () => {
-  phonePickers.camera.push(await photoJpeg());
-  const before = Math.floor(Date.now() / 1000) * 1000;
-  const { shutterTime } = await pickers.takePhoto();
-  expect(Date.parse(shutterTime)).toBeGreaterThanOrEqual(before);
-  expect(Date.parse(shutterTime)).toBeLessThanOrEqual(Date.now());
 });
 
 test('reports a denied camera', async () => {

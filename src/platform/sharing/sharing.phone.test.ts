@@ -26,7 +26,8 @@ beforeEach(async () => {
 });
 
 it.each(Object.entries(sharingContract))('%s', async (_, { observe, expected }) => {
-  expect(await observe({ files, sharing, lastSent })).toEqual(expected);
+  // expo-sharing resolves alike for a dismissed sheet.
+  expect(await observe({ files, sharing, lastSent, willDismiss() {} })).toEqual(expected);
 });
 
 describe('with a stored report', () => {

@@ -5,8 +5,6 @@ export interface OutgoingFile {
   /** What the receiver sees, with its extension. It must be safe as a file name. */
   name: string;
   mimeType: string;
-  /** No row names it, so it goes when the copies do. */
-  isTemporary?: boolean;
 }
 
 export interface Sharing {
@@ -19,4 +17,12 @@ export interface Sharing {
   preview: ((file: OutgoingFile) => Promise<void>) | null;
   /** Deletes the copies made for other apps, which may read them long after the sheet closes. */
   forget(): Promise<void>;
+  /**
+   * Shares a file that no row names, which leaves the file store, and says whether it was sent. A
+   * phone cannot tell, and calls `askIfSent`. A sent file outlasts `forget`, since it may be the
+   * only copy of what was just deleted.
+   */
+  handOver(file: OutgoingFile, askIfSent: () => Promise<boolean>): Promise<boolean>;
+  /** Deletes the handed-over files that have had time to be read, or all. Gives how many are left. */
+  clearHandedOver(which: 'old' | 'all'): Promise<number>;
 }

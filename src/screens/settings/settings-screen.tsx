@@ -17,8 +17,8 @@ export function SettingsScreen(): ReactElement {
   const { settings, version } = useSettingsForForm();
   const storageIsKept = useStorageIsKept();
   const { deleteAllData } = useSettingsActions();
-  const { prompt, tell } = useDialogs();
-  const { backUp } = useBackups();
+  const { prompt } = useDialogs();
+  const { backUp, tellAllDeleted } = useBackups();
   const navigation = useAppNavigation();
   const attempt = useAttempt();
 
@@ -40,7 +40,7 @@ export function SettingsScreen(): ReactElement {
     );
     if (typed === null) return;
     await deleteAllData();
-    await tell({ title: 'All data deleted' });
+    await tellAllDeleted();
   }
 
   return (

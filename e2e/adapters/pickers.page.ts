@@ -1,0 +1,2 @@
+export { pickers } from '../../src/platform/pickers/pickers.web';
+export { pickersContract } from '../../test/contracts/pickers';
