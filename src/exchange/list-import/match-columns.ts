@@ -11,6 +11,7 @@ const MATCHING_ORDER: Field[] = [
   'dueDate',
   'completedOn',
   'createdOn',
+  'closingNote',
   'status',
   'priority',
   'trade',

@@ -25,6 +25,7 @@ const ITEMS = [
     createdOn: '2020-09-15',
     dueDate: '2020-09-21',
     completedOn: null,
+    closingNote: '',
   },
   {
     title: 'Run; sand',
@@ -36,6 +37,7 @@ const ITEMS = [
     createdOn: '2020-09-02',
     dueDate: null,
     completedOn: null,
+    closingNote: '',
   },
 ];
 const csv = (rows = ROWS, options = {}) => Papa.unparse(rows, { newline: '\n', ...options });
