@@ -17,15 +17,15 @@ function isAttachment(file: File): boolean {
   return plain(file.parentDirectory) === plain(new Directory(Paths.document, 'Inbox'));
 }
 
-/** Nothing for an Android provider that only streams, which can be copied but not read in pieces. */
-function seekableBytes(source: File): number {
+/** An Android provider may only stream a file, which can then be copied but not read in pieces. */
+function canSeek(source: File): boolean {
   try {
     const handle = source.open(FileMode.ReadOnly);
     const { size } = handle;
     handle.close();
-    return size ?? 0;
+    return Boolean(size);
   } catch {
-    return 0;
+    return false;
   }
 }
 
@@ -33,7 +33,7 @@ async function takeInto(folder: Directory, source: File, pickedName?: string): P
   // The iOS picker gives a copy too.
   const isSystemCopy =
     source.uri.startsWith('file:') && (pickedName !== undefined || isAttachment(source));
-  if (!isSystemCopy && seekableBytes(source) > LARGEST_COPY_BYTES) {
+  if (!isSystemCopy && source.size > LARGEST_COPY_BYTES && canSeek(source)) {
     // An Android address may end in a number, not a name.
     const name = pickedName ?? (source.extension ? source.name : 'A file from another app');
     return { ...openUri(source.uri), name };
