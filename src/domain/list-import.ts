@@ -29,6 +29,9 @@ export interface ListedItem extends ItemFields {
   completedOn: CalendarDay | null;
 }
 
+/** What tells that a row has been imported before. */
+export type ItemLikeness = Pick<ItemFields, 'title' | 'description' | 'locationNote'>;
+
 /** What the user has settled. The rest is worked out from the file. */
 export interface ListChoices {
   encoding?: string;

@@ -18,7 +18,7 @@ export function useListImport(projectId: string): ListImport {
       async open(file) {
         try {
           const { openList } = await import('./spreadsheet-engine');
-          return await openList(file, (await store.snapshot(projectId)).items);
+          return await openList(file, await store.listLikenesses(projectId));
         } finally {
           file.release();
         }

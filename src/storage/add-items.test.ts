@@ -29,6 +29,11 @@ test('added items carry on the numbers, counts and spellings of the project', as
     rows.map(({ title }, index) => [index + 2, title]),
   );
   expect(new Set(items.map(({ trade }) => trade))).toEqual(new Set(['Tiler', 'Painter']));
+  expect(await store.listLikenesses(projectId)).toContainEqual({
+    title: '7',
+    description: '',
+    locationNote: '',
+  });
   expect((await store.getProject(projectId)).counts).toMatchObject({ open: 2001 });
   expect((await store.saveItem(newDraft(projectId))).number).toBe(2502);
 });

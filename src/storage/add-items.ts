@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import { noonOf, type CalendarDay, type Instant } from '../domain/dates';
 import { itemFieldsSchema } from '../domain/item';
-import type { ListedItem } from '../domain/list-import';
+import type { ItemLikeness, ListedItem } from '../domain/list-import';
 import { foldName } from '../domain/text';
 import { listTrades } from './item-queries';
 import { valid } from './refusals';
 import type { Change, Db } from './tables';
-import { changeProject } from './visits';
+import { changeProject, currentVisitOf } from './visits';
 
 const ROWS_PER_INSERT = 2000;
 
@@ -20,6 +20,14 @@ async function insertMany(db: Db, table: 'items' | 'itemRecords', rows: object[]
       insert into ${sql.table(table)} (${sql.join(columns.map((name) => sql.ref(name)))})
       select ${sql.join(values)} from json_each(${JSON.stringify(batch)})`.execute(db);
   }
+}
+
+export function listLikenesses(db: Db, projectId: string): Promise<ItemLikeness[]> {
+  return db
+    .selectFrom('itemRecords')
+    .select(['title', 'description', 'locationNote'])
+    .where('visitId', '=', currentVisitOf(projectId))
+    .execute();
 }
 
 /** Numbers them in order, without pins. A trade takes the spelling that the project has, or its first. */
@@ -44,8 +52,10 @@ export async function addItems(
   );
   const instantOf = (day: CalendarDay | null): Instant => (day ? noonOf(day).toISOString() : now);
 
+  // In order, so that each page of an index is written once.
+  const ids = listed.map(() => newId()).sort();
   const items = listed.map(({ createdOn }, index) => ({
-    id: newId(),
+    id: ids[index],
     projectId,
     number: firstNumber + index,
     createdAt: instantOf(createdOn),
@@ -56,7 +66,7 @@ export async function addItems(
     if (!spellings.has(foldedTrade)) spellings.set(foldedTrade, fields.trade);
     return {
       ...fields,
-      itemId: items[index]!.id,
+      itemId: ids[index],
       visitId,
       number: firstNumber + index,
       trade: spellings.get(foldedTrade),

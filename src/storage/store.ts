@@ -5,7 +5,7 @@ import type { NewPlan } from '../domain/plan';
 import type { OpenDatabase, SqlConnection } from '../platform/database/types';
 import type { FileStore } from '../platform/files/types';
 import { ActionQueue } from './action-queue';
-import { addItems } from './add-items';
+import { addItems, listLikenesses } from './add-items';
 import { addArchive, getArchive, markBackedUp } from './archive';
 import { acceptClaims, listClaims, listProjectClaims, rejectClaims, restoreClaims } from './claims';
 import { deleteAllData } from './delete-all';
@@ -116,6 +116,7 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     getItem: reads(getItem),
     saveItem: writes(saveItem),
     addItems: writes(addItems),
+    listLikenesses: reads(listLikenesses),
     setItemStatus: writes(setItemStatus),
     restoreItemStatus: writes(restoreItemStatus),
     placeItem: writes(placeItem),

@@ -131,7 +131,7 @@ test('of several lists in a workbook, the user chooses one or all', async () => 
   );
   expect((await previewOf(bytes)).sheets).toMatchObject({
     mustAsk: true,
-    names: ['Unit 1', 'Unit 2', 'All 2 lists'],
+    names: ['Unit 1', 'Unit 2', 'Both lists'],
   });
   expect(await itemsOf(bytes, { sheet: 0 })).toEqual([ITEMS[0]]);
   expect(await itemsOf(bytes, { sheet: 2 })).toEqual([

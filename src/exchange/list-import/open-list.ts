@@ -1,5 +1,4 @@
-import type { ItemFields } from '../../domain/item';
-import type { ListChoices, ListPreview, OpenList } from '../../domain/list-import';
+import type { ItemLikeness, ListChoices, ListPreview, OpenList } from '../../domain/list-import';
 import { Problem } from '../../domain/problem';
 import type { ByteSource } from '../../platform/files/types';
 import { oldText, unicodeText } from './encodings';
@@ -74,11 +73,11 @@ function bestOf(tables: Table[]): number {
   return tables.indexOf(best!);
 }
 
-const likenessOf = ({ title, description, locationNote }: ItemFields): string =>
+const likenessOf = ({ title, description, locationNote }: ItemLikeness): string =>
   `${title}\0${description}\0${locationNote}`;
 
 /** Reads the whole file, which can then be released. `existing` are the project's items. */
-export async function openList(file: ByteSource, existing: ItemFields[] = []): Promise<OpenList> {
+export async function openList(file: ByteSource, existing: ItemLikeness[] = []): Promise<OpenList> {
   const contentsIn = await readFile(file);
   const known = new Set(existing.map(likenessOf));
 

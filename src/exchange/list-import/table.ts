@@ -68,7 +68,7 @@ export function joinTables(tables: Table[]): Table | null {
     tables.flatMap((table) => table[part].map((row) => ({ ...row, sheet: table.name })));
   return {
     ...first,
-    name: `All ${tables.length} lists`,
+    name: tables.length === 2 ? 'Both lists' : `All ${tables.length} lists`,
     above: named('above'),
     rows: named('rows'),
   };

@@ -11,6 +11,7 @@ import { countOf } from '../../domain/text';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import type { HeaderProps } from '../../ui/header';
+import { Waiting } from '../../ui/progress';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -31,16 +32,30 @@ interface Props {
 export function ListReview({ header, list, onImport }: Props): ReactElement {
   const { choose } = useDialogs();
   const [choices, setChoices] = useState<ListChoices>({});
+  const [isAdding, setIsAdding] = useState(false);
   const preview = useMemo(() => list.preview(choices), [list, choices]);
   const { items, columns, days, sheets } = preview;
   const change = (changes: ListChoices): void => setChoices({ ...choices, ...changes });
 
+  async function add(listed: ListedItem[]): Promise<void> {
+    setIsAdding(true);
+    await onImport(listed).finally(() => setIsAdding(false));
+  }
+
   async function importItems(): Promise<void> {
-    if (!days || days.order) return onImport(items);
+    if (!days || days.order) return add(items);
     const dayOrder = await choose({ title: dayQuestion(days) }, dayOptions(days));
     if (!dayOrder) return;
     change({ dayOrder });
-    await onImport(list.preview({ ...choices, dayOrder }).items);
+    await add(list.preview({ ...choices, dayOrder }).items);
+  }
+
+  if (isAdding) {
+    return (
+      <Screen fixed {...header}>
+        <Waiting label={`Adding ${countOf(items.length, 'item')}`} />
+      </Screen>
+    );
   }
 
   if (sheets.mustAsk) {

@@ -128,8 +128,8 @@ export function Remarks({ preview, choices, onChange }: Props): ReactElement {
       })}
       {guesses.length > 0 && (
         <Notice
-          message={`${countOf(guesses.length, 'word')} for a status or priority not recognised`}
-          detail="Check the guesses below. Each word is kept in the description."
+          message={`“${guesses[0]!.text.slice(0, 40)}”${guesses.length > 1 ? ` and ${guesses.length - 1} more are` : ' is'} not recognised`}
+          detail="Check the statuses and priorities below. A guessed word is kept in the description."
         />
       )}
       {!!letters && !choices.encoding && (
