@@ -98,7 +98,10 @@ function scoreOf(cells: string[]): number {
     .map((key) =>
       REFERENCE.test(key) ? 'reference' : FIELDS.find((field) => rankOf(key, field) < Infinity),
     );
-  return new Set(meanings.filter(Boolean)).size;
+  const count = new Set(meanings.filter(Boolean)).size;
+  // A block of facts above a list can have a location, a date and a contractor, but no defect.
+  const namesDefect = meanings.includes('title') || meanings.includes('description');
+  return count > 1 && namesDefect ? count + 2 : count;
 }
 
 /** The row that reads most like headings. With a score of 0, none does. */

@@ -96,9 +96,10 @@ function matchProse(columns: Column[], rowCount: number): void {
 }
 
 /** Empty columns, another tool's own flags, and the unnamed row counter that scripts write. */
-function isNoise({ key, sample }: Column): boolean {
+function isNoise({ index, sample }: Column, { headings }: Table): boolean {
   const first = Number(sample[0]);
-  const isCounter = !key && first < 2 && sample.every((cell, at) => Number(cell) === first + at);
+  const isCounter =
+    !headings[index] && first < 2 && sample.every((cell, at) => Number(cell) === first + at);
   return isCounter || sample.every(isFlag);
 }
 
@@ -121,7 +122,10 @@ export function matchColumns(table: Table): ListColumn[] {
   const isOwn = isOwnExport(table);
   if (!isOwn) matchProse(columns, table.rows.length);
   for (const column of usedFor(columns, 'line')) {
-    if (isNoise(column) || (isOwn && [...OWN_EXTRAS, ...OPTIONAL_EXTRAS].includes(column.key)))
+    if (
+      isNoise(column, table) ||
+      (isOwn && [...OWN_EXTRAS, ...OPTIONAL_EXTRAS].includes(column.key))
+    )
       column.use = 'nothing';
   }
   return columns.map(({ key, sample, ...column }) => column);

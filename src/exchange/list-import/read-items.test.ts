@@ -8,6 +8,8 @@ const usesOf = async (text: string) =>
   (await previewOf(text)).columns.map(({ use }) => use).join(' ');
 
 test.each([
+  ['#,Defect\n1,Gap\n2,Chip', 'line title'],
+  ['Location,Site,Date,Today,Contractor,Ours\nRoom,Defect\nBath,Drip', 'locationNote title'],
   [
     'Item,Defect,Assignee,Trade,Comments,Overdue\n1,Gap,Site office,Tiler,Seen twice,FALSE',
     'line title line trade description nothing',

@@ -11,7 +11,7 @@ export interface Table {
   headings: string[];
   /** Its number in the sheet, or 0 if there is none. */
   headingRow: number;
-  /** How many of the headings were recognised. */
+  /** 0 if none of the headings was recognised, 1 if one was, and otherwise more. */
   score: number;
   above: Row[];
   rows: Row[];
