@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Checklist } from './checklist';
 import type { Company } from './company';
 import type { CalendarDay, Instant } from './dates';
 import type { FileKey } from './file-key';
@@ -21,6 +22,8 @@ export const reportOptionsSchema = reportChoiceSchema.extend({
   visitId: z.string().optional(),
   /** Sets the visit against the one before it. */
   compare: z.boolean().optional(),
+  /** Left out, a rental record's checklist is included. */
+  includeChecklist: z.boolean().optional(),
 });
 
 export type ReportOptions = z.infer<typeof reportOptionsSchema>;
@@ -39,6 +42,8 @@ export interface ProjectSnapshot {
   units: Units;
   company: Company;
   signatures: Signature[];
+  /** Only a rental record has one. */
+  checklist?: Checklist;
 }
 
 export interface ReportExport {

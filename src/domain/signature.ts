@@ -6,7 +6,13 @@ import { limitedText } from './text';
 /** The pad that a signature is drawn on. Its path is in these units, with y growing downwards. */
 export const SIGNATURE_PAD = { width: 600, height: 300, strokeWidth: 5 };
 
+export const PARTIES = ['tenant', 'landlord'] as const;
+
+export type Party = (typeof PARTIES)[number];
+
 export const signatureFieldsSchema = z.object({
+  /** Who signs a rental record. */
+  party: z.enum(PARTIES).nullish(),
   name: limitedText(100).min(1, 'Enter a name.'),
   /** SVG path data, to be stroked with round ends. */
   path: z.string().regex(/^M[MLQ\d .]+$/, 'Sign in the box.'),

@@ -1,6 +1,8 @@
 import { extensionOf, type FileKey } from '../domain/file-key';
 import { safeFileName } from '../domain/file-name';
+import { READINGS_TITLE } from '../domain/readings';
 import { foldName } from '../domain/text';
+import type { SqlRow } from '../platform/database/types';
 import type { Archive } from '../storage/archive';
 import { filesOf } from './manifest';
 
@@ -27,6 +29,8 @@ export function backupPaths(archive: Archive): Map<FileKey, string> {
     visits = [],
     itemRecords = [],
     photos = [],
+    checklistRooms = [],
+    overviewPhotos = [],
     planRevisions = [],
     reportExports = [],
   } of archive.projects) {
@@ -48,12 +52,20 @@ export function backupPaths(archive: Archive): Map<FileKey, string> {
     const records = new Map(
       itemRecords.map((record) => [`${record.itemId} ${record.visitId}`, record]),
     );
-    for (const { itemId, visitId, fileKey, sortOrder, takenAt } of photos) {
-      const { number, title } = records.get(`${itemId} ${visitId}`)!;
-      const day = takenAt ? String(takenAt).slice(0, 10) : '';
+    const placePhoto = ({ fileKey, visitId, takenAt }: SqlRow, ...parts: unknown[]): void => {
       const visit = visits.find(({ id }) => id === visitId)!;
       const kind = visits.length > 1 ? `Photos of visit ${Number(visit.number)}` : 'Photos';
-      place(fileKey, kind, [`${number}.${Number(sortOrder) + 1}`, title, day]);
+      place(fileKey, kind, [...parts, takenAt ? String(takenAt).slice(0, 10) : '']);
+    };
+    for (const photo of photos) {
+      const { number, title } = records.get(`${photo.itemId} ${photo.visitId}`)!;
+      placePhoto(photo, `${number}.${Number(photo.sortOrder) + 1}`, title);
+    }
+    for (const photo of overviewPhotos) {
+      const room = checklistRooms.find(
+        ({ id, visitId }) => id === photo.roomId && visitId === photo.visitId,
+      );
+      placePhoto(photo, room?.name ?? READINGS_TITLE);
     }
     for (const { fileKey, name } of planRevisions) place(fileKey, 'Plans', [name]);
     for (const { fileKey, createdAt } of reportExports)

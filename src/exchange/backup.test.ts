@@ -60,6 +60,8 @@ test('a backup has its photos under names that a person can use', () => {
     expect.arrayContaining([
       'Café 3 4/Photos/1.2 - Cracked tile - 2026-03-14.jpg',
       'Café 3 4/Photos/2.1 - CON - 2026-03-14.jpg',
+      'Café 3 4/Photos/Cellar - 2026-03-14.jpg',
+      'Café 3 4/Photos/Meters, keys and alarms - 2026-03-14.jpg',
       'Café 3 4/Plans/Ground floor.pdf',
       'CAFÉ 3 4 - 2/Photos/1.1 - Cracked tile - 2026-03-14.jpg',
     ]),

@@ -19,12 +19,17 @@ export const PROJECT_TABLES = {
   reopenings: OF_VISITS,
   reportExports: 'projectId = ?',
   signatures: OF_VISITS,
+  checklistRooms: OF_VISITS,
+  checklistParts: OF_VISITS,
+  readings: OF_VISITS,
+  overviewPhotos: OF_VISITS,
 } satisfies Partial<Record<keyof Tables, string>>;
 
 export const APP_TABLES = [
   'settings',
   'logos',
   'suggestionEdits',
+  'roomTemplates',
 ] as const satisfies (keyof Tables)[];
 
 export type Rows = Record<string, SqlRow[]>;

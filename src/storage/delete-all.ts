@@ -2,7 +2,14 @@ import type { FileStore } from '../platform/files/types';
 import type { ActionQueue } from './action-queue';
 
 /** Every other table hangs from one of these. */
-const ROOT_TABLES = ['projects', 'settings', 'logos', 'suggestionEdits', 'foundFiles'] as const;
+const ROOT_TABLES = [
+  'projects',
+  'settings',
+  'logos',
+  'suggestionEdits',
+  'roomTemplates',
+  'foundFiles',
+] as const;
 
 export async function deleteAllData(queue: ActionQueue, files: FileStore): Promise<void> {
   await queue.write(async (db) => {

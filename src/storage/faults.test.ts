@@ -5,6 +5,7 @@ import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
 const SIGNATURE = { name: 'Site office', path: 'M1 1L9 9' };
 const SUGGESTION = { title: 'Mould', trade: 'Roofer', isHidden: false };
 const CLAIM = { trade: 'Tiler', isFixed: true, note: '', issuedAt: '2027-01-06T09:00:00.000Z' };
+const ROOM = { name: 'Hall', parts: 'Walls\nFloor' };
 
 async function buildScene() {
   const { store, folder, newPlan, newPhoto, newDraft, newExport } = await testStore();
@@ -14,7 +15,7 @@ async function buildScene() {
   const placement = pinAt(plan.id);
   const shot = await newPhoto();
   const photos = [await newPhoto(), { ...shot, printKey: shot.fileKey }];
-  const saved = newDraft(projectId, {}, { placement, photos });
+  const saved = newDraft(projectId, { locationNote: 'Hall 1' }, { placement, photos });
   const item = await store.saveItem(saved);
   await store.acceptClaims(projectId, [{ ...CLAIM, itemId: item.id }]);
   const rejectedAt = await store.rejectClaims(projectId, item.id);
@@ -25,6 +26,10 @@ async function buildScene() {
   await store.addSignature(projectId, SIGNATURE);
   const [signature] = await store.listSignatures(projectId);
   await store.editSuggestions([{ ...SUGGESTION, trade: '' }]);
+  await store.addRooms(projectId, [ROOM, ROOM]);
+  const { rooms, readings } = await store.getChecklist(projectId);
+  await store.addOverviewPhoto(projectId, rooms[0].id, photos[1]);
+  await store.editTemplates([{ ...ROOM, isHidden: true }]);
   const newLogo = async () => ({ fileKey: (await newPhoto()).fileKey, widthPx: 4, heightPx: 3 });
   await store.setLogo(await newLogo());
   const unsaved = {
@@ -51,6 +56,8 @@ async function buildScene() {
     signature,
     rejectedAt,
     unsaved,
+    room: [projectId, rooms[0].id],
+    reading: [projectId, readings[0].id],
   };
 }
 
@@ -95,6 +102,31 @@ const ACTIONS = {
   discardDraft: (s) => [s.draft.itemId],
   addExport: (s) => [s.unsaved.report],
   deleteExport: (s) => [s.report.id],
+  addRooms: (s) => [s.projectId, [ROOM]],
+  editRoom: (s) => [...s.room, { name: 'Porch', parts: 'Floor\nMat' }],
+  moveRoom: (s) => [...s.room, 1],
+  deleteRoom: (s) => s.room,
+  setRoomNote: (s) => [...s.room, 'Smells of paint'],
+  answerParts: (s) => [
+    ...s.room,
+    [
+      { name: 'Walls', faults: ['dirty'] },
+      { name: 'Floor', faults: [] },
+    ],
+  ],
+  addReading: (s) => [s.projectId, { kind: 'meter', name: 'Heat' }],
+  setReading: (s) => [...s.reading, '00123'],
+  deleteReading: (s) => s.reading,
+  addOverviewPhoto: (s) => [...s.room, s.unsaved.photos[0]],
+  markOverviewPhoto: (s) => [s.projectId, s.saved.photos[1].id, { marks: [], caption: 'North' }],
+  deleteOverviewPhoto: (s) => [s.projectId, s.saved.photos[1].id],
+  editTemplates: () => [
+    [
+      { ...ROOM, isHidden: false },
+      { ...ROOM, name: 'Attic' },
+    ],
+  ],
+  resetTemplates: () => [],
   saveSettings: () => [SETTINGS],
   editSuggestions: () => [[SUGGESTION, { ...SUGGESTION, title: 'Gap', isHidden: true }]],
   resetSuggestions: () => [],

@@ -1,5 +1,5 @@
 import type { FileKey } from '../domain/file-key';
-import { markupSchema } from '../domain/markup';
+import { markupSchema, type Markup } from '../domain/markup';
 import { photosOf, MAX_PHOTOS_PER_ITEM, type Photo } from '../domain/photo';
 import { Problem } from '../domain/problem';
 import { valid } from './refusals';
@@ -30,6 +30,10 @@ function renditionsOf({ fileKey, printKey, printBytes, thumbnailKey, widthPx, he
   return { fileKey, printKey, printBytes, thumbnailKey, widthPx, heightPx };
 }
 
+export function markupColumn(markup: Markup | undefined): string | null {
+  return markup ? JSON.stringify(valid(markupSchema, markup)) : null;
+}
+
 /** Rows for the photos of an item or of a draft. */
 export function photoRows<Owner>(
   owner: Owner,
@@ -44,29 +48,30 @@ export function photoRows<Owner>(
     ...renditionsOf(photo),
     id: photo.id,
     takenAt: photo.takenAt,
-    markupJson: photo.markup ? JSON.stringify(valid(markupSchema, photo.markup)) : null,
+    markupJson: markupColumn(photo.markup),
     isAfter: photo.isAfter ? 1 : 0,
     sortOrder,
   }));
 }
 
+const SAVED_PHOTOS = ['photos', 'overviewPhotos'] as const;
+
 /** The files of saved photos that are still as the camera gave them. */
 export async function listShots(db: Db): Promise<FileKey[]> {
-  const rows = await db
-    .selectFrom('photos')
-    .select('fileKey')
-    .distinct()
-    .whereRef('printKey', '=', 'fileKey')
-    .execute();
-  return rows.map(({ fileKey }) => fileKey);
+  const [first, second] = SAVED_PHOTOS.map((table) =>
+    db.selectFrom(table).select('fileKey').whereRef('printKey', '=', 'fileKey'),
+  );
+  return (await first!.union(second!).execute()).map(({ fileKey }) => fileKey);
 }
 
 /** Gives a shot its three sizes. The user sees the same photo, so the project's date stays. */
 export async function developShot({ db }: Change, shotKey: FileKey, photo: Photo): Promise<void> {
-  await db
-    .updateTable('photos')
-    .set(renditionsOf(photo))
-    .where('fileKey', '=', shotKey)
-    .whereRef('printKey', '=', 'fileKey')
-    .execute();
+  for (const table of SAVED_PHOTOS) {
+    await db
+      .updateTable(table)
+      .set(renditionsOf(photo))
+      .where('fileKey', '=', shotKey)
+      .whereRef('printKey', '=', 'fileKey')
+      .execute();
+  }
 }

@@ -1,7 +1,8 @@
+import { Problem } from '../domain/problem';
 import { projectFieldsSchema, type ProjectFields, type ProjectSummary } from '../domain/project';
-import { valid } from './refusals';
+import { found, valid } from './refusals';
 import type { Change, Db } from './tables';
-import { changeProject } from './visits';
+import { changeProject, listVisits } from './visits';
 
 async function selectProjects(db: Db, id?: string): Promise<ProjectSummary[]> {
   const rows = await db
@@ -54,6 +55,11 @@ export async function updateProject(
 ): Promise<void> {
   const { inspectionDate, preparedBy, ...project } = valid(projectFieldsSchema, fields);
   const visitId = await changeProject(change, id);
+  const { kind } = found(await getProject(change.db, id), 'project');
+  // The kind decides what a closed visit's report says.
+  if ((project.kind ?? kind) !== kind && (await listVisits(change.db, id)).length > 1) {
+    throw new Problem('bad-input', 'A project keeps its kind once a visit has been closed.');
+  }
   await change.db.updateTable('projects').set(project).where('id', '=', id).execute();
   await change.db
     .updateTable('visits')

@@ -7,7 +7,10 @@ export function valid<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   return result.data;
 }
 
-export function found<Row>(row: Row | null | undefined, noun: 'project' | 'plan' | 'item'): Row {
+export function found<Row>(
+  row: Row | null | undefined,
+  noun: 'project' | 'plan' | 'item' | 'room' | 'part' | 'reading',
+): Row {
   if (row === null || row === undefined) {
     throw new Problem('not-found', `This ${noun} has been deleted`);
   }

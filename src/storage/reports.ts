@@ -1,6 +1,8 @@
 import type { Project } from '../domain/project';
 import type { ProjectSnapshot, ReportExport } from '../domain/report';
 import type { Visit } from '../domain/visit';
+import { shownAs } from '../domain/words';
+import { getChecklist } from './checklist/queries';
 import { removedItems } from './earlier-visits';
 import { allItems } from './item-queries';
 import { getLogo } from './logo';
@@ -54,14 +56,17 @@ export async function snapshot(
   for (const { id } of plans) shapes[id] = await listShapes(db, id, visit.id);
   const previousVisit = visits[visits.indexOf(visit) - 1] ?? null;
   const settings = await getSettings(db);
+  const project = await projectAt(db, projectId, visit);
+  const checklist = project.kind === 'rental' && (await getChecklist(db, projectId, visit.id));
   return {
-    project: await projectAt(db, projectId, visit),
+    project,
+    ...(checklist && { checklist }),
     visit,
     previousVisit,
     removedItems: previousVisit ? await removedItems(db, previousVisit.id, visit.id) : [],
     plans,
     shapes,
-    items: await allItems(db, projectId, visit.id),
+    items: (await allItems(db, projectId, visit.id)).map((item) => shownAs(project.kind, item)),
     units: settings.units,
     company: { details: settings.companyDetails, logo: await getLogo(db) },
     signatures: await listSignatures(db, projectId, visit.id),

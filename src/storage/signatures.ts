@@ -7,7 +7,7 @@ import { changeProject, currentVisitOf } from './visits';
 export function listSignatures(db: Db, projectId: string, visitId?: string): Promise<Signature[]> {
   return db
     .selectFrom('signatures')
-    .select(['id', 'name', 'path', 'signedOn'])
+    .select(['id', 'name', 'path', 'signedOn', 'party'])
     .where('visitId', '=', visitId ?? currentVisitOf(projectId))
     .orderBy('sequence')
     .execute();

@@ -7,6 +7,22 @@ import type { FileStore } from '../platform/files/types';
 import { ActionQueue } from './action-queue';
 import { addItems, listLikenesses } from './add-items';
 import { addArchive, getArchive, markBackedUp } from './archive';
+import {
+  addOverviewPhoto,
+  deleteOverviewPhoto,
+  markOverviewPhoto,
+} from './checklist/overview-photos';
+import { getChecklist, listRoomItems } from './checklist/queries';
+import { addReading, deleteReading, setReading } from './checklist/readings';
+import {
+  addRooms,
+  answerParts,
+  deleteRoom,
+  editRoom,
+  moveRoom,
+  setRoomNote,
+} from './checklist/rooms';
+import { editTemplates, listTemplates, resetTemplates } from './checklist/templates';
 import { acceptClaims, listClaims, listProjectClaims, rejectClaims, restoreClaims } from './claims';
 import { deleteAllData } from './delete-all';
 import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
@@ -132,6 +148,25 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     acceptClaims: writes(acceptClaims),
     rejectClaims: writes(rejectClaims),
     restoreClaims: writes(restoreClaims),
+
+    getChecklist: reads(getChecklist),
+    listRoomItems: reads(listRoomItems),
+    addRooms: writes(addRooms),
+    editRoom: writes(editRoom),
+    moveRoom: writes(moveRoom),
+    deleteRoom: writes(deleteRoom),
+    setRoomNote: writes(setRoomNote),
+    answerParts: writes(answerParts),
+    addReading: writes(addReading),
+    setReading: writes(setReading),
+    deleteReading: writes(deleteReading),
+    addOverviewPhoto: (projectId: string, roomId: string | null, photo: Photo) =>
+      writes(addOverviewPhoto)(projectId, roomId, photo).catch(discarding(filesOfPhoto(photo))),
+    markOverviewPhoto: writes(markOverviewPhoto),
+    deleteOverviewPhoto: writes(deleteOverviewPhoto),
+    listTemplates: reads(listTemplates),
+    editTemplates: writes(editTemplates),
+    resetTemplates: writes(resetTemplates),
 
     getDraft: reads(getDraft),
     latestDraft: reads(latestDraft),

@@ -1,4 +1,5 @@
 import type { Generated, Kysely } from 'kysely';
+import type { Room, RoomOutline } from '../domain/checklist';
 import type { Claim } from '../domain/claim';
 import type { Logo } from '../domain/company';
 import type { CalendarDay, Instant } from '../domain/dates';
@@ -7,6 +8,7 @@ import { type Item, type ItemFields } from '../domain/item';
 import type { Photo } from '../domain/photo';
 import type { NewPlan } from '../domain/plan';
 import { type ProjectKind, type Project } from '../domain/project';
+import type { Reading } from '../domain/readings';
 import type { ReportExport } from '../domain/report';
 import type { Settings } from '../domain/settings';
 import type { Shape } from '../domain/shape';
@@ -90,6 +92,21 @@ export interface Tables {
     fieldsJson: string;
   };
   draftPhotos: PhotoColumns & { itemId: string; sortOrder: number };
+  checklistRooms: Omit<Room, 'parts' | 'photos'> & { visitId: string; sortOrder: number };
+  checklistParts: {
+    visitId: string;
+    roomId: string;
+    name: string;
+    faults: string | null;
+    sortOrder: number;
+  };
+  readings: Reading & { visitId: string; sortOrder: number };
+  overviewPhotos: Omit<PhotoColumns, 'isAfter'> & {
+    sequence: Generated<number>;
+    visitId: string;
+    roomId: string | null;
+  };
+  roomTemplates: RoomOutline & { id: string; isHidden: 0 | 1 };
   reportExports: Omit<ReportExport, 'includedComplete'> & {
     sequence: Generated<number>;
     includedComplete: 0 | 1;

@@ -53,6 +53,9 @@ export async function startVisit(
   await copyRows(db, 'planRevisions', closingId, { visitId });
   await copyRows(db, 'shapes', closingId, { visitId });
   await copyRows(db, 'itemRecords', closingId, { visitId, outcome: null });
+  await copyRows(db, 'checklistRooms', closingId, { visitId, note: '' });
+  await copyRows(db, 'checklistParts', closingId, { visitId, faults: null });
+  await copyRows(db, 'readings', closingId, { visitId, value: '' });
 
   // A draft goes on in the new visit, without the photos that the closed one holds.
   await db

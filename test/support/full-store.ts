@@ -126,9 +126,26 @@ export async function fillStore({ store, files }: Kit, name = 'Café 3/4') {
     includedComplete: true,
   };
   await store.addExport({ ...report, projectId, fileKey: await newFile('pdf', 'A report') });
-  await store.addSignature(projectId, { name: 'The tenant', path: 'M1.5 1Q2 2 3 3L9 9' });
+  await store.addSignature(projectId, {
+    name: 'The tenant',
+    party: 'tenant',
+    path: 'M1.5 1Q2 2 3 3L9 9',
+  });
   await store.setLogo({ fileKey: await newFile('jpg', 'A logo'), widthPx: 600, heightPx: 200 });
   await store.editSuggestions([{ title: 'Mould', trade: 'Roofer', isHidden: false }]);
+
+  const cellar = { name: 'Cellar', parts: 'Walls\nFloor\nSteps' };
+  await store.editTemplates([{ ...cellar, isHidden: false }]);
+  await store.addRooms(projectId, [cellar]);
+  const { rooms, readings } = await store.getChecklist(projectId);
+  await store.answerParts(projectId, rooms[0].id, [
+    { name: 'Walls', faults: ['dirty', 'damaged'] },
+    { name: 'Floor', faults: [] },
+  ]);
+  await store.setRoomNote(projectId, rooms[0].id, 'Smells damp');
+  await store.setReading(projectId, readings[0].id, '004512.5');
+  await store.addOverviewPhoto(projectId, rooms[0].id, await newPhoto('A room'));
+  await store.addOverviewPhoto(projectId, null, await newPhoto('A meter'));
   return projectId;
 }
 
@@ -162,12 +179,14 @@ export async function contentsOf({ store, files }: Kit) {
       visits: await Promise.all(
         (await store.listVisits(id)).slice(0, -1).map((visit) => store.snapshot(id, visit.id)),
       ),
+      checklist: await store.getChecklist(id),
       exports: await store.listExports(id),
     });
   }
   return withFileHashes(
     {
       settings: await store.getSettings(),
+      templates: (await store.listTemplates()).filter(({ name }) => name === 'Cellar'),
       suggestions: (await store.getSuggestions()).edits,
       projects,
     },
