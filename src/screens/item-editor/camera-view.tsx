@@ -1,27 +1,11 @@
-import { useRef, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fitInside } from '../../domain/coordinates';
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import type { Item } from '../../domain/item';
 import { MAX_PHOTOS_PER_ITEM } from '../../domain/photo';
-import type { Shutter } from '../../platform/camera/types';
-import { useDevice } from '../../queries/services';
 import { Button } from '../../ui/button';
-import { Floating, FloatingBar, FloatingHint } from '../../ui/floating';
-import { IconButton } from '../../ui/icon-button';
-import { ShutterButton } from '../../ui/shutter-button';
-import { Text } from '../../ui/text';
-import { COLUMN_WIDTH } from '../../ui/theme';
-import { ToolButton } from '../../ui/tool-button';
 import { useAttempt } from '../attempt';
-import { StoredPicture } from '../stored-picture';
-import { useSystemBack } from '../system-back';
+import { CameraFrame } from '../camera-frame/camera-frame';
 import { CameraSuggestions } from './camera-suggestions';
 import type { DraftSession } from './draft-session';
-import { ShotStrip } from './shot-strip';
-
-const MAX_ZOOM_STEP = 2;
-const BAR_HEIGHT = 64;
 
 interface Props {
   title: string;
@@ -39,124 +23,26 @@ interface Props {
 /** All that a defect needs, over the live picture: shutter, title and Save. */
 export function CameraView(props: Props): ReactElement {
   const { title, item, session, isAfter, notice, onBack, onDetails, onSave, onFail } = props;
-  const { Viewfinder } = useDevice();
-  const safe = useSafeAreaInsets();
   const attempt = useAttempt();
-  const shutter = useRef<Shutter>(null);
-  const [camera, setCamera] = useState<{ hasTorch: boolean }>();
-  const [zoomStep, setZoomStep] = useState(0);
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const [hasOverlay, setHasOverlay] = useState(true);
   const { draft } = useSyncExternalStore(session.subscribe, session.getState);
-  const { photos, arriving, room } = session.stage(isAfter);
-  const isFull = room === 0;
+  const { photos, arriving } = session.stage(isAfter);
   const before = isAfter ? session.stage(false).photos : [];
-  const models = before.length > 0 ? before : (item?.earlier?.photos ?? []);
-  // Each shot is matched to the next earlier one.
-  const model = models[photos.length] ?? models.at(-1);
-  useSystemBack(onBack);
-
-  // The sensor's shape, because iOS crops a shot to its viewfinder.
-  const { width, height } = useWindowDimensions();
-  const shape = width < height ? { width: 3, height: 4 } : { width: 4, height: 3 };
-  const frame = fitInside(shape, { x: 0, y: 0, width, height });
-  const top = Math.min(frame.y, safe.top + BAR_HEIGHT);
 
   return (
-    <View role="main" style={styles.screen}>
-      <View style={[styles.frame, { top, width: frame.width, height: frame.height }]}>
-        <Viewfinder
-          ref={shutter}
-          zoomStep={zoomStep}
-          isTorchOn={isTorchOn}
-          onReady={setCamera}
-          onFail={onFail}
-        />
-        {model && hasOverlay && (
-          <View testID="overlay" style={[StyleSheet.absoluteFill, styles.overlay]}>
-            <StoredPicture fileKey={model.printKey} fit="contain" />
-          </View>
-        )}
-      </View>
-      <View style={[styles.controls, safe]}>
-        <FloatingBar>
-          <Floating across>
-            <IconButton label="Back" icon="back" onPress={onBack} />
-            <Text role="heading" aria-level={1} variant="strong" numberOfLines={1}>
-              {title}
-            </Text>
-            <View style={styles.end} />
-          </Floating>
-          <View>
-            <Floating across>
-              {model && (
-                <ToolButton
-                  bare
-                  label="Earlier photo"
-                  icon="overlay"
-                  pressed={hasOverlay}
-                  onPress={() => setHasOverlay(!hasOverlay)}
-                />
-              )}
-              {camera?.hasTorch && (
-                <ToolButton
-                  bare
-                  label="Torch"
-                  icon="torch"
-                  pressed={isTorchOn}
-                  onPress={() => setIsTorchOn(!isTorchOn)}
-                />
-              )}
-              <IconButton
-                label="Zoom out"
-                icon="zoomOut"
-                disabled={zoomStep === 0}
-                onPress={() => setZoomStep(zoomStep - 1)}
-              />
-              <IconButton
-                label="Zoom in"
-                icon="add"
-                disabled={zoomStep === MAX_ZOOM_STEP}
-                onPress={() => setZoomStep(zoomStep + 1)}
-              />
-            </Floating>
-          </View>
-        </FloatingBar>
-        <ShotStrip photos={photos} arriving={arriving} />
-        <View style={styles.between} />
-        {notice}
-        {isFull && <FloatingHint>{`Maximum ${MAX_PHOTOS_PER_ITEM} photos.`}</FloatingHint>}
-        {!item && !isAfter && <CameraSuggestions projectId={draft.projectId} />}
-        <View style={styles.actions}>
-          <View style={styles.between}>
-            <Button label="Details" icon="edit" onPress={onDetails} />
-          </View>
-          <ShutterButton
-            disabled={!camera || isFull}
-            onPress={() => attempt(() => session.addShot(() => shutter.current!.shoot(), isAfter))}
-          />
-          <View style={styles.between}>
-            <Button label="Save" tone="main" onPress={onSave} />
-          </View>
-        </View>
-      </View>
-    </View>
+    <CameraFrame
+      title={title}
+      photos={photos}
+      arriving={arriving}
+      maxPhotos={MAX_PHOTOS_PER_ITEM}
+      models={before.length > 0 ? before : (item?.earlier?.photos ?? [])}
+      aside={<Button label="Details" icon="edit" onPress={onDetails} />}
+      main={<Button label="Save" tone="main" onPress={onSave} />}
+      onShoot={(shoot) => attempt(() => session.addShot(shoot, isAfter))}
+      onBack={onBack}
+      onFail={onFail}
+    >
+      {notice}
+      {!item && !isAfter && <CameraSuggestions projectId={draft.projectId} />}
+    </CameraFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: 'black' },
-  frame: { position: 'absolute', alignSelf: 'center', overflow: 'hidden' },
-  controls: { position: 'absolute', padding: 8, gap: 8 },
-  overlay: { opacity: 0.35 },
-  end: { width: 16 },
-  between: { flex: 1 },
-  actions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'center',
-    gap: 16,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-  },
-});

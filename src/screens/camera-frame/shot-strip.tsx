@@ -4,21 +4,24 @@ import type { Photo } from '../../domain/photo';
 import { CORNER } from '../../ui/theme';
 import { StoredPicture } from '../stored-picture';
 
+const MOST_SHOWN = 4;
+
 interface Props {
   photos: Photo[];
   arriving: number;
 }
 
-/** The item's photos so far, small, over the viewfinder. */
+/** The latest photos, small, over the viewfinder. */
 export function ShotStrip({ photos, arriving }: Props): ReactElement {
+  const first = Math.max(0, photos.length - MOST_SHOWN);
   return (
     <View aria-live="polite" style={styles.strip}>
-      {photos.map((photo, index) => (
+      {photos.slice(first).map((photo, index) => (
         <View
           key={photo.id}
           accessible
           role="img"
-          aria-label={`Photo ${index + 1}`}
+          aria-label={`Photo ${first + index + 1}`}
           style={styles.tile}
         >
           <StoredPicture fileKey={photo.thumbnailKey} fit="cover" />
