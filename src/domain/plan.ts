@@ -6,6 +6,9 @@ import { limitedText } from './text';
 export const MAX_PLAN_NAME_CHARACTERS = 80;
 export const planNameSchema = limitedText(MAX_PLAN_NAME_CHARACTERS).min(1, 'Enter a name.');
 
+/** Each page's pictures take about a megabyte. */
+export const MAX_PAGES_AT_ONCE = 200;
+
 /** What an import or a new sketch hands to storage. Its files are already written. */
 export interface NewPlan {
   name: string;
@@ -14,7 +17,7 @@ export interface NewPlan {
   fileKey: FileKey | null;
   /** Counted from 1. */
   pdfPage: number | null;
-  /** A JPEG of the whole sheet, sharp enough to print. */
+  /** A JPEG of the whole sheet, sharp enough to print. A set's pages get theirs after import. */
   pictureKey: FileKey | null;
   thumbnailKey: FileKey | null;
   sheet: Sheet;
@@ -28,4 +31,19 @@ export interface Plan extends NewPlan {
   tilesKey: FileKey | null;
   sortOrder: number;
   createdAt: Instant;
+}
+
+export interface StoredPage {
+  fileKey: FileKey;
+  pdfPage: number;
+}
+
+export interface PagePictures {
+  pictureKey: FileKey;
+  thumbnailKey: FileKey;
+}
+
+/** The plan's page, if its pictures have yet to be made. */
+export function undrawnPageOf({ fileKey, pdfPage, pictureKey }: NewPlan): StoredPage | null {
+  return fileKey !== null && pdfPage !== null && pictureKey === null ? { fileKey, pdfPage } : null;
 }

@@ -2,6 +2,7 @@ import { nodeMedia } from '../../test/support/node-media';
 import { photoHeic, photoJpeg, QUARTERS } from '../../test/support/photo-fixtures';
 import * as plans from '../../test/support/plan-fixtures';
 import { readPicture } from '../../test/support/read-picture';
+import { titledPdf } from '../../test/support/titled-pdf';
 import { storageFull } from '../domain/problem';
 import { openPlanDetail } from './plan-detail';
 import { openPlanFile } from './plan-file';
@@ -12,7 +13,7 @@ afterEach(() => media.dispose());
 
 async function imported(bytes, name = 'Ground floor.pdf', page = 1) {
   const planFile = await openPlanFile(await media.fileOf(bytes, name), media);
-  return planFile.importPage(page).finally(planFile.close);
+  return (await planFile.importPages([page]).finally(planFile.close))[0];
 }
 
 const stored = async (key) => readPicture(await media.files.read(key));
@@ -27,7 +28,7 @@ test('imports the chosen page of a PDF, and keeps the file as it was', async () 
   thumbnail.release();
   expect(size).toEqual({ width: 200, height: 150 });
 
-  const plan = await planFile.importPage(2);
+  const [plan] = await planFile.importPages([2]);
   expect(plan).toMatchObject({
     name: 'Block A, page 2',
     source: 'pdf',
@@ -41,6 +42,38 @@ test('imports the chosen page of a PDF, and keeps the file as it was', async () 
   expect(file.releases).toBe(0);
   await planFile.close();
   expect(file.releases).toBe(1);
+});
+
+test('a set is stored once, named as the file names it, with pictures for its first plan', async () => {
+  const sheets = [{ title: 'Site' }, { label: 'A101', title: 'Ground floor' }, { title: 'Page 3' }];
+  const planFile = await openPlanFile(await media.fileOf(titledPdf(sheets), 'Set.pdf'), media);
+  const [first, second] = await planFile.importPages([2, 3]).finally(planFile.close);
+
+  expect(first).toMatchObject({ name: 'A101 Ground floor', pdfPage: 2, sheet: { width: 802 } });
+  expect(second).toMatchObject({ name: 'Set, page 3', fileKey: first.fileKey, pictureKey: null });
+  expect(new Set(await media.files.list())).toEqual(
+    new Set([first.fileKey, first.pictureKey, first.thumbnailKey]),
+  );
+});
+
+test('shares a stored PDF only if every byte is the same', async () => {
+  const bytes = plans.pagesPdf(2);
+  const { fileKey } = await imported(bytes);
+  const keyOf = async (picked) => {
+    const planFile = await openPlanFile(await media.fileOf(picked), media, ['lost.pdf', fileKey]);
+    return (await planFile.importPages([2]).finally(planFile.close))[0].fileKey;
+  };
+  expect(await keyOf(bytes)).toBe(fileKey);
+  expect(await keyOf(Buffer.from(String(bytes).replace('Sheet 2', 'Sheet B')))).not.toBe(fileKey);
+});
+
+test('says which page of a set is damaged, and leaves no file', async () => {
+  const bytes = Buffer.from(String(plans.pagesPdf(3)).replace('8 0 R]', '1 1 1]'));
+  const planFile = await openPlanFile(await media.fileOf(bytes), media);
+  await expect(planFile.importPages([1, 2, 3])).rejects.toMatchObject({
+    detail: 'Page 3 is damaged. Leave that one out.',
+  });
+  expect(await media.files.list()).toEqual([]);
 });
 
 test.each([

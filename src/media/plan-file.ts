@@ -1,14 +1,15 @@
-import { shrinkTo, type Size } from '../domain/coordinates';
+import { shrinkTo } from '../domain/coordinates';
 import type { FileKey } from '../domain/file-key';
 import type { NewPlan } from '../domain/plan';
-import { Problem } from '../domain/problem';
+import { isProblem, Problem } from '../domain/problem';
 import type { HeldUri } from '../platform/files/types';
 import type { PickedFile } from '../platform/pickers/types';
 import { damagedPicture, decodePicture, readPictureHeader } from './picture-file';
-import { planNameFor } from './plan-name';
+import { findCopy } from './plan-copy';
+import { pageTitles, planNameFor } from './plan-name';
+import { pixelsFor, writePagePictures } from './plan-pictures';
 import {
   BASE_PICTURE_PX,
-  PDF_PICTURE_PX,
   PLAN_JPEG_QUALITY,
   PLAN_THUMBNAIL_PX,
   STORED_PICTURE_PX,
@@ -26,54 +27,69 @@ const PICTURE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|.{4}ftyp(hei[cmsx]|hev[cx]|mif
 /** A picked file that holds at least one plan. Pages count from 1. */
 export interface PlanFile {
   pageCount: number;
+  /** What the file calls each page, where it does. */
+  titles: readonly (string | null)[];
   drawThumbnail(page: number, longestSidePx: number): Promise<HeldUri>;
-  /** Writes the plan's files, or none. */
-  importPage(page: number): Promise<NewPlan>;
+  /** Writes all that the plans need, or nothing. They share the file, and only the first has pictures. */
+  importPages(pages: readonly number[]): Promise<NewPlan[]>;
   /** Also releases the picked file. */
   close(): Promise<void>;
 }
 
-/** A page has no pixels of its own, so a small one is enlarged. */
-function pixelsFor({ width, height }: Size, longestSidePx: number): Size {
-  const scale = longestSidePx / Math.min(width, height);
-  return shrinkTo({ width: width * scale, height: height * scale }, longestSidePx);
-}
-
-async function openPdf(file: PickedFile, tools: MediaTools): Promise<PlanFile> {
+async function openPdf(
+  file: PickedFile,
+  tools: MediaTools,
+  storedPdfs: readonly FileKey[],
+): Promise<PlanFile> {
   const document = await tools.pdf.open(file);
   const { pageCount } = document;
-  if (pageCount > MAX_PAGES) {
+  let titles: PlanFile['titles'] = [];
+  try {
+    if (pageCount > MAX_PAGES) {
+      throw new Problem(
+        'bad-input',
+        'This PDF has too many pages.',
+        'Use one of 2,000 pages or fewer. Save the sheet that you need as its own PDF.',
+      );
+    }
+    // A single sheet is better known by its file's name.
+    if (pageCount > 1) titles = pageTitles(await document.contents());
+  } catch (error) {
     await document.close();
-    throw new Problem(
-      'bad-input',
-      'This PDF has too many pages.',
-      'Use one of 2,000 pages or fewer. Save the sheet that you need as its own PDF.',
-    );
+    throw error;
+  }
+
+  async function describe(page: number): Promise<Omit<NewPlan, 'fileKey'>> {
+    const size = await document.pageSize(page).catch((error: unknown) => {
+      if (pageCount === 1 || !isProblem(error, 'bad-input')) throw error;
+      throw new Problem('bad-input', error.message, `Page ${page} is damaged. Leave that one out.`);
+    });
+    return {
+      name: titles[page - 1] ?? planNameFor(file.name, pageCount > 1 ? page : null),
+      source: 'pdf',
+      pdfPage: page,
+      pictureKey: null,
+      thumbnailKey: null,
+      sheet: { x: 0, y: 0, ...size },
+      metresPerUnit: null,
+    };
   }
 
   return {
     pageCount,
+    titles,
     async drawThumbnail(page, longestSidePx) {
       const size = await document.pageSize(page);
       return document.draw(page, { x: 0, y: 0, ...size }, pixelsFor(size, longestSidePx));
     },
-    async importPage(page) {
-      const size = await document.pageSize(page);
-      const requests = [PDF_PICTURE_PX, PLAN_THUMBNAIL_PX].map((longestSidePx) => ({
-        sizePx: pixelsFor(size, longestSidePx),
-        quality: PLAN_JPEG_QUALITY,
-      }));
-      const [picture, thumbnail] = await document.toJpegs(page, requests);
-      return writeTogether(tools, async ({ copyPdf, writeJpeg }) => ({
-        name: planNameFor(file.name, pageCount > 1 ? page : null),
-        source: 'pdf',
-        fileKey: await copyPdf(file),
-        pdfPage: page,
-        pictureKey: await writeJpeg(picture!),
-        thumbnailKey: await writeJpeg(thumbnail!),
-        sheet: { x: 0, y: 0, ...size },
-        metresPerUnit: null,
-      }));
+    async importPages(pages) {
+      const plans = await Promise.all(pages.map(describe));
+      const copyKey = await findCopy(file, storedPdfs, tools.files);
+      return writeTogether(tools, async (newFiles) => {
+        const pictures = await writePagePictures(document, pages[0]!, newFiles);
+        const fileKey = copyKey ?? (await newFiles.copyPdf(file));
+        return plans.map((plan, index) => ({ ...plan, fileKey, ...(index === 0 && pictures) }));
+      });
     },
     close: () => document.close(),
   };
@@ -87,8 +103,9 @@ async function openPicture(file: PickedFile, tools: MediaTools): Promise<PlanFil
 
   return {
     pageCount: 1,
+    titles: [],
     drawThumbnail: (_page, longestSidePx) => picture.draw(sheet, shrinkTo(sheet, longestSidePx)),
-    importPage: () =>
+    importPages: () =>
       writeTogether(tools, async ({ writeJpeg }) => {
         const write = async (longestSidePx: number): Promise<FileKey> => {
           const sizePx = shrinkTo(sheet, longestSidePx);
@@ -96,7 +113,7 @@ async function openPicture(file: PickedFile, tools: MediaTools): Promise<PlanFil
         };
         const fileKey = await write(STORED_PICTURE_PX);
         const isLarge = Math.max(sheet.width, sheet.height) > BASE_PICTURE_PX;
-        return {
+        const plan: NewPlan = {
           name: planNameFor(file.name, null),
           source: 'image',
           fileKey,
@@ -106,12 +123,17 @@ async function openPicture(file: PickedFile, tools: MediaTools): Promise<PlanFil
           sheet,
           metresPerUnit: null,
         };
+        return [plan];
       }),
     close: () => picture.close(),
   };
 }
 
-async function openByContent(file: PickedFile, tools: MediaTools): Promise<PlanFile> {
+async function openByContent(
+  file: PickedFile,
+  tools: MediaTools,
+  storedPdfs: readonly FileKey[],
+): Promise<PlanFile> {
   if (file.sizeBytes === 0) {
     throw new Problem(
       'bad-input',
@@ -129,14 +151,21 @@ async function openByContent(file: PickedFile, tools: MediaTools): Promise<PlanF
   const head = String.fromCharCode(...(await file.read(0, Math.min(HEAD_BYTES, file.sizeBytes))));
   if (PICTURE_SIGNATURE.test(head)) return openPicture(file, tools);
   // A zip, such as a .docx, can hold an uncompressed PDF near its start.
-  if (head.includes('%PDF-') && !head.startsWith('PK')) return openPdf(file, tools);
+  if (head.includes('%PDF-') && !head.startsWith('PK')) return openPdf(file, tools, storedPdfs);
   throw new Problem('bad-input', 'Only PDF or JPG plans can be used.');
 }
 
-/** The content decides what the file is, never its name. A refused file is released. */
-export async function openPlanFile(file: PickedFile, tools: MediaTools): Promise<PlanFile> {
+/**
+ * The content decides what the file is, never its name. A refused file is released. A PDF that is
+ * the same as one of `storedPdfs` is not stored again.
+ */
+export async function openPlanFile(
+  file: PickedFile,
+  tools: MediaTools,
+  storedPdfs: readonly FileKey[] = [],
+): Promise<PlanFile> {
   try {
-    const opened = await openByContent(file, tools);
+    const opened = await openByContent(file, tools, storedPdfs);
     return { ...opened, close: () => opened.close().finally(() => file.release()) };
   } catch (error) {
     file.release();

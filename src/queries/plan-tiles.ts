@@ -1,29 +1,52 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Plan } from '../domain/plan';
-import { stopIfCancelled } from '../domain/problem';
+import { undrawnPageOf, type Plan } from '../domain/plan';
+import { isProblem, Problem, stopIfCancelled } from '../domain/problem';
 import type { ProjectSnapshot } from '../domain/report';
 import { cutTiles } from '../media/plan-tiles';
 import type { Services } from './services';
 
+async function withPictures({ preparer }: Services, plan: Plan): Promise<Plan> {
+  const page = undrawnPageOf(plan);
+  if (!page) return plan;
+  const pictures = await preparer.picturesOf(page).catch((error: unknown) => {
+    if (!isProblem(error, 'bad-input')) throw error;
+    throw new Problem(
+      'bad-input',
+      `The plan “${plan.name}” can’t be drawn`,
+      'Its page of the PDF is damaged. Replace the plan or delete it, then try again.',
+    );
+  });
+  return { ...plan, ...pictures };
+}
+
 /** Cuts the plan's tiles unless it has them. Callers that ask at once share the work. */
-export function tilesOf(
-  { store, media }: Services,
+export async function tilesOf(
+  services: Services,
   client: QueryClient,
   planId: string,
 ): Promise<Plan['tilesKey']> {
+  const { store, media } = services;
+  const plan = await store.getPlan(planId);
+  if (!plan || plan.tilesKey) return plan?.tilesKey ?? null;
+  const { pictureKey } = await withPictures(services, plan);
+  if (!pictureKey) return null;
+
   return client.fetchQuery({
-    queryKey: ['tiles', planId],
+    // By the picture, so that a new revision never gets the tiles of the one before.
+    queryKey: ['tiles', planId, pictureKey],
     staleTime: 'static',
     async queryFn() {
-      const plan = await store.getPlan(planId);
-      if (!plan?.pictureKey || plan.tilesKey) return plan?.tilesKey ?? null;
-      await store.setTiles(plan.pictureKey, await cutTiles(plan.pictureKey, media));
-      return (await store.getPlan(planId))?.tilesKey ?? null;
+      await store.setTiles(pictureKey, await cutTiles(pictureKey, media));
+      const now = await store.getPlan(planId);
+      return now?.pictureKey === pictureKey ? now.tilesKey : null;
     },
   });
 }
 
-/** Tiles are cut when a plan gets its first item. Any that a kill prevented are cut here. */
+/**
+ * A set's pictures are made after its import, and tiles are cut when a plan gets its first item.
+ * Any that are still missing are made here.
+ */
 export async function withTiles(
   services: Services,
   client: QueryClient,
@@ -32,8 +55,9 @@ export async function withTiles(
 ): Promise<ProjectSnapshot> {
   const pinnedOn = new Set(snapshot.items.map(({ placement }) => placement?.planId));
   const plans: Plan[] = [];
-  for (const plan of snapshot.plans) {
+  for (const stored of snapshot.plans) {
     stopIfCancelled(signal);
+    const plan = await withPictures(services, stored);
     const isDue = pinnedOn.has(plan.id) && plan.pictureKey !== null && plan.tilesKey === null;
     plans.push(isDue ? { ...plan, tilesKey: await tilesOf(services, client, plan.id) } : plan);
   }

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import type { Plan } from '../domain/plan';
+import { undrawnPageOf, type NewPlan, type Plan } from '../domain/plan';
 import { BLANK_PLAN } from '../domain/sketch';
 import { openPlanDetail, type PlanDetail } from '../media/plan-detail';
 import type { PlanFile } from '../media/plan-file';
@@ -14,12 +14,33 @@ export function usePlans(projectId: string): Plan[] | undefined {
   return useStored(['plans', projectId], (store) => store.listPlans(projectId));
 }
 
+interface PlanPictures extends Pick<Plan, 'pictureKey' | 'thumbnailKey'> {
+  isPreparing: boolean;
+  error: unknown;
+}
+
+/**
+ * Has them made, ahead of the rest of the set, if they are not there yet. This is not a query,
+ * because every change waits for the queries that are under way.
+ */
+export function usePlanPictures(plan: NewPlan): PlanPictures {
+  const { preparer } = useServices();
+  const { fileKey, pdfPage } = undrawnPageOf(plan) ?? {};
+  const prepare = useCallback(async () => {
+    if (!fileKey || !pdfPage) return undefined;
+    return { pictures: await preparer.picturesOf({ fileKey, pdfPage }), release() {} };
+  }, [preparer, fileKey, pdfPage]);
+  const { value, error } = useHeld(prepare);
+  const { pictureKey, thumbnailKey } = value?.pictures ?? plan;
+  return { pictureKey, thumbnailKey, isPreparing: !!fileKey && !value && !error, error };
+}
+
 /** Undefined while the plan's file is opening, and where nothing is sharper than its picture. */
 export function usePlanDetail({
   fileKey,
   pictureKey,
   pdfPage,
-}: Plan): PlanDetail['draw'] | undefined {
+}: NewPlan): PlanDetail['draw'] | undefined {
   const { media } = useServices();
   const open = useCallback(async () => {
     const detail = await openPlanDetail({ fileKey, pictureKey, pdfPage }, media);
@@ -30,7 +51,8 @@ export function usePlanDetail({
 
 interface PlanActions {
   openFile(file: PickedFile): Promise<PlanFile>;
-  importPage(file: PlanFile, page: number): Promise<Plan>;
+  /** Resolves with the first plan. The others get their pictures in the background. */
+  importPages(file: PlanFile, pages: readonly number[]): Promise<Plan>;
   addBlank(): Promise<Plan>;
   countPins(id: string): Promise<number>;
   rename(id: string, name: string): Promise<void>;
@@ -43,10 +65,18 @@ export function usePlanActions(projectId: string): PlanActions {
   const change = useChange();
   const deletion = useDeletion();
   return {
-    openFile: async (file) =>
-      (await import('../media/plan-file')).openPlanFile(file, services.media),
-    importPage: (file, page) =>
-      change(async (store) => store.addPlan(projectId, await file.importPage(page))),
+    async openFile(file) {
+      const { openPlanFile } = await import('../media/plan-file');
+      const plans = await services.store.listPlans(projectId);
+      const pdfs = plans.flatMap(({ source, fileKey }) => (source === 'pdf' ? [fileKey!] : []));
+      return openPlanFile(file, services.media, pdfs);
+    },
+    async importPages(file, pages) {
+      const plans = await file.importPages(pages);
+      const [first] = await change((store) => store.addPlans(projectId, plans));
+      void services.preparer.prepareAll();
+      return first!;
+    },
     addBlank: () => change((store) => store.addPlan(projectId, BLANK_PLAN)),
     countPins: async (id) => (await services.store.listPins(id)).length,
     rename: (id, name) => change((store) => store.renamePlan(id, name)),

@@ -3,12 +3,14 @@ import type { MediaTools } from '../media/tools';
 import type { Device } from '../platform/types';
 import type { Store } from '../storage/store';
 import type { Darkroom } from './darkroom';
+import type { PagePreparer } from './page-preparer';
 
 export interface Services {
   device: Device;
   store: Store;
   media: MediaTools;
   darkroom: Darkroom;
+  preparer: PagePreparer;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -6,12 +6,16 @@ const SIGNATURE = { name: 'Site office', path: 'M1 1L9 9' };
 const SUGGESTION = { title: 'Mould', trade: 'Roofer', isHidden: false };
 const CLAIM = { trade: 'Tiler', isFixed: true, note: '', issuedAt: '2027-01-06T09:00:00.000Z' };
 const ROOM = { name: 'Hall', parts: 'Walls\nFloor' };
+const UNDRAWN = { pictureKey: null, thumbnailKey: null };
 
 async function buildScene() {
   const { store, folder, newPlan, newPhoto, newDraft, newExport } = await testStore();
   const projectId = await store.createProject(PROJECT);
   const plan = await store.addPlan(projectId, await newPlan());
-  const otherPlan = await store.addPlan(projectId, await newPlan({ fileKey: plan.fileKey }));
+  const otherPlan = await store.addPlan(
+    projectId,
+    await newPlan({ fileKey: plan.fileKey, pdfPage: 2, ...UNDRAWN }),
+  );
   const placement = pinAt(plan.id);
   const shot = await newPhoto();
   const photos = [await newPhoto(), { ...shot, printKey: shot.fileKey }];
@@ -76,6 +80,8 @@ const ACTIONS = {
   updateProject: (s) => [s.projectId, { ...PROJECT, name: 'Unit 4', preparedBy: 'Site office' }],
   deleteProject: (s) => [s.projectId],
   addPlan: (s) => [s.projectId, s.unsaved.plan],
+  addPlans: (s) => [s.projectId, [s.unsaved.plan, { ...s.unsaved.plan, pdfPage: 2, ...UNDRAWN }]],
+  setPagePictures: (s) => [s.otherPlan, s.unsaved.plan],
   setTiles: (s) => [s.plan.pictureKey, s.unsaved.plan.pictureKey],
   renamePlan: (s) => [s.plan.id, 'Roof'],
   reorderPlans: (s) => [s.projectId, [s.otherPlan.id, s.plan.id]],

@@ -1,8 +1,9 @@
+import type { Insertable } from 'kysely';
 import type { FileKey } from '../domain/file-key';
 import { planNameSchema, type NewPlan, type Plan } from '../domain/plan';
 import { NO_PLACEMENT } from './placement';
 import { found, valid } from './refusals';
-import type { Change, Db } from './tables';
+import type { Change, Db, Tables } from './tables';
 import { isVisit, changeProject } from './visits';
 
 async function selectPlans(
@@ -41,6 +42,28 @@ export function filesOfPlan(plan: NewPlan): FileKey[] {
   return [plan.fileKey, plan.pictureKey, plan.thumbnailKey].filter((key) => key !== null);
 }
 
+type SheetColumns = Omit<
+  Insertable<Tables['planRevisions']>,
+  'planId' | 'visitId' | 'name' | 'sortOrder'
+>;
+
+/** The columns that say what a plan shows. */
+export function sheetColumns(plan: NewPlan): SheetColumns {
+  return {
+    source: plan.source,
+    fileKey: plan.fileKey,
+    pdfPage: plan.pdfPage,
+    pictureKey: plan.pictureKey,
+    thumbnailKey: plan.thumbnailKey,
+    tilesKey: null,
+    sheetX: plan.sheet.x,
+    sheetY: plan.sheet.y,
+    sheetWidth: plan.sheet.width,
+    sheetHeight: plan.sheet.height,
+    metresPerUnit: plan.metresPerUnit,
+  };
+}
+
 export async function addPlan(change: Change, projectId: string, plan: NewPlan): Promise<Plan> {
   const { db, now, newId } = change;
   const name = valid(planNameSchema, plan.name);
@@ -55,24 +78,19 @@ export async function addPlan(change: Change, projectId: string, plan: NewPlan):
   await db.insertInto('plans').values({ id: planId, projectId, createdAt: now }).execute();
   await db
     .insertInto('planRevisions')
-    .values({
-      planId,
-      visitId,
-      name,
-      sortOrder: (last ?? -1) + 1,
-      source: plan.source,
-      fileKey: plan.fileKey,
-      pdfPage: plan.pdfPage,
-      pictureKey: plan.pictureKey,
-      thumbnailKey: plan.thumbnailKey,
-      sheetX: plan.sheet.x,
-      sheetY: plan.sheet.y,
-      sheetWidth: plan.sheet.width,
-      sheetHeight: plan.sheet.height,
-      metresPerUnit: plan.metresPerUnit,
-    })
+    .values({ planId, visitId, name, sortOrder: (last ?? -1) + 1, ...sheetColumns(plan) })
     .execute();
   return found(await getPlan(db, planId), 'plan');
+}
+
+export async function addPlans(
+  change: Change,
+  projectId: string,
+  plans: readonly NewPlan[],
+): Promise<Plan[]> {
+  const added: Plan[] = [];
+  for (const plan of plans) added.push(await addPlan(change, projectId, plan));
+  return added;
 }
 
 /** For every plan that has this picture and no tiles. Nothing that the user sees has changed. */

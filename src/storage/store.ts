@@ -1,7 +1,7 @@
 import type { Logo } from '../domain/company';
 import type { FileKey, NewFileKey } from '../domain/file-key';
 import { filesOfPhoto, type Photo } from '../domain/photo';
-import type { NewPlan } from '../domain/plan';
+import type { NewPlan, PagePictures, StoredPage } from '../domain/plan';
 import type { OpenDatabase, SqlConnection } from '../platform/database/types';
 import type { FileStore } from '../platform/files/types';
 import { ActionQueue } from './action-queue';
@@ -42,8 +42,10 @@ import { getLogo, setLogo } from './logo';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations/migrations';
 import { developShot, listShots } from './photos';
+import { getPagePictures, listUndrawnPages, setPagePictures } from './plan-pages';
 import {
   addPlan,
+  addPlans,
   deletePlan,
   filesOfPlan,
   getPlan,
@@ -116,6 +118,14 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     getPlan: reads(getPlan),
     addPlan: (projectId: string, plan: NewPlan) =>
       writes(addPlan)(projectId, plan).catch(discarding(filesOfPlan(plan))),
+    addPlans: (projectId: string, plans: readonly NewPlan[]) =>
+      writes(addPlans)(projectId, plans).catch(discarding(plans.flatMap(filesOfPlan))),
+    listUndrawnPages: reads(listUndrawnPages),
+    getPagePictures: reads(getPagePictures),
+    setPagePictures: (page: StoredPage, pictures: PagePictures) =>
+      writes(setPagePictures)(page, pictures).finally(() =>
+        queue.discard([pictures.pictureKey, pictures.thumbnailKey]).catch(() => {}),
+      ),
     setTiles: (pictureKey: FileKey, tilesKey: FileKey) =>
       writes(setTiles)(pictureKey, tilesKey).finally(() =>
         queue.discard([tilesKey]).catch(() => {}),

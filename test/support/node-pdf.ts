@@ -38,7 +38,7 @@ export function nodePdf(): PdfEngine {
       return {
         pageCount: document.pageCount,
         contents: async () => document.contents(),
-        pageSize: async (page) => document.pageSize(page),
+        pageSize: (page) => Promise.resolve(page).then(document.pageSize).catch(explainRefusal),
         draw: (...request) => document.draw(...request).then(holdTemporary, explainRefusal),
         toJpegs: (...request) => document.toJpegs(...request).catch(explainRefusal),
         close: async () => {},

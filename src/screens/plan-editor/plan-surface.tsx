@@ -4,7 +4,7 @@ import { fractionIn, pointIn, type PlanPoint } from '../../domain/coordinates';
 import type { Plan } from '../../domain/plan';
 import type { Units } from '../../domain/settings';
 import { useFileUri } from '../../queries/held';
-import { usePlanDetail } from '../../queries/plans';
+import { usePlanDetail, usePlanPictures } from '../../queries/plans';
 import type { Editor, Question } from '../../sketch/editor';
 import { useSketchScenes } from './sketch-scenes';
 
@@ -56,7 +56,7 @@ export function PlanSurface({
       {...useSketchScenes(state, plan, units, isSketching)}
       sheet={sheet}
       pins={shownPins}
-      pictureUri={useFileUri(plan.pictureKey)}
+      pictureUri={useFileUri(usePlanPictures(plan).pictureKey)}
       drawDetail={usePlanDetail(plan)}
       magnified={hand.state === 'dragging' ? hand.edit?.at : undefined}
       pen={

@@ -1,140 +1,31 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { showBytes } from '../../domain/text';
-import type { PickedFile } from '../../platform/pickers/types';
-import { useArrivals } from '../../queries/arrivals';
-import { useInbox } from '../../queries/inbox';
+import type { ReactElement } from 'react';
 import { usePlanActions, type PlanFile } from '../../queries/plans';
-import { useDevice } from '../../queries/services';
 import { Button } from '../../ui/button';
-import { Waiting } from '../../ui/progress';
-import { Row } from '../../ui/row';
-import { Screen } from '../../ui/screen';
-import { Stack } from '../../ui/stack';
-import { SectionTape } from '../../ui/tape';
-import { Text } from '../../ui/text';
-import { useAttempt } from '../attempt';
-import { useCamera } from '../camera';
 import type { ScreenProps } from '../routes';
-import { PageChooser } from './page-chooser';
-
-const OTHER_WAYS_IN =
-  Platform.OS === 'web'
-    ? 'On a computer, you can also drop the file on this window.'
-    : 'You can also open a plan in this app from your mail or Dropbox.';
+import { PlanPicker } from './plan-picker';
 
 export function PlanSetupScreen({ route, navigation }: ScreenProps<'PlanSetup'>): ReactElement {
   const { projectId } = route.params;
-  const { pickers } = useDevice();
   const plans = usePlanActions(projectId);
-  const inbox = useInbox();
-  const takePhoto = useCamera();
-  const attempt = useAttempt();
-  const [busy, setBusy] = useState(false);
-  const [manyPages, setManyPages] = useState<PlanFile | null>(null);
-  useEffect(() => () => void manyPages?.close(), [manyPages]);
 
-  async function importPage(file: PlanFile, page: number): Promise<void> {
-    const plan = await plans.importPage(file, page);
-    if (navigation.isFocused()) navigation.replace('PlanEditor', { projectId, planId: plan.id });
+  async function importPages(file: PlanFile, pages: number[]): Promise<void> {
+    const first = await plans.importPages(file, pages);
+    if (navigation.isFocused()) navigation.replace('PlanEditor', { projectId, planId: first.id });
   }
 
-  const importFrom = (pick: () => Promise<PickedFile | null | undefined>): Promise<void> =>
-    attempt(async () => {
-      const picked = await pick();
-      if (!picked) return;
-      setBusy(true);
-      try {
-        const file = await plans.openFile(picked);
-        if (file.pageCount === 1) await importPage(file, 1).finally(file.close);
-        else if (navigation.isFocused()) setManyPages(file);
-        else await file.close();
-      } finally {
-        setBusy(false);
-      }
-    });
-
-  const draw = (): Promise<void> =>
-    attempt(async () => {
-      setBusy(true);
-      const plan = await plans.addBlank().finally(() => setBusy(false));
-      navigation.replace('PlanEditor', { projectId, planId: plan.id, mode: 'sketch' });
-    });
-
-  const { waiting, arrivals } = useArrivals();
-  const ready = useIsFocused() && !busy;
-  const takeArrival = useEffectEvent(() => importFrom(async () => arrivals.take()));
-  useEffect(() => {
-    if (waiting && ready) void takeArrival();
-  }, [waiting, ready]);
-
-  if (busy) {
-    return (
-      <Screen fixed title="Add a plan">
-        <Waiting label="Preparing the plan" />
-      </Screen>
-    );
-  }
-
-  if (manyPages) {
-    return (
-      <PageChooser
-        file={manyPages}
-        onBack={() => setManyPages(null)}
-        onImport={(page) => attempt(() => importPage(manyPages, page))}
-      />
-    );
+  async function draw(): Promise<void> {
+    const plan = await plans.addBlank();
+    navigation.replace('PlanEditor', { projectId, planId: plan.id, mode: 'sketch' });
   }
 
   return (
-    <Screen
+    <PlanPicker
+      projectId={projectId}
       title="Add a plan"
-      footer={
-        <>
-          <Button label="Skip for now" tone="plain" onPress={navigation.goBack} />
-          <Button
-            label="Import PDF or JPG"
-            icon="upload"
-            tone="main"
-            onPress={() => importFrom(pickers.pickFile)}
-          />
-        </>
-      }
-    >
-      <Stack padded gap={8}>
-        <Text>Import the floor plan, and each defect can be pinned exactly where it is.</Text>
-        <Text colour="faint">{OTHER_WAYS_IN}</Text>
-      </Stack>
-      {inbox.length > 0 && <SectionTape>From your computer</SectionTape>}
-      {inbox.map((entry) => (
-        <Row
-          key={entry.name}
-          label={entry.name}
-          detail={showBytes(entry.sizeBytes)}
-          icon="inbox"
-          onPress={() => importFrom(entry.open)}
-        />
-      ))}
-      <SectionTape>No file?</SectionTape>
-      <Row
-        label="Draw a plan"
-        detail="Rooms, doors and windows, true to size"
-        icon="draw"
-        onPress={draw}
-      />
-      <Row
-        label="Photograph a paper plan"
-        detail="Lay it flat and fill the frame"
-        icon="camera"
-        onPress={() => importFrom(async () => (await takePhoto(1))[0])}
-      />
-      <Row
-        label="Use a photo of a plan"
-        detail="From your photo library"
-        icon="photos"
-        onPress={() => importFrom(async () => (await pickers.choosePhotos(1))[0])}
-      />
-    </Screen>
+      intro="Import the floor plan, and each defect can be pinned exactly where it is."
+      footer={<Button label="Skip for now" tone="plain" onPress={navigation.goBack} />}
+      onDraw={draw}
+      onPages={importPages}
+    />
   );
 }

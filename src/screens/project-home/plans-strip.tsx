@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SketchThumbnail } from '../../canvas/sketch-thumbnail';
 import type { Plan } from '../../domain/plan';
+import { isProblem } from '../../domain/problem';
+import { usePlanPictures } from '../../queries/plans';
 import { useSettings } from '../../queries/settings';
 import { useShapes } from '../../queries/sketches';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { Waiting } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { CORNER, GUTTER, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -22,9 +25,25 @@ interface Props {
 function PlanThumbnail({ plan }: { plan: Plan }): ReactElement {
   const shapes = useShapes(plan.id);
   const units = useSettings()?.units;
+  const { thumbnailKey, isPreparing, error } = usePlanPictures(plan);
+  const { desk } = useTheme();
+
+  if (isPreparing || error) {
+    return (
+      <View style={[styles.unready, { backgroundColor: desk }]}>
+        {isPreparing ? (
+          <Waiting label="Preparing" />
+        ) : (
+          <Text variant="note" colour="faint" centred>
+            {isProblem(error, 'storage-full') ? error.message : 'This page can’t be shown.'}
+          </Text>
+        )}
+      </View>
+    );
+  }
   return (
     <>
-      <StoredPicture fileKey={plan.thumbnailKey} fit="contain" />
+      <StoredPicture fileKey={thumbnailKey} fit="contain" />
       {units && !!shapes?.length && <SketchThumbnail plan={plan} shapes={shapes} units={units} />}
     </>
   );
@@ -86,6 +105,7 @@ const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   plan: { width: 184, borderWidth: 1, borderRadius: CORNER, overflow: 'hidden' },
   paper: { height: 116, backgroundColor: 'white' },
+  unready: { flex: 1, justifyContent: 'center', paddingHorizontal: 8 },
   name: {
     justifyContent: 'center',
     minHeight: 48,
