@@ -22,6 +22,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await check('Add a plan');
     await app.pick('Import PDF or JPG', drawingSet(2));
     await check('Choose a page');
+    await app.radio('All pages').tap();
+    await check('Choose pages');
+    await app.radio('One page').tap();
     await app.tap('Import');
     await app.tapPlan({ x: 0.5, y: 0.5 });
     await app.addPhotos(await photo());
@@ -43,6 +46,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await app.backTo('Set, page 1');
     await app.tap('Back');
     await check('Unit 1');
+    await app.tap('Options for Set, page 1');
+    await app.answer('Replace with a new revision');
+    await app.pick('Import PDF or JPG', drawingSet(1));
+    await check('Check the pins');
+    await app.tap('Line up', 'Mark the middle of the old sheet’s view');
+    await check('Line up');
+    await app.backTo('Check the pins');
+    await app.backTo('Replace plan');
+    await app.backTo('Unit 1');
     await app.tap('Create report');
     await app.share();
     await check('Report');

@@ -20,6 +20,7 @@ const config = {
     EditProject: `${project}/edit`,
     PlanSetup: `${project}/add-plan`,
     PlanEditor: `${project}/plans/:planId`,
+    ReplacePlan: `${project}/plans/:planId/replace`,
     ItemList: `${project}/items`,
     ImportList: `${project}/import-list`,
     ItemEditor: { path: `${project}/items/:itemId`, parse: { x: Number, y: Number } },

@@ -11,7 +11,12 @@ import type { Routes } from '../screens/routes';
 import { useDialogs } from '../ui/dialogs';
 
 /** Screens that take a file themselves. Only a browser drops photos on an item. */
-const TAKERS = ['PlanSetup', 'ImportList', ...(Platform.OS === 'web' ? ['ItemEditor'] : [])];
+const TAKERS = [
+  'PlanSetup',
+  'ReplacePlan',
+  'ImportList',
+  ...(Platform.OS === 'web' ? ['ItemEditor'] : []),
+];
 /** Screens on the way to one that takes it. */
 const WAITERS = ['ChooseProject', 'NewProject'];
 

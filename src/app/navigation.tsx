@@ -19,6 +19,7 @@ import { EditProjectScreen } from '../screens/project-form/edit-project-screen';
 import { NewProjectScreen } from '../screens/project-form/new-project-screen';
 import { ProjectHomeScreen } from '../screens/project-home/project-home-screen';
 import { ChooseProjectScreen } from '../screens/projects/choose-project-screen';
+import { ReplacePlanScreen } from '../screens/replace-plan/replace-plan-screen';
 import { ReadyReportsScreen } from '../screens/report/ready-reports-screen';
 import { ReportScreen } from '../screens/report/report-screen';
 import { ReportViewerScreen } from '../screens/report/report-viewer-screen';
@@ -67,6 +68,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
           <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
           <Stack.Screen name="EditProject" component={EditProjectScreen} />
           <Stack.Screen name="PlanSetup" component={PlanSetupScreen} />
+          <Stack.Screen name="ReplacePlan" component={ReplacePlanScreen} options={PANNING} />
           <Stack.Screen name="PlanEditor" component={PlanEditorScreen} options={PANNING} />
           <Stack.Screen name="ItemList" component={ItemListScreen} />
           <Stack.Screen name="ImportList" component={ImportListScreen} />

@@ -14,6 +14,7 @@ export type Routes = {
   ProjectHome: InProject;
   EditProject: InProject;
   PlanSetup: InProject;
+  ReplacePlan: InProject & { planId: string };
   /** `show` centres on an item's pin. `place` waits for a tap to pin an item, and `copyOf` to duplicate one. */
   PlanEditor: InProject & {
     planId: string;

@@ -16,6 +16,8 @@ async function buildScene() {
     projectId,
     await newPlan({ fileKey: plan.fileKey, pdfPage: 2, ...UNDRAWN }),
   );
+  const drawn = { sheet: plan.sheet, metresPerUnit: 0.02, removedIds: [], carry: null };
+  await store.changeSketch(plan.id, { ...drawn, put: [aShape('fence')] });
   const placement = pinAt(plan.id);
   const shot = await newPhoto();
   const photos = [await newPhoto(), { ...shot, printKey: shot.fileKey }];
@@ -72,6 +74,7 @@ const GROWN = {
   put: [aShape('wall')],
   removedIds: ['gone'],
 };
+const TURNED = { scale: 0.9, angle: 0.1, dx: 30, dy: 0 };
 const COMPLETE = { status: 'complete', completedAt: '2026-01-01T00:00:00.000Z' };
 
 /** Each is named after the store's method, and then its case. */
@@ -83,6 +86,7 @@ const ACTIONS = {
   addPlans: (s) => [s.projectId, [s.unsaved.plan, { ...s.unsaved.plan, pdfPage: 2, ...UNDRAWN }]],
   setPagePictures: (s) => [s.otherPlan, s.unsaved.plan],
   setTiles: (s) => [s.plan.pictureKey, s.unsaved.plan.pictureKey],
+  replacePlan: (s) => [s.plan.id, { plan: s.unsaved.plan, alignment: TURNED, strays: 'unpin' }],
   renamePlan: (s) => [s.plan.id, 'Roof'],
   reorderPlans: (s) => [s.projectId, [s.otherPlan.id, s.plan.id]],
   'deletePlan, keeping its items': (s) => [s.plan.id, 'keep-items'],

@@ -43,6 +43,7 @@ import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations/migrations';
 import { developShot, listShots } from './photos';
 import { getPagePictures, listUndrawnPages, setPagePictures } from './plan-pages';
+import { listDraftPins, replacePlan } from './plan-revisions';
 import {
   addPlan,
   addPlans,
@@ -130,6 +131,8 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
       writes(setTiles)(pictureKey, tilesKey).finally(() =>
         queue.discard([tilesKey]).catch(() => {}),
       ),
+    listDraftPins: reads(listDraftPins),
+    replacePlan: writes(replacePlan),
     renamePlan: writes(renamePlan),
     reorderPlans: writes(reorderPlans),
     deletePlan: writes(deletePlan),

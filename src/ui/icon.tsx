@@ -5,6 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -85,6 +86,7 @@ const ICONS = {
   inbox: Inbox,
   info: Info,
   list: ListChecks,
+  mark: Crosshair,
   more: EllipsisVertical,
   next: ChevronRight,
   photo: ImageIcon,

@@ -4,11 +4,13 @@ import { countOf } from '../../domain/text';
 import { usePlanActions } from '../../queries/plans';
 import { useDialogs } from '../../ui/dialogs';
 import { useAttempt } from '../attempt';
+import { useAppNavigation } from '../routes';
 
 /** The menu of a plan in the strip. */
 export function usePlanOptions(projectId: string, plans: Plan[]): (plan: Plan) => Promise<void> {
   const actions = usePlanActions(projectId);
   const { choose, prompt } = useDialogs();
+  const navigation = useAppNavigation();
   const attempt = useAttempt();
 
   async function rename(plan: Plan): Promise<void> {
@@ -36,13 +38,15 @@ export function usePlanOptions(projectId: string, plans: Plan[]): (plan: Plan) =
   return (plan) =>
     attempt(async () => {
       const index = plans.indexOf(plan);
-      const choice = await choose<'rename' | -1 | 1 | 'delete'>({ title: plan.name }, [
+      const choice = await choose<'rename' | 'replace' | -1 | 1 | 'delete'>({ title: plan.name }, [
         { label: 'Rename', value: 'rename', icon: 'edit' },
+        { label: 'Replace with a new revision', value: 'replace', icon: 'upload' },
         index > 0 && { label: 'Move earlier', value: -1, icon: 'previous' },
         index < plans.length - 1 && { label: 'Move later', value: 1, icon: 'next' },
         { label: 'Delete plan', value: 'delete', icon: 'delete', tone: 'danger' },
       ]);
       if (choice === 'rename') await rename(plan);
+      else if (choice === 'replace') navigation.push('ReplacePlan', { projectId, planId: plan.id });
       else if (choice === 'delete') await remove(plan);
       else if (choice) await actions.reorder(moveBy(plans, index, choice));
     });
