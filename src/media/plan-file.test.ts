@@ -56,6 +56,22 @@ test('a set is stored once, named as the file names it, with pictures for its fi
   );
 });
 
+test('an import goes ahead of waiting thumbnails, and unwanted ones are not drawn', async () => {
+  const planFile = await openPlanFile(await media.fileOf(plans.pagesPdf(3)), media);
+  const done = [];
+  const draw = (page, unwanted) =>
+    planFile.drawThumbnail(page, 50, unwanted).then(
+      (picture) => [picture.release(), done.push(`page ${page}`)],
+      ({ kind }) => done.push(kind),
+    );
+  await Promise.all([
+    draw(1, AbortSignal.abort()),
+    draw(2),
+    planFile.importPages([3]).then(() => done.push('import')),
+  ]);
+  expect(done).toEqual(['import', 'cancelled', 'page 2']);
+});
+
 test('shares a stored PDF only if every byte is the same', async () => {
   const bytes = plans.pagesPdf(2);
   const { fileKey } = await imported(bytes);

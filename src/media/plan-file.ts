@@ -1,7 +1,8 @@
 import { shrinkTo } from '../domain/coordinates';
 import type { FileKey } from '../domain/file-key';
 import type { NewPlan } from '../domain/plan';
-import { isProblem, Problem } from '../domain/problem';
+import { isProblem, Problem, stopIfCancelled } from '../domain/problem';
+import { Turns } from '../domain/turns';
 import type { HeldUri } from '../platform/files/types';
 import type { PickedFile } from '../platform/pickers/types';
 import { damagedPicture, decodePicture, readPictureHeader } from './picture-file';
@@ -29,7 +30,8 @@ export interface PlanFile {
   pageCount: number;
   /** What the file calls each page, where it does. */
   titles: readonly (string | null)[];
-  drawThumbnail(page: number, longestSidePx: number): Promise<HeldUri>;
+  /** One at a time, so that an import never waits behind many, and an unwanted one can be left out. */
+  drawThumbnail(page: number, longestSidePx: number, unwanted?: AbortSignal): Promise<HeldUri>;
   /** Writes all that the plans need, or nothing. They share the file, and only the first has pictures. */
   importPages(pages: readonly number[]): Promise<NewPlan[]>;
   /** Also releases the picked file. */
@@ -75,22 +77,29 @@ async function openPdf(
     };
   }
 
+  async function importPages(pages: readonly number[]): Promise<NewPlan[]> {
+    const plans = await Promise.all(pages.map(describe));
+    const copyKey = await findCopy(file, storedPdfs, tools.files);
+    return writeTogether(tools, async (newFiles) => {
+      const pictures = await writePagePictures(document, pages[0]!, newFiles);
+      const fileKey = copyKey ?? (await newFiles.copyPdf(file));
+      return plans.map((plan, index) => ({ ...plan, fileKey, ...(index === 0 && pictures) }));
+    });
+  }
+
+  const thumbnails = new Turns();
+  let importing: Promise<NewPlan[]> | undefined;
   return {
     pageCount,
     titles,
-    async drawThumbnail(page, longestSidePx) {
-      const size = await document.pageSize(page);
-      return document.draw(page, { x: 0, y: 0, ...size }, pixelsFor(size, longestSidePx));
-    },
-    async importPages(pages) {
-      const plans = await Promise.all(pages.map(describe));
-      const copyKey = await findCopy(file, storedPdfs, tools.files);
-      return writeTogether(tools, async (newFiles) => {
-        const pictures = await writePagePictures(document, pages[0]!, newFiles);
-        const fileKey = copyKey ?? (await newFiles.copyPdf(file));
-        return plans.map((plan, index) => ({ ...plan, fileKey, ...(index === 0 && pictures) }));
-      });
-    },
+    drawThumbnail: (page, longestSidePx, unwanted) =>
+      thumbnails.take(async () => {
+        await importing?.catch(() => {});
+        stopIfCancelled(unwanted);
+        const size = await document.pageSize(page);
+        return document.draw(page, { x: 0, y: 0, ...size }, pixelsFor(size, longestSidePx));
+      }),
+    importPages: (pages) => (importing = importPages(pages)),
     close: () => document.close(),
   };
 }

@@ -9,19 +9,20 @@ export interface Held<Value> {
 
 /** Holds what `open` gives until `open` changes or the component goes, and then releases it. */
 export function useHeld<Value extends { release(): unknown }>(
-  open: () => Promise<Value | undefined>,
+  open: (unwanted: AbortSignal) => Promise<Value | undefined>,
 ): Held<Value> {
   const [held, setHeld] = useState<Held<Value> & { open: typeof open }>();
 
   useEffect(() => {
-    let wanted = true;
-    const opening = open();
+    const unwanted = new AbortController();
+    const { signal } = unwanted;
+    const opening = open(signal);
     opening.then(
-      (value) => wanted && setHeld({ open, value }),
-      (error: unknown) => wanted && setHeld({ open, error }),
+      (value) => signal.aborted || setHeld({ open, value }),
+      (error: unknown) => signal.aborted || setHeld({ open, error }),
     );
     return () => {
-      wanted = false;
+      unwanted.abort();
       opening.then((value) => value?.release()).catch(() => {});
     };
   }, [open]);

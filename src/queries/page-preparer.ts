@@ -1,6 +1,7 @@
 import type { FileKey } from '../domain/file-key';
 import type { PagePictures, StoredPage } from '../domain/plan';
 import { isProblem } from '../domain/problem';
+import { Turns } from '../domain/turns';
 import { writePagePictures } from '../media/plan-pictures';
 import type { MediaTools } from '../media/tools';
 import { writeTogether } from '../media/write-together';
@@ -12,7 +13,7 @@ import type { Store } from '../storage/store';
  * say what is left to do, so it can be stopped at any moment.
  */
 export class PagePreparer {
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
   /** While anyone waits, the last PDF stays open for its next page. */
   private waiting = 0;
   private opened: { fileKey: FileKey; document: PdfDocument; release(): void } | undefined;
@@ -26,7 +27,7 @@ export class PagePreparer {
   async picturesOf(page: StoredPage): Promise<PagePictures | null> {
     const stored = await this.store.getPagePictures(page);
     return stored === 'undrawn'
-      ? this.keepingOpen(() => this.inTurn(() => this.draw(page)))
+      ? this.keepingOpen(() => this.turns.take(() => this.draw(page)))
       : stored;
   }
 
@@ -41,18 +42,12 @@ export class PagePreparer {
     }).catch(() => {});
   }
 
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.last.then(work);
-    this.last = result.catch(() => {});
-    return result;
-  }
-
   private async keepingOpen<Result>(work: () => Promise<Result>): Promise<Result> {
     this.waiting++;
     try {
       return await work();
     } finally {
-      if (--this.waiting === 0) void this.inTurn(() => this.close());
+      if (--this.waiting === 0) void this.turns.take(() => this.close());
     }
   }
 

@@ -7,12 +7,12 @@ import { Text } from '../ui/text';
 
 interface Props {
   page: number;
-  draw(page: number): Promise<HeldUri>;
+  draw(page: number, unwanted: AbortSignal): Promise<HeldUri>;
 }
 
 /** A page of a PDF, drawn when it comes into view. It fills its parent. */
 export function PagePicture({ page, draw }: Props): ReactElement {
-  const { value, error } = useHeld(useCallback(() => draw(page), [draw, page]));
+  const { value, error } = useHeld(useCallback((unwanted) => draw(page, unwanted), [draw, page]));
   if (error) {
     return (
       <Text variant="note" colour="faint" centred>

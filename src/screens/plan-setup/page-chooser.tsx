@@ -38,7 +38,10 @@ export function PageChooser({ file, onlyOne, onBack, onImport }: Props): ReactEl
   const chosen = isSeveral ? ticked : [ticked[0] ?? first];
   const isAllowed = chosen.length > 0 && chosen.length <= MAX_PAGES_AT_ONCE;
   const amount = !isSeveral ? 'one' : ticked.length === pages.length ? 'all' : 'some';
-  const draw = useCallback((page: number) => file.drawThumbnail(page, THUMBNAIL_PX), [file]);
+  const draw = useCallback(
+    (page: number, unwanted: AbortSignal) => file.drawThumbnail(page, THUMBNAIL_PX, unwanted),
+    [file],
+  );
   useHardwareBack(onBack);
 
   function changeAmount(next: keyof typeof AMOUNTS): void {

@@ -12,7 +12,7 @@ interface Props {
   title: string | null;
   role: 'radio' | 'checkbox';
   isChosen: boolean;
-  draw(page: number): Promise<HeldUri>;
+  draw(page: number, unwanted: AbortSignal): Promise<HeldUri>;
   onPress(): void;
 }
 
