@@ -53,6 +53,9 @@ test('a 40-page set becomes 40 plans in at most 6 taps, and the first is usable 
   expect(await countStored(app, '.pdf')).toBe(1);
   await app.tap('Switch plan');
   await expect(app.button(/^A1\d\d Unit \d+$/)).toHaveCount(40);
+  await app.answer('A140 Unit 40');
+  await app.backTo('Tower');
+  await expect(app.button('Add plan')).toBeInViewport();
 });
 
 test('plans that a kill left without pictures can be pinned, backed up and reported', async ({

@@ -1,9 +1,14 @@
-import { app, eventually, picturesOnDisk } from '../../test/phone/app';
+import fs from 'node:fs';
+import { app, eventually } from '../../test/phone/app';
+import { phoneDisk } from '../../test/phone/phone-disk';
 import { phonePickers } from '../../test/phone/phone-pickers';
 import { crosshairPdf } from '../../test/support/plan-fixtures';
 import { titledPdf } from '../../test/support/titled-pdf';
 
-const storedPdfs = () => picturesOnDisk().filter((path) => /data\/.*\.pdf$/.test(path));
+const stored = (extension: string) =>
+  fs
+    .readdirSync(phoneDisk.root, { recursive: true })
+    .filter((path) => path.includes('data/') && path.endsWith(extension));
 
 test('a set becomes named plans, and one of them takes a new revision', async () => {
   await app.install();
@@ -17,7 +22,9 @@ test('a set becomes named plans, and one of them takes a new revision', async ()
   await app.pinItem({ x: 0.2, y: 0.3 }, 'Cracked tile');
   await app.backTo('Unit 1');
   await app.find('button', 'Roof');
-  expect(storedPdfs()).toHaveLength(1);
+  await eventually(() => expect(stored('.tiles')).toHaveLength(1));
+  const [oldTiles] = stored('.tiles');
+  expect(stored('.pdf')).toHaveLength(1);
 
   await app.tap('Options for Ground floor');
   await app.answer('Replace with a new revision');
@@ -27,5 +34,6 @@ test('a set becomes named plans, and one of them takes a new revision', async ()
   await app.backTo('Check the pins');
   await app.tap('Replace plan');
   await app.find('button', 'Pin 1, open');
-  await eventually(() => expect(storedPdfs()).toHaveLength(2));
+  expect(stored('.pdf')).toHaveLength(2);
+  await eventually(() => expect(stored('.tiles')).toEqual([expect.not.stringContaining(oldTiles)]));
 });

@@ -23,15 +23,15 @@ interface PlanPictures extends Pick<Plan, 'pictureKey' | 'thumbnailKey'> {
  * Has them made, ahead of the rest of the set, if they are not there yet. This is not a query,
  * because every change waits for the queries that are under way.
  */
-export function usePlanPictures(plan: NewPlan): PlanPictures {
+export function usePlanPictures(plan: NewPlan | undefined): PlanPictures {
   const { preparer } = useServices();
-  const { fileKey, pdfPage } = undrawnPageOf(plan) ?? {};
+  const { fileKey, pdfPage } = (plan && undrawnPageOf(plan)) ?? {};
   const prepare = useCallback(async () => {
     if (!fileKey || !pdfPage) return undefined;
     return { pictures: await preparer.picturesOf({ fileKey, pdfPage }), release() {} };
   }, [preparer, fileKey, pdfPage]);
   const { value, error } = useHeld(prepare);
-  const { pictureKey, thumbnailKey } = value?.pictures ?? plan;
+  const { pictureKey = null, thumbnailKey = null } = value?.pictures ?? plan ?? {};
   return { pictureKey, thumbnailKey, isPreparing: !!fileKey && !value && !error, error };
 }
 

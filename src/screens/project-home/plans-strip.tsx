@@ -15,6 +15,9 @@ import { Touchable } from '../../ui/touchable';
 import { StoredPicture } from '../stored-picture';
 import { usePlanOptions } from './plan-options';
 
+/** After more plans than this, “Add plan” would be a long scroll away, so it comes first. */
+const MOST_BEFORE_ADD = 4;
+
 interface Props {
   projectId: string;
   plans: Plan[];
@@ -52,6 +55,15 @@ function PlanThumbnail({ plan }: { plan: Plan }): ReactElement {
 export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactElement {
   const theme = useTheme();
   const showOptions = usePlanOptions(projectId, plans);
+  const isLong = plans.length > MOST_BEFORE_ADD;
+  const add = (
+    <Touchable label="Add plan" onPress={onAdd} style={[styles.add, { borderColor: theme.edge }]}>
+      <Icon name="add" colour="accent" size={28} />
+      <Text variant="label" colour="accent" centred>
+        Add plan
+      </Text>
+    </Touchable>
+  );
 
   return (
     <FlatList
@@ -84,18 +96,8 @@ export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactEle
           </View>
         </View>
       )}
-      ListFooterComponent={
-        <Touchable
-          label="Add plan"
-          onPress={onAdd}
-          style={[styles.add, { borderColor: theme.edge }]}
-        >
-          <Icon name="add" colour="accent" size={28} />
-          <Text variant="label" colour="accent" centred>
-            Add plan
-          </Text>
-        </Touchable>
-      }
+      ListHeaderComponent={isLong ? add : null}
+      ListFooterComponent={isLong ? null : add}
     />
   );
 }

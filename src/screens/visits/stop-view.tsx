@@ -5,7 +5,7 @@ import { clamp } from '../../domain/geometry';
 import type { Item, Placement } from '../../domain/item';
 import { countOf } from '../../domain/text';
 import { useFileUri } from '../../queries/held';
-import { usePlans } from '../../queries/plans';
+import { usePlanPictures, usePlans } from '../../queries/plans';
 import { useSettings } from '../../queries/settings';
 import { useShapes } from '../../queries/sketches';
 import { useItem } from '../../queries/visits';
@@ -29,7 +29,7 @@ function Spot({
   const plan = usePlans(projectId)?.find((one) => one.id === planId);
   const shapes = useShapes(planId);
   const units = useSettings()?.units;
-  const pictureUri = useFileUri(plan?.pictureKey);
+  const pictureUri = useFileUri(usePlanPictures(plan).pictureKey);
   return (
     <Touchable
       label="Show on plan"
