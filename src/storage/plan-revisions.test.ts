@@ -69,23 +69,21 @@ test.each([
 });
 
 test('a closed visit keeps its sheet, pins and shapes', async () => {
-  const { connection, files, plan, replace } = await markedPlan();
-  const tables = ['planRevisions', 'shapes', 'itemRecords'];
-  const run = (statement) => connection.execute(statement);
-  await run(`create temp table copy as select * from visits`);
-  await run(`update copy set id = 'closed', closedAt = startedAt`);
-  await run(`insert into visits select * from copy`);
-  for (const table of tables) {
-    await run(`create temp table old${table} as select * from ${table}`);
-    await run(`update old${table} set visitId = 'closed'`);
-    await run(`insert into ${table} select * from old${table}`);
-  }
+  const { store, connection, files, projectId, plan, draft, replace } = await markedPlan();
+  await store.discardDraft(draft.itemId);
+  await store.startVisit(projectId, { inspectionDate: '2027-07-01', preparedBy: '' });
+  const closedRows = async () => {
+    const rows = [];
+    for (const table of ['planRevisions', 'shapes', 'itemRecords']) {
+      const closed = `visitId = (select id from visits where closedAt is not null)`;
+      rows.push(...(await connection.execute(`select * from ${table} where ${closed}`)));
+    }
+    return rows;
+  };
+  const before = await closedRows();
   await replace(null);
 
-  for (const table of tables) {
-    expect(await run(`select * from ${table} where visitId = 'closed'`)).toEqual(
-      await run(`select * from old${table}`),
-    );
-  }
+  expect(before).toHaveLength(3);
+  expect(await closedRows()).toEqual(before);
   expect(await files.list()).toContain(plan.pictureKey);
 });

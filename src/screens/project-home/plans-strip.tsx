@@ -96,8 +96,8 @@ export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactEle
           </View>
         </View>
       )}
-      ListHeaderComponent={isLong ? add : null}
-      ListFooterComponent={isLong ? null : add}
+      ListHeaderComponent={isLong ? add : undefined}
+      ListFooterComponent={isLong ? undefined : add}
     />
   );
 }
