@@ -35,5 +35,6 @@ test('a set becomes named plans, and one of them takes a new revision', async ()
   await app.tap('Replace plan');
   await app.find('button', 'Pin 1, open');
   expect(stored('.pdf')).toHaveLength(2);
-  await eventually(() => expect(stored('.tiles')).toEqual([expect.not.stringContaining(oldTiles)]));
+  await eventually(() => expect(stored('.tiles')).toHaveLength(1));
+  expect(stored('.tiles')).not.toContain(oldTiles);
 });
