@@ -30,6 +30,8 @@ const config = {
     Report: `${project}/report`,
     ReadyReports: `${project}/report/ready`,
     Sign: `${project}/report/sign`,
+    ReturnedReport: `${project}/returned/:readingId`,
+    ReportedFixed: `${project}/reported-fixed`,
     ReportViewer: `${project}/report/:fileKey`,
   },
 } satisfies { screens: Record<keyof Routes, unknown> };

@@ -1,12 +1,15 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { isProblem } from '../domain/problem';
 import type { PickedFile } from '../platform/pickers/types';
 import { useArrivals } from '../queries/arrivals';
 import { useBackupActions } from '../queries/backups';
+import { useReturnedReportActions } from '../queries/returned-reports';
 import { useDevice } from '../queries/services';
-import { useAttempt } from '../screens/attempt';
+import { useAttempt, wordingOf } from '../screens/attempt';
 import { useBackups } from '../screens/backup/backups';
+import { useOpenReturned } from '../screens/returned-report/open-returned';
 import type { Routes } from '../screens/routes';
 import { useDialogs } from '../ui/dialogs';
 
@@ -30,10 +33,28 @@ export function IncomingFiles({
   const { arrivals } = useArrivals();
   const { isBackup } = useBackupActions();
   const { restore } = useBackups();
+  const { isOwnReport } = useReturnedReportActions();
+  const openReturned = useOpenReturned();
   const { confirm } = useDialogs();
   const attempt = useAttempt();
 
   useEffect(() => {
+    /** False if it has no answers to show, and the user wants it as a plan after all. */
+    async function takeAsReport(file: PickedFile): Promise<boolean> {
+      try {
+        navigation.dispatch(StackActions.push('ReturnedReport', await openReturned(file)));
+      } catch (error) {
+        if (!isProblem(error, 'no-form')) {
+          file.release();
+          throw error;
+        }
+        const offer = { ...wordingOf(error), action: 'Use it as a plan', cancel: 'Close' };
+        if (await confirm({ ...offer, tone: 'outline' })) return false;
+      }
+      file.release();
+      return true;
+    }
+
     async function receive(file: PickedFile): Promise<void> {
       if (await isBackup(file)) {
         const question = { title: 'Restore this backup?', detail: file.name, action: 'Restore' };
@@ -41,6 +62,7 @@ export function IncomingFiles({
         else file.release();
         return;
       }
+      if ((await isOwnReport(file)) && (await takeAsReport(file))) return;
       const screen = navigation.getCurrentRoute()?.name ?? '';
       // A plan is imported one at a time, so only the last of several is kept.
       if (screen !== 'ItemEditor' || !TAKERS.includes(screen)) arrivals.clear();
@@ -55,7 +77,17 @@ export function IncomingFiles({
       last = last.then(() => attempt(() => receive(file)));
     };
     return incoming.subscribe(queue, (error) => attempt(() => Promise.reject(error)));
-  }, [incoming, arrivals, attempt, navigation, isBackup, confirm, restore]);
+  }, [
+    incoming,
+    arrivals,
+    attempt,
+    navigation,
+    isBackup,
+    confirm,
+    restore,
+    isOwnReport,
+    openReturned,
+  ]);
 
   useEffect(
     () =>

@@ -24,6 +24,8 @@ import { ReadyReportsScreen } from '../screens/report/ready-reports-screen';
 import { ReportScreen } from '../screens/report/report-screen';
 import { ReportViewerScreen } from '../screens/report/report-viewer-screen';
 import { SignScreen } from '../screens/report/sign-screen';
+import { ReportedFixedScreen } from '../screens/returned-report/reported-fixed-screen';
+import { ReturnedReportScreen } from '../screens/returned-report/returned-report-screen';
 import type { Routes } from '../screens/routes';
 import { SuggestionsScreen } from '../screens/settings/suggestions-screen';
 import { NewVisitScreen } from '../screens/visits/new-visit-screen';
@@ -82,6 +84,8 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
           <Stack.Screen name="Walk" component={WalkScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ReadyReports" component={ReadyReportsScreen} />
+          <Stack.Screen name="ReturnedReport" component={ReturnedReportScreen} />
+          <Stack.Screen name="ReportedFixed" component={ReportedFixedScreen} />
           <Stack.Screen name="Sign" component={SignScreen} options={PANNING} />
           <Stack.Screen name="ReportViewer" component={ReportViewerScreen} />
           <Stack.Screen name="Suggestions" component={SuggestionsScreen} />

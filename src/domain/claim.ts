@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Instant } from './dates';
+import type { Item } from './item';
 import { limitedText } from './text';
 
 export const MAX_CLAIM_NOTE_CHARACTERS = 1000;
@@ -36,14 +37,27 @@ export interface Standing {
   note: string;
 }
 
-export function isWaiting(claim: Claim): boolean {
-  return claim.confirmedAt === null && claim.rejectedAt === null;
+export interface ClaimedItem
+  extends Standing, Pick<Item, 'id' | 'number' | 'title' | 'locationNote'> {
+  planId: string | null;
+}
+
+/** Now, or else at an earlier moment. */
+export function isWaiting(claim: Claim, at: Instant | null = null): boolean {
+  const settledAt = claim.confirmedAt ?? claim.rejectedAt;
+  if (at === null) return settledAt === null;
+  return claim.acceptedAt <= at && (settledAt === null || settledAt > at);
 }
 
 /** By the item's id, from claims in the order of their arrival. A later note leaves a flag up. */
-export function standingsOf(claims: readonly Claim[]): Map<string, Standing> {
+export function standingsOf(
+  claims: readonly Claim[],
+  at: Instant | null = null,
+): Map<string, Standing> {
   const standings = new Map<string, Standing>();
-  for (const { itemId, trade, isFixed, note, acceptedAt } of claims.filter(isWaiting)) {
+  for (const { itemId, trade, isFixed, note, acceptedAt } of claims.filter((claim) =>
+    isWaiting(claim, at),
+  )) {
     const before = standings.get(itemId);
     standings.set(itemId, {
       trade: !isFixed && before?.reportedAt ? before.trade : trade,

@@ -4,6 +4,7 @@ export type ProblemKind =
   | 'camera-denied'
   | 'bad-input'
   | 'not-found'
+  | 'no-form'
   | 'open-elsewhere'
   | 'database-newer'
   | 'database-damaged';

@@ -1,3 +1,4 @@
+import { REPORTED_FIXED, type Standing } from '../domain/claim';
 import { calendarDayOf } from '../domain/dates';
 import { PRIORITY_LABELS, STATUS_LABELS, type Item } from '../domain/item';
 import { photosOf } from '../domain/photo';
@@ -23,7 +24,12 @@ const dayOf = (instant: string | null): string | null =>
   instant && calendarDayOf(new Date(instant));
 
 /** The items that a report with these options would hold, in its order. */
-export function itemTable(snapshot: ProjectSnapshot, options: ReportOptions, now: Date): ItemTable {
+export function itemTable(
+  snapshot: ProjectSnapshot,
+  options: ReportOptions,
+  now: Date,
+  standings: ReadonlyMap<string, Standing> = new Map(),
+): ItemTable {
   const planNames = new Map(snapshot.plans.map(({ id, name }) => [id, name]));
   const columns: ItemColumn[] = [
     { heading: 'Number', width: 10, read: (item) => item.number },
@@ -52,6 +58,13 @@ export function itemTable(snapshot: ProjectSnapshot, options: ReportOptions, now
     },
     { heading: 'Close-out note', width: 40, read: (item) => item.closingNote },
     { heading: 'After photos', width: 13, read: (item) => photosOf(item.photos, true).length },
+    {
+      heading: REPORTED_FIXED,
+      width: 16,
+      isDay: true,
+      read: ({ id }) => dayOf(standings.get(id)?.reportedAt ?? null),
+    },
+    { heading: 'Reply', width: 40, read: ({ id }) => standings.get(id)?.note ?? '' },
   ];
 
   const items = itemsInOrder(snapshot.items, options, calendarDayOf(now));

@@ -102,3 +102,16 @@ test('any title comes back from both formats', async () => {
     { seed: 6, numRuns: 30 },
   );
 });
+
+test('a flag is a date and a reply is text, in columns that only a list with them has', async () => {
+  const reportedAt = new Date(2027, 0, 5, 23, 30).toISOString();
+  const standings = new Map([['item-2', { trade: 'Tiler', reportedAt, note: '=Готово' }]]);
+  const table = itemTable(aSnapshot(titled(['A', 'B'])), REPORT_OPTIONS, new Date(), standings);
+  const rows = await readSheet(Buffer.from(await writeSpreadsheet(table, 'xlsx')));
+
+  expect(rows.map((row) => row.slice(-2))).toEqual([
+    ['Reported fixed', 'Reply'],
+    [null, null],
+    [new Date('2027-01-05'), '=Готово'],
+  ]);
+});

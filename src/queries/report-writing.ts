@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { standingsOf } from '../domain/claim';
 import { extensionOf, type FileKey } from '../domain/file-key';
 import { cancelled } from '../domain/problem';
 import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/report';
@@ -124,7 +125,8 @@ export async function writeList(
   const { writeSpreadsheet } = await import('./spreadsheet-engine');
   const snapshot = await store.snapshot(projectId, options.visitId);
   const now = new Date();
-  const table = itemTable(snapshot, options, now);
+  const standings = standingsOf(await store.listProjectClaims(projectId), snapshot.visit.closedAt);
+  const table = itemTable(snapshot, options, now, standings);
   const bytes = await writeSpreadsheet(table, format);
   const fileKey = store.newFileKey(format);
   await device.files.write(fileKey, bytes);

@@ -4,6 +4,7 @@ import { photosOf } from '../domain/photo';
 import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
 import type { ReportPart } from '../domain/report-batch';
 import { describeChoice } from '../domain/report-choice';
+import { tradeToAsk } from '../domain/report-form';
 import { readTiles, type Tiles } from '../domain/tiles';
 import { earlierWording } from '../domain/visit';
 import type { FileStore } from '../platform/files/types';
@@ -14,6 +15,8 @@ export interface ReportContent extends ProjectSnapshot {
   part?: ReportPart;
   /** The ways in which this is less than the whole list. */
   narrowing: string[];
+  /** With one, each open item has a box and a note to fill in. */
+  askedTrade: string | null;
 }
 
 /** An earlier visit's photos print in a comparison, and where this one took none of the defect. */
@@ -49,6 +52,7 @@ export function chooseContent(
     part,
     narrowing,
     removedItems: narrowing.length > 0 ? [] : snapshot.removedItems,
+    askedTrade: tradeToAsk({ ...snapshot, items }, options),
   };
 }
 

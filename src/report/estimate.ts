@@ -29,10 +29,12 @@ const SAMPLE_SIZE = 60;
 const PICTURE_OVERHEAD = 330;
 /** An item's structure weighs about as much as this many characters. */
 const ITEM_CHARACTERS = 700;
+/** And so do its box and its note field. */
+const FIELD_CHARACTERS = 800;
 const PART_SAFETY = 0.95;
 const NOWHERE = { write: async () => {}, finish: async () => {}, abort: async () => {} };
 
-const weightOf = ({ title, description, locationNote, trade, closingNote }: Item): number =>
+const textWeightOf = ({ title, description, locationNote, trade, closingNote }: Item): number =>
   ITEM_CHARACTERS +
   title.length +
   description.length +
@@ -49,6 +51,8 @@ export async function estimateReport(
   const { files, sheetSizes, limitBytes } = job;
   const content = chooseContent(snapshot, options, calendarDayOf(job.now));
   const { items, plans, company } = content;
+  const weightOf = (item: Item): number =>
+    textWeightOf(item) + (content.askedTrade && item.status === 'open' ? FIELD_CHARACTERS : 0);
   const sizeOf = async (changes: Partial<ReportContent>, withPictures = false): Promise<number> =>
     (await writeContent({ ...content, ...changes }, { ...job, output: NOWHERE }, withPictures))
       .sizeBytes;

@@ -3,10 +3,12 @@ import { calendarDayOf } from '../domain/dates';
 import { stopIfCancelled } from '../domain/problem';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
 import type { ReportPart } from '../domain/report-batch';
+import { REPORT_CREATOR } from '../domain/report-form';
 import type { FileStore, FileWriter } from '../platform/files/types';
 import type { Fonts } from '../platform/fonts/types';
 import { breather } from './breathe';
 import { chooseContent, tilesFor, typedTexts, type ReportContent } from './content';
+import { fieldPainter } from './form/paint-fields';
 import { layOut } from './layout/lay-out';
 import { PAPERS } from './layout/look';
 import { paintPages } from './paint/paint-pages';
@@ -93,6 +95,7 @@ export async function writeContent(
       faces: fontSet.faces,
       paintPicture: async (mark) => (withPictures ? pictures.paint(mark) : undefined),
       paintPlan: async (mark) => (withPictures ? plans.paint(mark) : undefined),
+      paintField: fieldPainter(doc, content, now),
       breathe,
       onProgress: (done) => (progress = LAYOUT_SHARE + done * (1 - LAYOUT_SHARE)),
     });
@@ -124,7 +127,7 @@ function newDocument({ project, options }: ReportContent, now: Date): Doc {
       Title: options.title,
       Subject: project.name,
       Author: project.preparedBy,
-      Creator: 'Property Defect Checklist',
+      Creator: REPORT_CREATOR,
       CreationDate: now,
     },
   });

@@ -45,6 +45,8 @@ export type Routes = {
   /** `ids` are those of exports, joined by commas. */
   ReadyReports: InProject & { ids: string };
   Sign: InProject;
+  ReturnedReport: InProject & { readingId: string };
+  ReportedFixed: InProject;
   ReportViewer: InProject & { fileKey: string; fileName: string };
 };
 

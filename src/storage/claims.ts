@@ -3,13 +3,15 @@ import {
   claimFieldsSchema,
   isSameClaim,
   isWaiting,
+  standingsOf,
   type Claim,
+  type ClaimedItem,
   type ClaimFields,
 } from '../domain/claim';
 import type { Instant } from '../domain/dates';
 import { valid } from './refusals';
 import type { Change, Db, Tables } from './tables';
-import { changeProject } from './visits';
+import { changeProject, currentVisitOf } from './visits';
 
 function claimOf({ sequence, isFixed, ...row }: Selectable<Tables['claims']>): Claim {
   return { ...row, isFixed: isFixed === 1 };
@@ -97,4 +99,29 @@ export async function restoreClaims(
     .where('itemId', 'in', ifOpen)
     .where('rejectedAt', '=', rejectedAt)
     .execute();
+}
+
+/** The items that have a flag or a note waiting, in order of number. */
+export async function listClaimedItems(db: Db, projectId: string): Promise<ClaimedItem[]> {
+  // A cross join makes SQLite start from the few claims, and not from every item.
+  const rows = await db
+    .selectFrom('claims')
+    .crossJoin('itemRecords')
+    .selectAll('claims')
+    .select(['number', 'title', 'locationNote', 'planId'])
+    .whereRef('itemRecords.itemId', '=', 'claims.itemId')
+    .where('visitId', '=', currentVisitOf(projectId))
+    .where('confirmedAt', 'is', null)
+    .where('rejectedAt', 'is', null)
+    .orderBy('sequence')
+    .execute();
+  const items = new Map(
+    rows.map(({ itemId: id, number, title, locationNote, planId }) => [
+      id,
+      { id, number, title, locationNote, planId },
+    ]),
+  );
+  return [...standingsOf(rows.map(claimOf))]
+    .map(([id, standing]) => ({ ...items.get(id)!, ...standing }))
+    .sort((a, b) => a.number - b.number);
 }

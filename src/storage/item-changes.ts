@@ -9,6 +9,7 @@ import {
 } from '../domain/item';
 import { foldName } from '../domain/text';
 import type { Outcome } from '../domain/visit';
+import { rejectClaims, restoreClaims } from './claims';
 import { discardDraft } from './drafts';
 import { getItem } from './item-queries';
 import { photoRows } from './photos';
@@ -122,14 +123,18 @@ export async function restoreItemStatus(
   await writeStatus(change, found(await getItem(change.db, id), 'item'), state);
 }
 
-/** A repair completes the item, and any other outcome, or none, leaves it open. */
+/** A repair completes the item. Any other outcome leaves it open, and rejects a trade's claim. */
 export async function setOutcome(
   change: Change,
   id: string,
   outcome: Outcome | null,
 ): Promise<void> {
+  const item = found(await getItem(change.db, id), 'item');
+  // An outcome that is changed takes its rejection back with it.
+  if (item.outcome) await restoreClaims(change, item.projectId, id, item.updatedAt);
   await setItemStatus(change, id, outcome === 'repaired' ? 'complete' : 'open');
-  const key = await changeItem(change, found(await getItem(change.db, id), 'item'));
+  if (outcome && outcome !== 'repaired') await rejectClaims(change, item.projectId, id);
+  const key = await changeItem(change, item);
   await change.db
     .updateTable('itemRecords')
     .set({ outcome: outcome === 'repaired' ? null : outcome })

@@ -32,14 +32,18 @@ export async function getHistory(db: Db, itemId: string): Promise<HistoryEntry[]
       at ? [[at, entry(at, 'completed', closingNote)]] : [],
     ),
   );
+  const claims = await listClaims(db, itemId);
+  const rejections = new Set(
+    claims.flatMap(({ isFixed, rejectedAt }) => (isFixed && rejectedAt) || []),
+  );
   const later = [
     ...records.flatMap(({ outcome, startedAt, inspectionDate }) =>
       outcome ? { ...entry(noonOf(inspectionDate).toISOString(), outcome), at: startedAt } : [],
     ),
-    ...(await listClaims(db, itemId)).flatMap(({ isFixed, acceptedAt, rejectedAt, note }) => [
+    ...claims.map(({ isFixed, acceptedAt, note }) =>
       entry(acceptedAt, isFixed ? 'reported' : 'noted', note),
-      ...(isFixed && rejectedAt ? [entry(rejectedAt, 'rejected')] : []),
-    ]),
+    ),
+    ...[...rejections].map((at) => entry(at, 'rejected')),
     ...completions.values(),
     ...reopenings.map(({ reopenedAt }) => entry(reopenedAt, 'reopened')),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));

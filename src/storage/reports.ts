@@ -108,6 +108,12 @@ export async function listExports(db: Db, projectId: string): Promise<ReportExpo
   }));
 }
 
+/** Of every project. */
+export async function listExportNames(db: Db): Promise<string[]> {
+  const rows = await db.selectFrom('reportExports').select('fileName').distinct().execute();
+  return rows.map(({ fileName }) => fileName);
+}
+
 export async function deleteExport(change: Change, id: string): Promise<void> {
   const deleted = await change.db
     .deleteFrom('reportExports')

@@ -23,7 +23,14 @@ import {
   setRoomNote,
 } from './checklist/rooms';
 import { editTemplates, listTemplates, resetTemplates } from './checklist/templates';
-import { acceptClaims, listClaims, listProjectClaims, rejectClaims, restoreClaims } from './claims';
+import {
+  acceptClaims,
+  listClaimedItems,
+  listClaims,
+  listProjectClaims,
+  rejectClaims,
+  restoreClaims,
+} from './claims';
 import { deleteAllData } from './delete-all';
 import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
 import { listStops } from './earlier-visits';
@@ -56,7 +63,14 @@ import {
   setTiles,
 } from './plans';
 import { createProject, deleteProject, getProject, listProjects, updateProject } from './projects';
-import { addExport, deleteExport, listExports, snapshot, type NewExport } from './reports';
+import {
+  addExport,
+  deleteExport,
+  listExportNames,
+  listExports,
+  snapshot,
+  type NewExport,
+} from './reports';
 import { getSettings, saveSettings } from './settings';
 import { changeSketch, listShapes } from './sketches';
 import { addSignature, deleteSignature, listSignatures } from './signatures';
@@ -158,6 +172,7 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
 
     listClaims: reads(listClaims),
     listProjectClaims: reads(listProjectClaims),
+    listClaimedItems: reads(listClaimedItems),
     acceptClaims: writes(acceptClaims),
     rejectClaims: writes(rejectClaims),
     restoreClaims: writes(restoreClaims),
@@ -188,6 +203,7 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
 
     snapshot: reads(snapshot),
     listExports: reads(listExports),
+    listExportNames: reads(listExportNames),
     addExport: (report: NewExport) => writes(addExport)(report).catch(discarding([report.fileKey])),
     deleteExport: writes(deleteExport),
     listSignatures: reads(listSignatures),

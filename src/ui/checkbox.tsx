@@ -16,12 +16,15 @@ interface Props {
   checked: boolean;
   /** Shows the box alone, in green, as on a row that is ticked off. */
   bare?: boolean;
+  /** For a bare box that chooses its row, and does not complete it. */
+  tone?: 'tape';
   onChange(checked: boolean): void;
 }
 
-export function Checkbox({ label, checked, bare, onChange }: Props): ReactElement {
+export function Checkbox({ label, checked, bare, tone, onChange }: Props): ReactElement {
   const theme = useTheme();
-  const fill = bare ? theme.green : theme.tape;
+  const isGreen = bare && !tone;
+  const fill = isGreen ? theme.green : theme.tape;
   return (
     <Touchable
       role="checkbox"
@@ -38,7 +41,7 @@ export function Checkbox({ label, checked, bare, onChange }: Props): ReactElemen
             : { backgroundColor: theme.surface, borderColor: theme.edge },
         ]}
       >
-        {checked && <Icon name="check" colour={bare ? 'surface' : 'onTape'} size={20} />}
+        {checked && <Icon name="check" colour={isGreen ? 'surface' : 'onTape'} size={20} />}
       </View>
       {!bare && <Text>{label}</Text>}
     </Touchable>

@@ -10,6 +10,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Flag from 'lucide-react-native/icons/flag';
 import Folders from 'lucide-react-native/icons/folders';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
@@ -83,6 +84,7 @@ const ICONS = {
   expand: ChevronDown,
   filter: ListFilter,
   fit: Scan,
+  flag: Flag,
   inbox: Inbox,
   info: Info,
   list: ListChecks,

@@ -3,6 +3,7 @@ import { spellDay } from '../../domain/dates';
 import type { Plan } from '../../domain/plan';
 import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
+import { instructionRows } from '../form/answer-rows';
 import type { TextStyle } from '../text/typesetter';
 import { comparisonCounts, comparisonRemarks } from './comparison';
 import { factRows, labelled } from './facts';
@@ -30,6 +31,7 @@ export function layOutCover(setting: Setting): Page[] {
     ...titleRows(setting),
     ...detailRows(setting),
     ...countRows(setting),
+    ...instructionRows(setting),
   ];
   const notesFact = { label: 'Notes', value: notes, style: TYPE.body, width: body.width };
   const noteRows = notes ? [...labelled(type, notesFact, body.x), gap(SECTION_GAP)] : [];

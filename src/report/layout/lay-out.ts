@@ -3,6 +3,7 @@ import type { Item } from '../../domain/item';
 import { groupItems, NO_NAME } from '../../domain/report-choice';
 import { countOf } from '../../domain/text';
 import type { Breathe } from '../breathe';
+import { instructionRows, withAnswerRow } from '../form/answer-rows';
 import { comparisonGroups } from './comparison';
 import { layOutCover } from './cover';
 import { Flow, gap, keptWithNext, type Row } from './flow';
@@ -34,6 +35,7 @@ export async function layOut(
   if (setting.hasSummary) await layOutSummary(setting, flow, breathe);
 
   flow.endPage();
+  flow.add(instructionRows(setting));
   const { order } = options;
   const groups = options.compare
     ? comparisonGroups(setting.content)
@@ -53,7 +55,7 @@ export async function layOut(
           countedHeading(setting, `group-${groupIndex}`, group.name, group.items.length),
         );
       }
-      flow.add(block, () => continuedRow(setting, item));
+      flow.add(withAnswerRow(setting, item, block), () => continuedRow(setting, item));
       onProgress(done++ / items.length);
       await breathe();
     }

@@ -3,12 +3,13 @@ import type { FileKey } from '../../domain/file-key';
 import type { Pin } from '../../domain/item';
 import { pinMark } from '../../domain/pin-mark';
 import type { Plan } from '../../domain/plan';
+import type { FieldAddress } from '../../domain/report-form';
 import type { Line, Typesetter } from '../text/typesetter';
 import { RULE, WHITE } from './look';
 
 /** A place in the structure that screen readers follow. Marks that share one are read as one. */
 export interface Tag {
-  type: 'H1' | 'H2' | 'H3' | 'P' | 'Figure' | 'Link' | 'Table' | 'TR' | 'TH' | 'TD';
+  type: 'H1' | 'H2' | 'H3' | 'P' | 'Figure' | 'Link' | 'Table' | 'TR' | 'TH' | 'TD' | 'Form';
   parent?: Tag;
   alt?: string;
 }
@@ -66,12 +67,18 @@ interface LinkMark extends Box {
   tag: Tag;
 }
 
+/** A box to tick or a note to write, in the reader's own viewer. */
+export interface FieldMark extends Box, Pick<FieldAddress, 'item' | 'part'> {
+  kind: 'field';
+  tag: Tag;
+}
+
 /** Marks between these two are cut off at the box's edge. */
 type ClipMark = ({ kind: 'clip' } & Box) | { kind: 'unclip'; y: number };
 
 /** Something to paint, in points from the top left of its page or row. */
 export type Mark = (
-  TextMark | ShapeMark | PictureMark | PlanMark | ClipMark | AnchorMark | LinkMark
+  TextMark | ShapeMark | PictureMark | PlanMark | ClipMark | AnchorMark | LinkMark | FieldMark
 ) & {
   /** Null for what is only decoration. */
   tag?: Tag | null;

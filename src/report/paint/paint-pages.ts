@@ -1,4 +1,5 @@
 import type { Breathe } from '../breathe';
+import type { PaintField } from '../form/paint-fields';
 import type { AnchorMark, Page, PictureMark, PlanMark, ShapeMark } from '../layout/marks';
 import type { Face } from '../text/face';
 import { embedFace } from './embed-face';
@@ -10,6 +11,7 @@ interface Painting {
   faces: readonly Face[];
   paintPicture(mark: PictureMark): Promise<void>;
   paintPlan(mark: PlanMark): Promise<void>;
+  paintField: PaintField;
   breathe: Breathe;
   onProgress(fraction: number): void;
 }
@@ -34,6 +36,8 @@ export async function paintPages(
     for (const mark of page) {
       if (mark.kind === 'anchor') {
         addAnchor(mark);
+      } else if (mark.kind === 'field') {
+        painting.paintField(mark, tags.elementOf(mark.tag));
       } else if (mark.kind === 'link') {
         // pdfkit writes a boxed string as text, and a plain one as a name. Its types know neither.
         const options = {

@@ -6,7 +6,7 @@ import { round, type Doc, type Ref } from './pdf-objects';
 /** Fonts with no bold of their own are thickened by a stroke of this share of their size. */
 const EMBOLDEN = 0.03;
 
-function channelsOf(colour: string): string {
+export function channelsOf(colour: string): string {
   const value = parseInt(colour.slice(1), 16);
   return [value >> 16, (value >> 8) & 255, value & 255].map((c) => (c / 255).toFixed(3)).join(' ');
 }

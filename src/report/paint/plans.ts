@@ -49,10 +49,8 @@ export class Plans {
   }
 
   private async copyOf(plan: Plan): Promise<Copy | null> {
-    // libpdf needs this as it loads, and Metro treats a module that fails to load as a crash.
-    if (typeof FinalizationRegistry === 'undefined') return null;
     try {
-      const { PageCopier } = await import('../vector-plan/page-copier');
+      const { PageCopier } = await import('../pdf-readers');
       this.copier ??= new PageCopier(this.files, this.breathe);
       return await this.copier.copy(plan);
     } catch (error) {

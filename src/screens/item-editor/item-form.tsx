@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { useAttempt, wordingOf } from '../attempt';
 import { useLeaveGuard } from '../leave-guard';
+import { ClaimPanel } from '../returned-report/claim-panel';
 import { useAppNavigation } from '../routes';
 import { EarlierPhotos } from '../visits/earlier-photos';
 import { CameraView } from './camera-view';
@@ -89,6 +90,11 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
   const closeCamera = (): Promise<void> => session.arrived().then(() => setCamera(null));
   const save = handleSubmit(() => leaveAfter(() => session.save()), closeCamera);
 
+  function confirmFixed(): Promise<void> {
+    form.setValue('status', 'complete');
+    return save();
+  }
+
   function startCopy(): void {
     const copy = { projectId, copyOf: itemId };
     if (placement) navigation.popTo('PlanEditor', { ...copy, planId: placement.planId });
@@ -153,6 +159,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
           }
         >
           <Stack padded>
+            {item && <ClaimPanel item={item} onConfirm={confirmFixed} />}
             <ItemFields projectId={projectId} item={item}>
               {item?.earlier && <EarlierPhotos photos={item.earlier.photos} height={104} />}
               {photosField(false)}

@@ -1,12 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { STATUS_LABELS, type ItemFilter, type ItemRow, type Status } from '../../domain/item';
+import { useClaimedItems } from '../../queries/claims';
 import { useItemActions, useItemRows, useTrades } from '../../queries/items';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Stack } from '../../ui/stack';
 import { UndoBar, type Undoable } from '../../ui/undo-bar';
 import { useAttempt } from '../attempt';
+import { ReportedFixedRow } from '../returned-report/reported-fixed-row';
 import { useAppNavigation } from '../routes';
 import { ItemListRow, type PlanLinks } from './item-list-row';
 
@@ -20,6 +22,7 @@ export function ItemListPane(props: PlanLinks & { projectId: string }): ReactEle
   // A trade goes with its last item, and its chip with it.
   const filter = { ...chosen, trade: trades.find((trade) => trade === chosen.trade) };
   const { rows, loadMore } = useItemRows(projectId, filter);
+  const claimed = useClaimedItems(projectId);
   const { setStatus } = useItemActions();
   const attempt = useAttempt();
   const [last, setLast] = useState<Undoable | null>(null);
@@ -78,12 +81,14 @@ export function ItemListPane(props: PlanLinks & { projectId: string }): ReactEle
           keyExtractor={(item) => item.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: 72 }}
+          ListHeaderComponent={<ReportedFixedRow projectId={projectId} />}
           onEndReached={loadMore}
           onEndReachedThreshold={2}
           renderItem={({ item }) => (
             <ItemListRow
               {...planLinks}
               item={item}
+              standing={claimed?.get(item.id)}
               onOpen={() => navigation.navigate('ItemEditor', { projectId, itemId: item.id })}
               onStatus={(status) => tick(item, status)}
             />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Standing } from '../../domain/claim';
 import { PRIORITY_LABELS, STATUS_LABELS, type ItemRow, type Status } from '../../domain/item';
 import { Checkbox } from '../../ui/checkbox';
 import { Icon } from '../../ui/icon';
@@ -8,6 +9,7 @@ import { RowFrame } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { CORNER, useTheme } from '../../ui/theme';
+import { spokenStanding, StandingLines } from '../returned-report/standing-lines';
 import { StoredPicture } from '../stored-picture';
 
 export interface PlanLinks {
@@ -18,11 +20,19 @@ export interface PlanLinks {
 
 interface Props extends PlanLinks {
   item: ItemRow;
+  standing?: Standing;
   onOpen(): void;
   onStatus(status: Status): void;
 }
 
-export function ItemListRow({ item, onOpen, onStatus, onShow, onPlace }: Props): ReactElement {
+export function ItemListRow({
+  item,
+  standing,
+  onOpen,
+  onStatus,
+  onShow,
+  onPlace,
+}: Props): ReactElement {
   const theme = useTheme();
   const { id, number, title, status, priority, placement } = item;
   const heading = `#${number} ${title}`;
@@ -32,7 +42,7 @@ export function ItemListRow({ item, onOpen, onStatus, onShow, onPlace }: Props):
   return (
     <RowFrame
       label={heading}
-      hint={[STATUS_LABELS[status], urgency, ...context].join('. ')}
+      hint={[STATUS_LABELS[status], urgency, ...context, ...spokenStanding(standing)].join('. ')}
       onPress={onOpen}
       before={
         <Checkbox
@@ -82,6 +92,7 @@ export function ItemListRow({ item, onOpen, onStatus, onShow, onPlace }: Props):
             {context.join(' · ')}
           </Text>
         )}
+        {standing && <StandingLines brief standing={standing} />}
       </Stack>
     </RowFrame>
   );

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen';
 import { SectionTape } from '../../ui/tape';
 import { Absent } from '../absent';
 import { useBackups } from '../backup/backups';
+import { ReportedFixedRow } from '../returned-report/reported-fixed-row';
 import type { ScreenProps } from '../routes';
 import { VisitRows, WalkRow } from '../visits/visit-rows';
 import { PlansStrip } from './plans-strip';
@@ -53,6 +54,7 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
         icon="list"
         onPress={() => navigation.navigate('ItemList', { projectId })}
       />
+      <ReportedFixedRow projectId={projectId} />
       <Row
         label="Create report"
         icon="report"

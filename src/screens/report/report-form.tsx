@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { showDay, calendarDayOf } from '../../domain/dates';
 import { reportOptionsSchema, type ProjectSnapshot, type ReportOptions } from '../../domain/report';
 import { chooseItems, describeChoice, EVERY_ITEM, groupItems } from '../../domain/report-choice';
+import { tradeToAsk } from '../../domain/report-form';
 import type { Settings } from '../../domain/settings';
 import { countOf, showBytes } from '../../domain/text';
 import { useEstimate } from '../../queries/report-estimate';
@@ -18,6 +19,7 @@ import { FormSegmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
 import { SectionTape } from '../../ui/tape';
 import { FormTextField } from '../../ui/text-field';
+import { OpenReturnedRow } from '../returned-report/open-returned-row';
 import { ItemChoice } from './item-choice';
 import { LayoutFold } from './layout-fold';
 import { PastExports } from './past-exports';
@@ -52,7 +54,9 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
     () => chooseItems(items, options, calendarDayOf(new Date())),
     [items, options],
   );
-  const tradeCount = useMemo(() => groupItems(chosen, 'trade').length, [chosen]);
+  const trades = useMemo(() => groupItems(chosen, 'trade').map(({ name }) => name), [chosen]);
+  const tradeCount = trades.length;
+  const onlyTrade = tradeToAsk({ ...snapshot, items: chosen }, { ...options, trades });
   const estimate = useEstimate(snapshot, options);
   const size = estimate ? ` · about ${showBytes(estimate.sizeBytes)}` : '';
 
@@ -113,6 +117,14 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
           onPress={handleSubmit(run.shareByTrade)}
         />
       )}
+      {onlyTrade && (
+        <Row
+          label={`Report for ${onlyTrade}`}
+          detail="With boxes to tick and send back"
+          icon="trades"
+          onPress={handleSubmit(run.shareByTrade)}
+        />
+      )}
       {chosen.length > 0 && (
         <Row
           label="Spreadsheet"
@@ -121,6 +133,7 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
           onPress={handleSubmit(run.shareList)}
         />
       )}
+      <OpenReturnedRow snapshot={snapshot} />
       <PastExports projectId={project.id} />
     </Screen>
   );

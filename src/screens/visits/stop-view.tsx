@@ -14,6 +14,7 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { CORNER, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { ItemStanding } from '../returned-report/standing-lines';
 import { useAppNavigation } from '../routes';
 import { EarlierPhotos } from './earlier-photos';
 
@@ -65,6 +66,7 @@ export function StopView({ itemId }: { itemId: string }): ReactElement | null {
           {context.filter(Boolean).join(' · ')}
         </Text>
       </Stack>
+      <ItemStanding item={item} />
       <EarlierPhotos photos={item.earlier?.photos ?? []} height={clamp(height - 430, 140, 280)} />
       <View style={styles.beside}>
         {placement && <Spot item={item} placement={placement} />}
