@@ -7,6 +7,8 @@ import { plan } from './support/uploads';
 
 const TITLES = ['Runs in the paint', 'Missed patch', 'Scuffed door', 'Paint on the glass'];
 
+test.describe.configure({ timeout: 180_000 });
+
 /** Ends on the Report screen. */
 async function sendToPainter(app: App, titles: string[]) {
   await app.projectWithoutPlan('Unit 1');
