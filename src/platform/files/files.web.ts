@@ -4,6 +4,7 @@ import { storageFull } from '../../domain/problem';
 import { writeWhole } from '../../domain/write-whole';
 import { storageName } from '../storage-name.web';
 import { filesDirectory, namesIn, removeIfThere } from './files-directory.web';
+import { freeBytes } from './free-bytes.web';
 import { startFilesWorkers, type Loan } from './lend-worker.web';
 import { openBlob } from './open-blob.web';
 import type { FileStore, FileWriter } from './types';
@@ -59,7 +60,11 @@ export async function openFileStore(): Promise<FileStore> {
       const file = await fileOf(key);
       return openBlob(file.slice(0, file.size, mediaTypeOf(key)));
     },
-    read: async (key) => new Uint8Array(await (await fileOf(key)).arrayBuffer()),
+    read(key) {
+      const { worker, giveBack } = lendWorker();
+      return worker.read(key).finally(giveBack);
+    },
+    free: freeBytes,
     write: async (key, bytes) =>
       writeWhole(await createWriter(lendWorker(), directory, key), (writer) => writer.write(bytes)),
     create: (key) => createWriter(lendWorker(), directory, key),

@@ -1,4 +1,4 @@
-import { expose } from 'comlink';
+import { expose, transfer } from 'comlink';
 import type { FileKey } from '../../domain/file-key';
 import { filesDirectory, unlessMissing } from './files-directory.web';
 import { freeBytes } from './free-bytes.web';
@@ -17,6 +17,13 @@ class FilesWorker {
 
   async has(key: FileKey): Promise<boolean> {
     return Boolean(await this.directory.getFileHandle(key).catch(unlessMissing));
+  }
+
+  /** Opening a file takes a millisecond of its thread, and a report opens thousands. */
+  async read(key: FileKey): Promise<Uint8Array> {
+    const file = await (await this.directory.getFileHandle(key)).getFile();
+    const buffer = await file.arrayBuffer();
+    return transfer(new Uint8Array(buffer), [buffer]);
   }
 
   async create(key: FileKey): Promise<void> {

@@ -30,6 +30,8 @@ export interface FileStore {
   has(key: FileKey): Promise<boolean>;
   open(key: FileKey): Promise<OpenFile>;
   read(key: FileKey): Promise<Uint8Array>;
+  /** As a `ByteSource`'s. */
+  free?(...read: Uint8Array[]): void;
   /** Leaves nothing behind if it fails. */
   write(key: FileKey, bytes: Uint8Array): Promise<void>;
   create(key: FileKey): Promise<FileWriter>;
