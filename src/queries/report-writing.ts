@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { standingsOf } from '../domain/claim';
 import { extensionOf, type FileKey } from '../domain/file-key';
 import { cancelled } from '../domain/problem';
@@ -12,6 +12,7 @@ import {
 } from '../domain/report-batch';
 import { itemTable } from '../exchange/item-table';
 import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
+import type { FontName, Fonts } from '../platform/fonts/types';
 import type { Estimate } from '../report/estimate';
 import { withTiles } from './plan-tiles';
 import { estimateOf } from './report-estimate';
@@ -30,6 +31,18 @@ export interface ReportRequest {
   acceptUnprintable(characters: string[]): Promise<boolean>;
   /** Whether to split what is too large to email, or null to give up. Left out, nothing is split. */
   acceptParts?(offer: { sizeBytes: number; fileCount: number }): Promise<boolean | null>;
+}
+
+export const snapshotKey = (projectId: string, visitId?: string): QueryKey => [
+  'snapshot',
+  projectId,
+  visitId,
+];
+
+/** One request checks the text and may write many files, and a font can be 10 MB. */
+function readingOnce(fonts: Fonts): Fonts {
+  const read = new Map<FontName, Promise<Uint8Array>>();
+  return { read: (name) => read.get(name) ?? read.set(name, fonts.read(name)).get(name)! };
 }
 
 function describe(
@@ -76,12 +89,17 @@ export async function writeReports(
   request: ReportRequest,
 ): Promise<WrittenReport[]> {
   const { store, device } = services;
-  const { files, fonts } = device;
+  const { files } = device;
+  const fonts = readingOnce(device.fonts);
   const { projectId, options, byTrade, signal } = request;
   const [{ writeReport, findUnprintable }, snapshot] = await Promise.all([
     import('./report-engine'),
-    store
-      .snapshot(projectId, options.visitId)
+    // The screen's own, unless something has changed since it was read.
+    client
+      .fetchQuery({
+        queryKey: snapshotKey(projectId, options.visitId),
+        queryFn: () => store.snapshot(projectId, options.visitId),
+      })
       .then((read) => withTiles(services, client, read, signal)),
   ]);
   const unprintable = await findUnprintable(snapshot, options, fonts);

@@ -5,7 +5,13 @@ import type { ProjectSnapshot, ReportExport, ReportOptions } from '../domain/rep
 import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
 import type { PdfDocument } from '../platform/pdf/types';
 import { useHeld, type Held } from './held';
-import { writeList, writeReports, type ReportRequest, type WrittenReport } from './report-writing';
+import {
+  snapshotKey,
+  writeList,
+  writeReports,
+  type ReportRequest,
+  type WrittenReport,
+} from './report-writing';
 import { useServices } from './services';
 import { useChange, useDeletion, useStored } from './stored';
 
@@ -14,7 +20,7 @@ export function useExports(projectId: string): ReportExport[] | undefined {
 }
 
 export function useSnapshot(projectId: string, visitId?: string): ProjectSnapshot | undefined {
-  return useStored(['snapshot', projectId, visitId], (store) => store.snapshot(projectId, visitId));
+  return useStored(snapshotKey(projectId, visitId), (store) => store.snapshot(projectId, visitId));
 }
 
 interface ReportActions {
@@ -22,6 +28,8 @@ interface ReportActions {
   writeList(options: ReportOptions, format: SpreadsheetFormat): Promise<WrittenReport>;
   /** Lists them as exports. */
   keep(reports: WrittenReport[]): Promise<ReportExport[]>;
+  /** The screen reads again only afterwards, which the share sheet need not wait for. */
+  keepAndSend(report: WrittenReport, send: (report: WrittenReport) => Promise<void>): Promise<void>;
   removeExport(id: string): Promise<void>;
 }
 
@@ -34,6 +42,9 @@ export function useReportActions(projectId: string): ReportActions {
     write: (request) => writeReports(services, client, { ...request, projectId }),
     writeList: (options, format) => writeList(services, projectId, options, format),
     keep: (reports) => change((store) => Promise.all(reports.map(store.addExport))),
+    async keepAndSend(report, send) {
+      await send(await services.store.addExport(report)).finally(() => client.invalidateQueries());
+    },
     removeExport: (id) => deletion((store) => store.deleteExport(id)),
   };
 }

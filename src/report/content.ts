@@ -61,13 +61,12 @@ export async function tilesFor(
   { plans }: ProjectSnapshot,
   files: FileStore,
 ): Promise<Map<string, Tiles>> {
-  const tiles = new Map<string, Tiles>();
-  for (const { id, tilesKey } of plans) {
-    if (!tilesKey) continue;
-    const file = await files.open(tilesKey);
-    tiles.set(id, await readTiles(file.read).finally(() => file.release()));
-  }
-  return tiles;
+  const tiled = plans.filter(({ tilesKey }) => tilesKey);
+  const read = tiled.map(async ({ id, tilesKey }) => {
+    const file = await files.open(tilesKey!);
+    return [id, await readTiles(file.read).finally(() => file.release())] as const;
+  });
+  return new Map(await Promise.all(read));
 }
 
 /** Every text of the user's that the report prints. Fonts are loaded for these alone. */

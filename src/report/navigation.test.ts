@@ -124,6 +124,10 @@ test('a longer report has a summary whose page numbers and links are right', asy
     .flatMap(({ text }) => [...text.matchAll(/^\d+ (Defect \d+) .* (\d+)$/gm)]);
 
   expect(rows).toHaveLength(50);
+  // One table runs over both pages, each with its own heading row.
+  const tagged = pages.slice(1, 3).flatMap(({ structure }) => structure);
+  const countOf = (type) => tagged.filter((tag) => tag === type).length;
+  expect(['Table', 'TR', 'TD'].map(countOf)).toEqual([2, 52, 50 * 7]);
   expect(rows[0][0]).toContain('5 Jan 2027 Overdue');
   expect(pages.slice(1, 3).flatMap(({ links }) => links.map(({ page }) => page))).toEqual(
     rows.map(([, , page]) => Number(page)),

@@ -114,7 +114,10 @@ describe('a report', () => {
 });
 
 describe('the output file', () => {
-  const photos = Array.from({ length: 60 }, (_, index) => aPhoto(`photo${index}`, 80, 60));
+  const photos = Array.from({ length: 60 }, (_, index) => ({
+    ...aPhoto(`photo${index}`, 80, 60),
+    printBytes: 200_000,
+  }));
   const snapshot = aSnapshot(photos.map((photo, index) => anItem(index + 1, { photos: [photo] })));
   const heavyPhoto = () => Buffer.concat([stored.wide, Buffer.alloc(200_000)]);
   let folder, files, output;

@@ -1,4 +1,3 @@
-import PDFDocument from 'pdfkit';
 import { calendarDayOf } from '../domain/dates';
 import { stopIfCancelled } from '../domain/problem';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
@@ -9,12 +8,14 @@ import type { Fonts } from '../platform/fonts/types';
 import { breather } from './breathe';
 import { chooseContent, tilesFor, typedTexts, type ReportContent } from './content';
 import { fieldPainter } from './form/paint-fields';
-import { layOut } from './layout/lay-out';
+import { itemGroups, layOut } from './layout/lay-out';
 import { PAPERS } from './layout/look';
-import { paintPages } from './paint/paint-pages';
-import type { Doc } from './paint/pdf-objects';
+import { Numbering } from './layout/numbering';
+import { ReportDocument } from './paint/document';
+import { PagePainter } from './paint/paint-pages';
 import { Pictures } from './paint/pictures';
 import { Plans } from './paint/plans';
+import { ReadAhead } from './paint/read-ahead';
 import { Spool } from './paint/spool';
 import { FontSet } from './text/font-set';
 import { Typesetter } from './text/typesetter';
@@ -35,8 +36,8 @@ export interface WrittenReport {
   sizeBytes: number;
 }
 
-/** How much of the progress bar is layout. The rest is painting. */
-const LAYOUT_SHARE = 0.25;
+/** How much of the progress bar is the items. The rest is their last pages and the fonts. */
+const ITEMS_SHARE = 0.9;
 /** With more items than this, a report has a summary table. */
 const MOST_WITHOUT_SUMMARY = 12;
 
@@ -59,12 +60,13 @@ export async function writeContent(
   { files, fonts, output, now, signal, onProgress }: ReportJob,
   withPictures: boolean,
 ): Promise<WrittenReport> {
-  let spool: Spool | undefined;
+  const spool = new Spool(output);
+  let photos: ReadAhead | undefined;
   let progress = 0;
   const pause = breather(signal, () => onProgress?.(progress));
   const breathe = async (): Promise<void> => {
     await pause();
-    await spool?.keepUp();
+    await spool.keepUp();
   };
 
   try {
@@ -81,47 +83,51 @@ export async function writeContent(
       today: calendarDayOf(now),
       hasSummary: content.items.length > MOST_WITHOUT_SUMMARY,
     };
-    const pages = await layOut(setting, breathe, (done) => (progress = done * LAYOUT_SHARE));
-
-    const doc = newDocument(content, now);
-    spool = new Spool(doc, output);
-    const pictures = new Pictures(
-      doc,
+    const doc = newDocument(content, now, spool);
+    const items = withPictures ? itemGroups(content).flatMap((group) => group.items) : [];
+    photos = new ReadAhead(
       files,
-      withPictures ? pages.flat().filter((mark) => mark.kind === 'picture') : [],
+      items.flatMap((item) => item.photos),
     );
+    const pictures = new Pictures(doc, files, photos);
     const plans = new Plans(doc, files, pictures, breathe);
-    await paintPages(doc, pages, {
-      faces: fontSet.faces,
+    const painter = new PagePainter(doc, {
+      numbering: new Numbering(setting),
       paintPicture: async (mark) => (withPictures ? pictures.paint(mark) : undefined),
       paintPlan: async (mark) => (withPictures ? plans.paint(mark) : undefined),
       paintField: fieldPainter(doc, content, now),
       breathe,
-      onProgress: (done) => (progress = LAYOUT_SHARE + done * (1 - LAYOUT_SHARE)),
     });
-    doc.end();
+    const onLaidOut = (done: number): void => void (progress = done * ITEMS_SHARE);
+    await layOut(setting, (page) => painter.add(page), breathe, onLaidOut);
+    await painter.finish(fontSet.faces);
     await spool.drain();
     onProgress?.(1);
     stopIfCancelled(signal);
     await output.finish();
-    return { itemCount: content.items.length, pageCount: pages.length, sizeBytes: spool.sizeBytes };
+    return {
+      itemCount: content.items.length,
+      pageCount: painter.pageCount,
+      sizeBytes: spool.sizeBytes,
+    };
   } catch (error) {
-    await spool?.settle();
+    photos?.stop();
+    await spool.settle();
     await output.abort();
     throw error;
   }
 }
 
-function newDocument({ project, options }: ReportContent, now: Date): Doc {
+function newDocument({ project, options }: ReportContent, now: Date, spool: Spool): ReportDocument {
   const { width, height } = PAPERS[options.paper];
-  return new PDFDocument({
+  return new ReportDocument({
+    spool,
     size: [width, height],
     autoFirstPage: false,
     // Without this pdfkit loads Helvetica, which its browser build does not carry.
     font: '',
     pdfVersion: '1.7',
     lang: 'en',
-    tagged: true,
     displayTitle: true,
     info: {
       Title: options.title,

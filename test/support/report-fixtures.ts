@@ -132,7 +132,7 @@ export async function reportOf(
   const chunks: Uint8Array[] = [];
   const files = filesIn(stored);
   const output: FileWriter = {
-    write: async (bytes) => void chunks.push(bytes),
+    write: async (bytes) => void chunks.push(bytes.slice()),
     finish: async () => {},
     abort: async () => {},
   };

@@ -72,9 +72,7 @@ export class Flow {
   constructor(private readonly body: Box) {}
 
   /** `continuation` heads each later page that the rows run on to. */
-  add(rows: readonly Row[], continuation?: () => Row): void {
-    let hasStarted = false;
-
+  add(rows: readonly Row[], continuation?: () => Row, hasStarted = false): void {
     rows.forEach((row, index) => {
       if (row.marks.length === 0) {
         this.used += row.height;
@@ -90,6 +88,11 @@ export class Flow {
       hasStarted = true;
       this.place(row);
     });
+  }
+
+  /** Takes out every page but the one that is being filled. */
+  takeFullPages(): Page[] {
+    return this.pages.splice(0, this.pages.length - 1);
   }
 
   /** Whatever comes next starts a page. */

@@ -1,77 +1,114 @@
 import type { Breathe } from '../breathe';
 import type { PaintField } from '../form/paint-fields';
-import type { AnchorMark, Page, PictureMark, PlanMark, ShapeMark } from '../layout/marks';
+import type {
+  AnchorMark,
+  Mark,
+  Page,
+  PictureMark,
+  PlanMark,
+  ShapeMark,
+  TextMark,
+} from '../layout/marks';
+import type { Numbering } from '../layout/numbering';
 import type { Face } from '../text/face';
+import type { ReportDocument } from './document';
 import { embedFace } from './embed-face';
-import { textPainter } from './paint-text';
+import { shapePainter } from './paint-shape';
+import { textOperators } from './paint-text';
 import type { Doc, Ref } from './pdf-objects';
 import { Tags } from './tags';
 
 interface Painting {
-  faces: readonly Face[];
+  numbering: Numbering;
   paintPicture(mark: PictureMark): Promise<void>;
   paintPlan(mark: PlanMark): Promise<void>;
   paintField: PaintField;
   breathe: Breathe;
-  onProgress(fraction: number): void;
 }
 
-export async function paintPages(
-  doc: Doc,
-  pages: readonly Page[],
-  painting: Painting,
-): Promise<void> {
-  const { faces, paintPicture, paintPlan, breathe, onProgress } = painting;
-  const fonts = new Map<Face, Ref>();
-  for (const face of faces) {
-    if (face.uses.size > 0) fonts.set(face, embedFace(doc, face));
-    await breathe();
-  }
-  const paintText = textPainter(doc, fonts);
-  const addAnchor = anchorAdder(doc);
-  const tags = new Tags(doc);
+/** Paints one page behind the layout, so that it knows what runs on to the next. */
+export class PagePainter {
+  pageCount = 0;
+  private waiting: Page | undefined;
+  private readonly tags: Tags;
+  private readonly addAnchor: (mark: AnchorMark) => void;
+  private readonly paintShape: (mark: ShapeMark) => void;
 
-  for (const [index, page] of pages.entries()) {
-    addPage(doc, page);
-    for (const mark of page) {
-      if (mark.kind === 'anchor') {
-        addAnchor(mark);
-      } else if (mark.kind === 'field') {
-        painting.paintField(mark, tags.elementOf(mark.tag));
-      } else if (mark.kind === 'link') {
-        // pdfkit writes a boxed string as text, and a plain one as a name. Its types know neither.
-        const options = {
-          Dest: new String(mark.target),
-          Contents: new String(mark.tag.alt),
-          structParent: tags.elementOf(mark.tag),
-        };
-        doc.annotate(mark.x, mark.y, mark.width, mark.height, {
-          Subtype: 'Link',
-          ...options,
-        } as unknown as PDFKit.Mixins.AnnotationOption);
-      } else {
-        tags.mark(mark);
-        if (mark.kind === 'text') paintText(mark);
-        else if (mark.kind === 'shape') paintShape(doc, mark);
-        else if (mark.kind === 'clip')
-          doc.save().rect(mark.x, mark.y, mark.width, mark.height).clip();
-        else if (mark.kind === 'unclip') doc.restore();
-        else if (mark.kind === 'picture') await paintPicture(mark);
-        else await paintPlan(mark);
-      }
+  constructor(
+    private readonly doc: ReportDocument,
+    private readonly painting: Painting,
+  ) {
+    this.tags = new Tags(doc);
+    this.addAnchor = anchorAdder(doc);
+    this.paintShape = shapePainter(doc);
+  }
+
+  async add(page: Page): Promise<void> {
+    this.painting.numbering.count(page);
+    await this.paintWaiting(page);
+  }
+
+  async finish(faces: readonly Face[]): Promise<void> {
+    const { doc, painting } = this;
+    await this.paintWaiting();
+    await doc.writeEndings(painting.breathe);
+    const fonts: Record<string, Ref> = {};
+    for (const face of faces) {
+      if (face.uses.size > 0) fonts[face.name] = embedFace(doc, face);
+      await painting.breathe();
     }
-    tags.endPage(pages[index + 1]);
-    onProgress((index + 1) / pages.length);
-    await breathe();
+    await doc.finish(fonts, this.tags.end());
+  }
+
+  private async paintWaiting(next?: Page): Promise<void> {
+    const { doc, tags, painting, waiting: page } = this;
+    this.waiting = next;
+    if (!page) return;
+    doc.startPage(!page.some((mark) => mark.kind === 'picture'));
+    for (const mark of page) {
+      const painted = this.paint(mark);
+      if (painted) await painted;
+    }
+    tags.mark({ kind: 'text', tag: null });
+    doc.addContent(footerOf(painting.numbering, ++this.pageCount));
+    tags.endPage(next);
+    doc.endPage();
+    await painting.breathe();
+  }
+
+  /** Only what has to be read gives a promise, since a wait for every mark is slow. */
+  private paint(mark: Mark): Promise<void> | void {
+    const { doc, tags, painting } = this;
+    if (mark.kind === 'anchor') return this.addAnchor(mark);
+    if (mark.kind === 'field') return painting.paintField(mark, tags.elementOf(mark.tag));
+    if (mark.kind === 'link') {
+      // pdfkit writes a boxed string as text, and a plain one as a name. Its types know neither.
+      const options = {
+        Subtype: 'Link',
+        Dest: new String(mark.target),
+        Contents: new String(mark.tag.alt),
+        structParent: tags.elementOf(mark.tag),
+      } as unknown as PDFKit.Mixins.AnnotationOption;
+      return void doc.annotate(mark.x, mark.y, mark.width, mark.height, options);
+    }
+
+    tags.mark(mark);
+    if (mark.kind === 'text') {
+      doc.addContent(mark.pageOf ? numberOf(painting.numbering, mark) : textOperators(mark));
+    } else if (mark.kind === 'shape') this.paintShape(mark);
+    else if (mark.kind === 'clip') doc.save().rect(mark.x, mark.y, mark.width, mark.height).clip();
+    else if (mark.kind === 'unclip') doc.restore();
+    else return mark.kind === 'picture' ? painting.paintPicture(mark) : painting.paintPlan(mark);
   }
 }
 
-/** Deflating is half of a phone's work, and beside a photo it saves only a few bytes in a hundred. */
-function addPage(doc: Doc, page: Page): void {
-  doc.compress = !page.some((mark) => mark.kind === 'picture');
-  doc.addPage();
-  doc.compress = true;
-}
+// These two are held to the end, so they are made where they cannot capture a whole page.
+const footerOf = (numbering: Numbering, pageNumber: number) => (): string =>
+  numbering.footer(pageNumber).map(textOperators).join('\n');
+const numberOf =
+  (numbering: Numbering, { x, y, line: { style }, pageOf }: TextMark) =>
+  (): string =>
+    textOperators(numbering.pageNumber(pageOf!, style, x, y));
 
 function anchorAdder(doc: Doc): (mark: AnchorMark) => void {
   let section = doc.outline;
@@ -80,18 +117,4 @@ function anchorAdder(doc: Doc): (mark: AnchorMark) => void {
     if (bookmark?.level === 0) section = doc.outline.addItem(bookmark.title);
     else if (bookmark) section.addItem(bookmark.title);
   };
-}
-
-function paintShape(
-  doc: Doc,
-  { x, y, path, scale = 1, isUpsideDown, fill, stroke }: ShapeMark,
-): void {
-  doc.save().transform(scale, 0, 0, isUpsideDown ? -scale : scale, x, y);
-  if (stroke) {
-    if (fill || stroke.cap === 'round') doc.lineJoin('round');
-    if (stroke.cap) doc.lineCap(stroke.cap).miterLimit(4);
-    doc.lineWidth(stroke.width).strokeColor(stroke.colour).path(path).stroke();
-  }
-  if (fill) doc.fillColor(fill).path(path).fill();
-  doc.restore();
 }

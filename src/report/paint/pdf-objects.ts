@@ -13,3 +13,21 @@ export function writeObject(doc: Doc, data: object, stream?: Uint8Array | string
 
 /** A number for a content stream, to a hundredth of a point. */
 export const round = (value: number): number => Math.round(value * 100) / 100;
+
+class Raw {
+  constructor(private readonly text: string) {}
+
+  /** pdfkit takes any plain object for a dictionary. */
+  get [Symbol.toStringTag](): string {
+    return 'Raw';
+  }
+
+  toString(): string {
+    return this.text;
+  }
+}
+
+/** A value that is already in the PDF's syntax. */
+export const raw = (text: string): object => new Raw(text);
+
+export const refsTo = (ids: readonly number[]): string => ids.map((id) => `${id} 0 R`).join(' ');

@@ -1,70 +1,64 @@
+import type { FileKey } from '../../domain/file-key';
 import { Problem } from '../../domain/problem';
 import type { FileStore } from '../../platform/files/types';
 import type { PictureMark } from '../layout/marks';
-import type { Doc } from './pdf-objects';
+import type { Image, ReportDocument } from './document';
+import type { ReadAhead } from './read-ahead';
 
-const READ_AHEAD = 8;
+const TILE_FILES_KEPT = 4;
+const FREED_AT_ONCE = 16;
 
-/** pdfkit's `openImage` gives something that `image` takes in place of bytes. Its types omit both. */
-type Image = PDFKit.Mixins.ImageSrc;
-type OpensImages = Doc & { openImage(bytes: Uint8Array): Image };
-
-const nameOf = ({ key, range }: PictureMark): string => `${key} ${range?.offset}`;
-
-/** Copies JPEGs into the report as they are, each once, with only a few in memory at a time. */
+/** Copies JPEGs into the report as they are, each once. */
 export class Pictures {
-  private readonly upcoming: Iterator<[string, PictureMark]>;
-  private readonly reading = new Map<string, Promise<Uint8Array>>();
   private readonly embedded = new Map<string, Image>();
+  /** Read whole, which is quicker than a few of their pieces. The last one used comes last. */
+  private readonly tileFiles = new Map<FileKey, Uint8Array>();
+  private readonly spent: Uint8Array[] = [];
 
   constructor(
-    private readonly doc: Doc,
+    private readonly doc: ReportDocument,
     private readonly files: FileStore,
-    marksInOrder: readonly PictureMark[],
-  ) {
-    this.upcoming = new Map(marksInOrder.map((mark) => [nameOf(mark), mark])).entries();
-    this.readAhead();
-  }
+    private readonly photos: ReadAhead,
+  ) {}
 
   async paint(mark: PictureMark): Promise<void> {
-    const { x, y, width, height } = mark;
-    const image = this.embedded.get(nameOf(mark)) ?? (await this.open(mark));
-    this.doc.image(image, x, y, { width, height });
+    const { key, range, x, y, width, height } = mark;
+    const name = range ? `${key} ${range.offset}` : key;
+    if (!this.embedded.has(name)) this.embedded.set(name, await this.embed(mark));
+    this.doc.image(this.embedded.get(name)!, x, y, { width, height });
   }
 
-  private async read({ key, range }: PictureMark): Promise<Uint8Array> {
-    if (!range) return this.files.read(key);
-    const file = await this.files.open(key);
-    return file.read(range.offset, range.length).finally(() => file.release());
-  }
-
-  private async open(mark: PictureMark): Promise<Image> {
-    const name = nameOf(mark);
-    const bytes = this.reading.get(name) ?? this.read(mark);
-    this.reading.delete(name);
-    this.readAhead();
+  private async embed({ key, range, owner }: PictureMark): Promise<Image> {
     try {
-      const image = (this.doc as OpensImages).openImage(await bytes);
-      this.embedded.set(name, image);
+      if (range) {
+        const tiles = await this.tileFile(key);
+        return this.doc.writeJpeg(tiles.subarray(range.offset, range.offset + range.length));
+      }
+      const jpeg = await this.photos.take(key);
+      const image = this.doc.writeJpeg(jpeg);
+      this.free(jpeg);
       return image;
     } catch {
       throw new Problem(
         'not-found',
-        `${mark.owner} can't be read.`,
+        `${owner} can't be read.`,
         'Remove it or add it again, then create the report.',
       );
     }
   }
 
-  private readAhead(): void {
-    while (this.reading.size < READ_AHEAD) {
-      const next = this.upcoming.next();
-      if (next.done) return;
-      const [name, mark] = next.value;
-      const bytes = this.read(mark);
-      // A failure is reported when the picture's turn comes, and not at all after a cancel.
-      bytes.catch(() => {});
-      this.reading.set(name, bytes);
-    }
+  private async tileFile(key: FileKey): Promise<Uint8Array> {
+    const { tileFiles } = this;
+    const file = tileFiles.get(key) ?? (await this.files.read(key));
+    tileFiles.delete(key);
+    tileFiles.set(key, file);
+    if (tileFiles.size > TILE_FILES_KEPT) tileFiles.delete(tileFiles.keys().next().value!);
+    return file;
+  }
+
+  private free(bytes: Uint8Array): void {
+    if (this.spent.push(bytes) < FREED_AT_ONCE) return;
+    const spent = this.spent.splice(0);
+    this.files.free?.(...spent);
   }
 }

@@ -12,7 +12,6 @@ import { Button } from '../../ui/button';
 import { FormCheckbox } from '../../ui/checkbox';
 import { Fold } from '../../ui/fold';
 import { Notice } from '../../ui/notice';
-import { Progress } from '../../ui/progress';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { FormSegmented } from '../../ui/segmented';
@@ -24,6 +23,7 @@ import { ItemChoice } from './item-choice';
 import { LayoutFold } from './layout-fold';
 import { PastExports } from './past-exports';
 import { useReportRun } from './report-run';
+import { RunProgress } from './run-progress';
 import { SignaturesFold } from './signatures-fold';
 
 interface Props {
@@ -35,7 +35,7 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
   const { project, plans, items, visit, previousVisit } = snapshot;
   const isClosed = visit.closedAt !== null;
   const { paper, emailLimitMegabytes } = settings;
-  const run = useReportRun(project.id, emailLimitMegabytes);
+  const { progress, ...run } = useReportRun(project.id, emailLimitMegabytes);
   const { control, handleSubmit } = useForm<ReportOptions>({
     resolver: zodResolver(reportOptionsSchema),
     defaultValues: {
@@ -65,14 +65,12 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
       title={isClosed ? `Report of visit ${visit.number}` : 'Report'}
       subtitle={`${countOf(chosen.length, 'item')}${size}`}
       footer={
-        run.fraction === null ? (
+        <RunProgress ref={progress} onCancel={run.cancel}>
           <Stack across wrap gap={8}>
             <Button grow label="Preview" icon="preview" onPress={handleSubmit(run.preview)} />
             <Button grow label="Share" icon="share" tone="main" onPress={handleSubmit(run.share)} />
           </Stack>
-        ) : (
-          <Progress label="Making the report" fraction={run.fraction} onCancel={run.cancel} />
-        )
+        </RunProgress>
       }
     >
       <Stack padded>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, type Ref } from 'react';
 import type { ReportOptions } from '../../domain/report';
 import { showBytes } from '../../domain/text';
 import type { ReportRequest, WrittenReport } from '../../queries/report-writing';
@@ -7,12 +7,12 @@ import { useDialogs } from '../../ui/dialogs';
 import { useAttempt } from '../attempt';
 import { useAppNavigation } from '../routes';
 import { useReportFile } from './report-file';
+import type { ShowProgress } from './run-progress';
 
 type Start = (options: ReportOptions) => Promise<void>;
 
 interface ReportRun {
-  /** Null unless a report is being made. */
-  fraction: number | null;
+  progress: Ref<ShowProgress>;
   preview: Start;
   share: Start;
   shareByTrade: Start;
@@ -29,7 +29,7 @@ export function useReportRun(projectId: string, limitMegabytes: number): ReportR
   const file = useReportFile();
   const { choose, confirm } = useDialogs();
   const attempt = useAttempt();
-  const [fraction, setFraction] = useState<number | null>(null);
+  const progress = useRef<ShowProgress>(null);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
 
@@ -64,7 +64,7 @@ export function useReportRun(projectId: string, limitMegabytes: number): ReportR
     running.current?.abort();
     const run = (running.current = new AbortController());
     const show = (done: number | null): void => {
-      if (running.current === run) setFraction(done && Math.floor(done * 100) / 100);
+      if (running.current === run) progress.current?.(done && Math.floor(done * 100) / 100);
     };
     show(0);
     try {
@@ -80,8 +80,8 @@ export function useReportRun(projectId: string, limitMegabytes: number): ReportR
   }
 
   async function send(written: WrittenReport[]): Promise<void> {
+    if (written.length === 1) return reports.keepAndSend(written[0]!, file.share);
     const kept = await reports.keep(written);
-    if (kept.length === 1) return file.share(kept[0]!);
     navigation.navigate('ReadyReports', { projectId, ids: kept.map(({ id }) => id).join() });
   }
 
@@ -94,7 +94,7 @@ export function useReportRun(projectId: string, limitMegabytes: number): ReportR
   }
 
   return {
-    fraction,
+    progress,
     cancel: () => running.current?.abort(),
     preview: (options) => attempt(async () => file.open((await write({ options }))[0]!)),
     share: (options) => attempt(async () => send(await write({ options, acceptParts }))),
