@@ -158,3 +158,13 @@ test('settings last, fill in new projects, and go with everything else', async (
   await expect(app.text('No projects yet')).toBeVisible();
   expect(await app.storedFiles()).toEqual({});
 });
+
+test('the sample project has a plan, photos and a report', async ({ app }) => {
+  await app.tap('Try a sample project', 'Sample project', 'Open plan', 'Pin 1, open', 'Photo 1');
+  await expect(app.text('Widest here, about 2 mm')).toBeVisible();
+  await app.backTo('Item #1');
+  await app.backTo('Floor plan');
+  await app.backTo('Sample project');
+  await app.tap('Create report');
+  expect((await readPdf((await app.share()).bytes)).text).toContain('Sink trap drips');
+});

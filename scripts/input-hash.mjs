@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-const folders = ['src', 'public', 'scripts'];
+const folders = ['assets', 'src', 'public', 'scripts'];
 const rootFiles =
   /^(package(-lock)?\.json|(app|babel|metro)\.config\.\w+|THIRD-PARTY-NOTICES\.md)$/;
 const notInputs = /\.test\.|\.native\.|^public[\\/]workers/;

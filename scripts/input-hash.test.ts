@@ -12,7 +12,8 @@ function write(path, text) {
 
 beforeEach(() => {
   root = fs.mkdtempSync(join(tmpdir(), 'inputs-'));
-  for (const path of ['src/a.ts', 'public/index.html', 'scripts/b.mjs']) write(path, 'old');
+  for (const path of ['assets/a.zip', 'src/a.ts', 'public/index.html', 'scripts/b.mjs'])
+    write(path, 'old');
 });
 
 afterEach(() => fs.rmSync(root, { recursive: true }));

@@ -1,19 +1,11 @@
-import { chromium } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { App } from '../e2e/support/app';
+import type { App } from '../e2e/support/app';
 import { drawFiveRoomHome, touch } from '../e2e/support/five-room-home';
 import { pinch } from '../e2e/support/touch';
 import { readPdf } from '../test/support/read-pdf';
-import { chromiumLaunchOptions } from './chromium.mjs';
-import {
-  DEMO_NAME,
-  DEMO_NOW,
-  enterDemoCompany,
-  enterDemoProject,
-  signAsDemo,
-} from './demo/project';
-import { addressOf, serveFolder } from './web-server.mjs';
+import { withDemoApp } from './demo/browser';
+import { DEMO_NAME, enterDemoCompany, enterDemoProject, signAsDemo } from './demo/project';
 
 /** Long enough for pictures to load and for the plan to sharpen. */
 const SETTLE_MS = 1200;
@@ -70,27 +62,7 @@ async function tourSketch(app: App) {
   await reportPage((await app.share()).bytes, 2, 'sketch-report');
 }
 
-async function main() {
-  const server = await serveFolder('dist', 0);
-  const browser = await chromium.launch(chromiumLaunchOptions());
-  try {
-    const page = await browser.newPage({
-      viewport: { width: 390, height: 760 },
-      deviceScaleFactor: 2,
-      hasTouch: true,
-      isMobile: true,
-      locale: 'en-AU',
-      timezoneId: 'Australia/Brisbane',
-      serviceWorkers: 'block',
-    });
-    await page.clock.setSystemTime(DEMO_NOW);
-    await page.goto(addressOf(server.address().port));
-    await tourDemoProject(new App(page));
-    await tourSketch(new App(page));
-  } finally {
-    await browser.close();
-    server.close().closeAllConnections();
-  }
-}
-
-void main();
+void withDemoApp(async (app) => {
+  await tourDemoProject(app);
+  await tourSketch(app);
+});

@@ -1,10 +1,9 @@
 import sharp from 'sharp';
 import type { App } from '../../e2e/support/app';
-import { withHand } from '../../e2e/support/touch';
+import { drag, withHand } from '../../e2e/support/touch';
 import { demoPhoto, type Scene } from './photos';
 import { demoPlan, spotAt } from './plan';
 
-export const DEMO_NOW = '2027-01-06T10:30:00+10:00';
 export const DEMO_NAME = 'Unit 3 handover';
 
 const DEFECTS = [
@@ -77,6 +76,14 @@ export async function enterDemoProject(app: App) {
       fields: { Description: description, 'Location note': room, Trade: trade, 'Due date': due },
     });
   }
+
+  await app.tap('Pin 1, open', 'Photo 1', 'Arrow');
+  await drag(app.page, { x: 110, y: 245 }, { x: 195, y: 305 });
+  await app.tap('Caption');
+  await app.page.getByRole('textbox', { name: 'Caption' }).fill('Widest here, about 2 mm');
+  await app.answer('Save');
+  await app.tap('Back');
+  await app.saveItem({ title: DEFECTS[0].title });
 }
 
 const LOGO = `<svg width="600" height="200"><path d="M20 180V90L110 20l90 70v90z" fill="#14202A"/>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BackHandler, Linking, Platform } from 'react-native';
@@ -246,4 +247,14 @@ test('a pin whose move cannot be saved goes back', async () => {
 
   const pin = await app.find('button', 'Pin 1, open');
   expect(getAnimatedStyle(pin.parent).transform[0].translateX).toBeCloseTo(tip.x, 0);
+});
+
+test('the sample project opens, and dropping a pin on its plan is felt', async () => {
+  await app.tap('Try a sample project', 'Sample project', 'Open plan');
+  await app.find('button', 'Pin 5, complete');
+  await app.tap('Pin the middle of the view');
+  await app.find('heading', 'Item #6');
+  const [felt, kind] =
+    Platform.OS === 'ios' ? [impactAsync, 'light'] : [performAndroidHapticsAsync, 'virtual-key'];
+  expect(felt).toHaveBeenLastCalledWith(kind);
 });

@@ -1,9 +1,12 @@
+import sample from '../../assets/sample-project.zip';
+import { readAsset } from '../platform/assets/read-asset';
 import { Viewfinder } from '../platform/camera/viewfinder';
 import { openDatabase } from '../platform/database/database';
 import { reserve } from '../platform/database/reserve';
 import { DayPicker } from '../platform/day-picker/day-picker';
 import { openFileStore } from '../platform/files/files';
 import { fonts } from '../platform/fonts/fonts';
+import { feel } from '../platform/haptics/haptics';
 import { createImages } from '../platform/images/images';
 import { createIncoming } from '../platform/incoming/incoming';
 import { installation } from '../platform/installation/installation';
@@ -21,6 +24,8 @@ export async function openDevice(): Promise<Device> {
     reserve,
     files,
     fonts,
+    feel,
+    readSample: () => readAsset(sample),
     images: pictures.images,
     incoming: createIncoming(),
     installation,

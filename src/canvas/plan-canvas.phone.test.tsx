@@ -28,6 +28,7 @@ async function openCanvas(overrides = {}) {
     insets: { top: 0, bottom: 0, left: 0, right: 0 },
     onTap: jest.fn(),
     onPinPress: jest.fn(),
+    onPinLift: jest.fn(),
     onPinMove: jest.fn(async () => {}),
     ...overrides,
   };

@@ -48,6 +48,7 @@ export interface PlanCanvasProps {
   onTap(at: Fraction): void;
   /** With more than one where pins overlap. */
   onPinPress(itemIds: string[]): void;
+  onPinLift(): void;
   /** If this rejects, the pin goes back. Telling the user why is up to the caller. */
   onPinMove(itemId: string, at: Fraction): Promise<void>;
 }
@@ -67,6 +68,7 @@ export function PlanCanvas({
   insets,
   onTap,
   onPinPress,
+  onPinLift,
   onPinMove,
 }: PlanCanvasProps): ReactElement {
   const opening = initialFocus ? { zoom: FOCUS_ZOOM, centre: initialFocus } : FIT;
@@ -92,7 +94,13 @@ export function PlanCanvas({
   }, [pins, stage, zoom, highlightedItemId]);
   const onClusterPress = ({ focus }: Cluster): void =>
     jumpTo(zoomed({ zoom, centre: focus }, FOCUS_ZOOM));
-  const tool = usePinTool(camera, markers, { onTap, onPinPress, onClusterPress, onPinDrop: move });
+  const tool = usePinTool(camera, markers, {
+    onTap,
+    onPinPress,
+    onClusterPress,
+    onPinLift,
+    onPinDrop: move,
+  });
 
   useImperativeHandle(ref, () => ({
     fit: () => camera.jumpTo(FIT),

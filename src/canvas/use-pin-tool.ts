@@ -22,6 +22,7 @@ interface PinActions {
   onTap(at: Fraction): void;
   onPinPress(itemIds: string[]): void;
   onClusterPress(cluster: Cluster): void;
+  onPinLift(): void;
   onPinDrop(itemId: string, at: Fraction): void;
 }
 
@@ -37,7 +38,7 @@ interface Press {
 export function usePinTool(
   { stage, live }: Camera,
   { pins, clusters }: Markers,
-  { onTap, onPinPress, onClusterPress, onPinDrop }: PinActions,
+  { onTap, onPinPress, onClusterPress, onPinLift, onPinDrop }: PinActions,
 ): Tool & { lifted: LiftedPin | undefined } {
   const press = useRef<Press>(undefined);
   const [liftedPin, setLiftedPin] = useState<Pin>();
@@ -50,6 +51,7 @@ export function usePinTool(
     liftedAt.set(pin.at);
     holdsPointer.set(true);
     setLiftedPin(pin);
+    onPinLift();
   }
 
   function release(): void {

@@ -7,3 +7,14 @@ export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
   }
   return whole;
 }
+
+/** Bytes in memory, for whatever reads a file in pieces. */
+export function sourceOf(bytes: Uint8Array): {
+  sizeBytes: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+} {
+  return {
+    sizeBytes: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}

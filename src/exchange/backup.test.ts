@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { writeFileSync } from 'node:fs';
-import { sourceOf } from '../../test/support/byte-source';
 import { contentsOf, fillStore, withFileHashes } from '../../test/support/full-store';
 import { nodeDatabase } from '../../test/support/node-database';
 import { docx } from '../../test/support/plan-fixtures';
 import { databaseIn, PROJECT, testStore } from '../../test/support/test-store';
+import { sourceOf } from '../domain/bytes';
 import { storageFull } from '../domain/problem';
 import { APP_TABLES, PROJECT_TABLES } from '../storage/archive';
 import { MANIFEST_NAME } from './manifest';

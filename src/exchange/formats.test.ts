@@ -2,8 +2,8 @@ import { unzipSync } from 'fflate';
 import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { contentsOf } from '../../test/support/full-store';
-import { sourceOf } from '../../test/support/byte-source';
 import { tempFolder, testStore } from '../../test/support/test-store';
+import { sourceOf } from '../domain/bytes';
 import { MIGRATIONS } from '../storage/migrations/migrations';
 import { restoreBackup } from './restore-backup';
 

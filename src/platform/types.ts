@@ -4,6 +4,7 @@ import type { OpenDatabase, Reserve } from './database/types';
 import type { DayPicker } from './day-picker/types';
 import type { FileStore } from './files/types';
 import type { Fonts } from './fonts/types';
+import type { Feel } from './haptics/types';
 import type { Images } from './images/types';
 import type { Incoming } from './incoming/types';
 import type { Installation } from './installation/types';
@@ -17,6 +18,9 @@ export interface Device {
   reserve: Reserve;
   files: FileStore;
   fonts: Fonts;
+  feel: Feel;
+  /** A backup that ships with the app. */
+  readSample(): Promise<Uint8Array>;
   images: Images;
   incoming: Incoming;
   installation: Installation;

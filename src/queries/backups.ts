@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { sourceOf } from '../domain/bytes';
 import type { Restored } from '../exchange/restore-backup';
 import type { Watcher, WrittenBackup } from '../exchange/write-backup';
 import type { PickedFile } from '../platform/pickers/types';
@@ -17,6 +18,7 @@ interface BackupActions {
   share(backup: WrittenBackup, askIfSent: () => Promise<boolean>): Promise<void>;
   isBackup(file: PickedFile): Promise<boolean>;
   restore(file: PickedFile, watcher: Watcher): Promise<Restored>;
+  addSample(): Promise<unknown>;
 }
 
 export function useBackupActions(): BackupActions {
@@ -35,6 +37,13 @@ export function useBackupActions(): BackupActions {
         await change(() => store.markBackedUp(projectIds, createdAt));
       },
       isBackup: async (file) => (await import('./backup-engine')).isBackup(file),
+      async addSample() {
+        const [{ restoreBackup }, bytes] = await Promise.all([
+          import('./backup-engine'),
+          device.readSample(),
+        ]);
+        return change(() => restoreBackup({ store, files }, sourceOf(bytes)));
+      },
       async restore(file, watcher) {
         const { restoreBackup } = await import('./backup-engine');
         const restored = await change(() => restoreBackup({ store, files }, file, watcher));

@@ -45,6 +45,7 @@ export function developShots({ darkroom }: Services, client: QueryClient): void 
 /** A shot is a photo as soon as it is on disk. It gets its three sizes once its item is saved. */
 async function keepShot({ store, device }: Services, shoot: Shutter['shoot']): Promise<Photo> {
   const takenAt = clockTimeOf(new Date());
+  device.feel('tap');
   const { bytes, sizePx } = await shoot();
   const key = store.newFileKey('jpg');
   await device.files.write(key, bytes);
@@ -88,6 +89,7 @@ export function useDraftActions(): DraftActions {
       discard: (itemId) => store.discardDraft(itemId),
       async save(draft) {
         await change(() => store.saveItem(draft));
+        services.device.feel('tap');
         developShots(services, client);
         // In the background. If it fails, the first report that needs the tiles says why.
         if (draft.placement) tilesOf(services, client, draft.placement.planId).catch(() => {});

@@ -1,9 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
-import { sourceOf } from '../../test/support/byte-source';
 import { nodeImages } from '../../test/support/node-images';
 import { nodePdf } from '../../test/support/node-pdf';
 import { pdfOf } from '../../test/support/plan-fixtures';
 import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
+import { sourceOf } from '../domain/bytes';
 import { storageFull } from '../domain/problem';
 import { openPlanFile } from '../media/plan-file';
 import { PagePreparer } from './page-preparer';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { sourceOf } from '../../test/support/byte-source';
 import { contentsOf, fillStore, withFileHashes } from '../../test/support/full-store';
 import { aShape } from '../../test/support/shapes';
 import { pinAt, PROJECT, testStore } from '../../test/support/test-store';
+import { sourceOf } from '../domain/bytes';
 import { draftOf } from '../domain/item-draft';
 import { findingOf } from '../domain/visit';
 import { restoreBackup } from '../exchange/restore-backup';

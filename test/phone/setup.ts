@@ -13,6 +13,15 @@ globalThis._setGestureStateSync = () => {};
 jest.mock('@op-engineering/op-sqlite', () => require('./op-sqlite'));
 
 jest.mock('expo-document-picker', () => require('./expo-document-picker'));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
+jest.mock(
+  '../../assets/sample-project.zip',
+  () => require('node:url').pathToFileURL('assets/sample-project.zip').href,
+);
 jest.mock('expo-camera', () => require('./expo-camera'));
 jest.mock('expo-image-picker', () => require('./expo-image-picker'));
 jest.mock('expo-image-manipulator', () => require('./expo-image-manipulator'));

@@ -1,7 +1,7 @@
 import { writeXlsx } from 'hucre/xlsx';
+import { sourceOf } from '../../src/domain/bytes';
 import type { ListChoices } from '../../src/domain/list-import';
 import { openList } from '../../src/exchange/list-import/open-list';
-import { sourceOf } from './byte-source';
 
 export async function previewOf(content: string | Uint8Array, choices: ListChoices = {}) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { sourceOf } from '../../src/domain/bytes';
 import { BLANK_ITEM, type Item } from '../../src/domain/item';
 import type { Photo } from '../../src/domain/photo';
 import type { Plan } from '../../src/domain/plan';
@@ -7,7 +8,6 @@ import { EVERY_ITEM } from '../../src/domain/report-choice';
 import { cutTiles } from '../../src/media/plan-tiles';
 import type { FileStore, FileWriter } from '../../src/platform/files/types';
 import { writeReport, type ReportJob } from '../../src/report/write-report';
-import { sourceOf } from './byte-source';
 import { holdTemporary, nodeImages } from './node-images';
 import { nodeFonts } from './node-fonts';
 import { readPdf } from './read-pdf';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import Papa from 'papaparse';
-import { sourceOf } from '../../../test/support/byte-source';
 import { itemsOf, previewOf, remarksOf, workbook } from '../../../test/support/lists';
 import { photoJpeg } from '../../../test/support/photo-fixtures';
 import { pagesPdf } from '../../../test/support/plan-fixtures';
+import { sourceOf } from '../../domain/bytes';
 import { itemFieldsSchema } from '../../domain/item';
 import { Problem } from '../../domain/problem';
 import { openList } from './open-list';

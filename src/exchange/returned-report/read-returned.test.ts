@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { sourceOf } from '../../../test/support/byte-source';
 import { fillWithPdfium, type Entries } from '../../../test/support/fill-with-pdfium';
 import { pagesPdf } from '../../../test/support/plan-fixtures';
 import { plainJpeg, reportOf } from '../../../test/support/report-fixtures';
 import { PROJECT, testStore } from '../../../test/support/test-store';
+import { sourceOf } from '../../domain/bytes';
 import { nameOfField } from '../../domain/report-form';
 import { readFields } from '../../report/pdf-readers';
 import { restoreBackup } from '../restore-backup';

@@ -1,4 +1,5 @@
 import { Zip, ZipPassThrough } from 'fflate';
+import { sourceOf } from '../../domain/bytes';
 import { readChunks } from '../../domain/read-chunks';
 import { writeWhole } from '../../domain/write-whole';
 import type { ByteSource, FileWriter } from '../../platform/files/types';
@@ -10,10 +11,7 @@ export interface NewEntry {
 }
 
 export function entryOf(name: string, text: string): NewEntry {
-  const bytes = new TextEncoder().encode(text);
-  const read = async (offset: number, length: number): Promise<Uint8Array> =>
-    bytes.subarray(offset, offset + length);
-  return { name, open: async () => ({ sizeBytes: bytes.length, read }) };
+  return { name, open: async () => sourceOf(new TextEncoder().encode(text)) };
 }
 
 /**

@@ -8,6 +8,7 @@ import {
 } from 'expo-image-manipulator';
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
+import { sourceOf } from '../../domain/bytes';
 import type { Box, Size } from '../../domain/coordinates';
 import { noticingFullDisk } from '../files/files.native';
 import { fromBase64 } from '../hidden-page/base64';
@@ -74,10 +75,7 @@ export function createImages(): { images: Images; Host: ComponentType } {
 
   async function toJpegOnWhite(picture: ImageRef, request: JpegRequest): Promise<Uint8Array> {
     const bytes = await encode(picture, request.sizePx, { format: SaveFormat.PNG });
-    const png = queue.share({
-      sizeBytes: bytes.length,
-      read: async (offset, length) => bytes.subarray(offset, offset + length),
-    });
+    const png = queue.share(sourceOf(bytes));
     return queue
       .run('toJpegOnWhite', png, request)
       .then(fromBase64)

@@ -8,6 +8,7 @@ import type { Plan } from '../../domain/plan';
 import type { Units } from '../../domain/settings';
 import { useItemActions } from '../../queries/items';
 import { usePrepareRoomNames } from '../../queries/room-names';
+import { useDevice } from '../../queries/services';
 import { useSettings, useSettingsActions } from '../../queries/settings';
 import type { Editor } from '../../sketch/editor';
 import { Floating, FloatingBar } from '../../ui/floating';
@@ -40,6 +41,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
   const canvas = useRef<PlanCanvasHandle>(null);
   const items = useItemActions();
   const questions = useSketchQuestions(editor, units);
+  const { feel } = useDevice();
   const attempt = useAttempt();
   const openPin = useOpenPin(projectId);
   const settings = useSettingsActions();
@@ -55,6 +57,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
   function pinAt(at: Fraction): void {
     // A second tap can arrive while the first one's screen is still opening.
     if (!navigation.isFocused()) return;
+    feel('tap');
     if (place) {
       void attempt(async () => {
         await items.place(place, { planId, at });
@@ -103,6 +106,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
         onQuestion={(question) => attempt(() => questions.answer(question))}
         onTap={pinAt}
         onPinPress={openPin}
+        onPinLift={() => feel('lift')}
         onPinMove={movePin}
       />
       <View style={[styles.controls, safe]}>

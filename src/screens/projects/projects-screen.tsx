@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { ProjectSummary } from '../../domain/project';
 import { findProjects, type ProjectOrder } from '../../domain/project-list';
 import { countOf } from '../../domain/text';
+import { useBackupActions } from '../../queries/backups';
 import { useProjectActions, useProjects } from '../../queries/projects';
 import { useDevice } from '../../queries/services';
 import { Button } from '../../ui/button';
@@ -27,6 +28,7 @@ export function ProjectsScreen(): ReactElement {
   const { choose, confirm } = useDialogs();
   const { pickers } = useDevice();
   const { restore } = useBackups();
+  const { addSample } = useBackupActions();
   const attempt = useAttempt();
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<ProjectOrder>('updated');
@@ -78,6 +80,7 @@ export function ProjectsScreen(): ReactElement {
           title="No projects yet"
           detail="Start one for each property. Pin its defects on the plan, add photos and send a PDF report."
         >
+          <Button label="Try a sample project" onPress={() => attempt(addSample)} />
           <Button {...restoring} tone="plain" />
         </EmptyState>
       )}

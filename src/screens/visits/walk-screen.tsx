@@ -3,6 +3,7 @@ import type { ProjectKind } from '../../domain/project';
 import { NO_NAME, roomOf } from '../../domain/report-choice';
 import { FINDING_LABELS, nextUnchecked, type Outcome, type Stop } from '../../domain/visit';
 import { useProject } from '../../queries/projects';
+import { useDevice } from '../../queries/services';
 import { useStops, useVisitActions } from '../../queries/visits';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -24,6 +25,7 @@ interface Props {
 function Walk({ projectId, kind, stops }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { setOutcome } = useVisitActions(projectId);
+  const { feel } = useDevice();
   const attempt = useAttempt();
   // By id, because editing an item's location moves it in the order. Null once all are checked.
   const [stopId, setStopId] = useState(stops[nextUnchecked(stops, -1)]?.id ?? null);
@@ -57,6 +59,7 @@ function Walk({ projectId, kind, stops }: Props): ReactElement {
     attempt(async () => {
       const isTakenBack = outcome === stop.finding;
       await setOutcome(stop.id, isTakenBack ? null : outcome);
+      feel('tap');
       if (!isTakenBack) goTo(nextUnchecked(stops, index));
     });
   const left = stops.filter(({ finding }) => finding === 'unchecked').length;
