@@ -6,7 +6,8 @@ import { chooseItems, groupItems, NO_NAME } from './report-choice';
 export interface ReportPart {
   number: number;
   of: number;
-  itemIds: string[];
+  /** By its id, the number of the part that holds each item, room, reading, overview photo and plan without pins. */
+  holders: ReadonlyMap<string, number>;
 }
 
 /** One file to make. */
@@ -28,9 +29,10 @@ export function ordersByTrade(
 
 export function splitOrder({ options }: ReportOrder, parts: string[][]): ReportOrder[] {
   if (parts.length < 2) return [{ options }];
-  return parts.map((itemIds, index) => ({
+  const holders = new Map(parts.flatMap((ids, index) => ids.map((id) => [id, index + 1] as const)));
+  return parts.map((_, index) => ({
     options,
-    part: { number: index + 1, of: parts.length, itemIds },
+    part: { number: index + 1, of: parts.length, holders },
   }));
 }
 

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import type { CalendarDay } from './dates';
 import { itemFieldsSchema, PRIORITY_LABELS, type Item } from './item';
 import type { Plan } from './plan';
+import type { ProjectKind } from './project';
 import { byName, foldName } from './text';
+import { WORDS } from './words';
 
 /** Which items go in. An empty list allows any; the name '' stands for items that have none. */
 export const reportChoiceSchema = z.object({
@@ -92,7 +94,12 @@ export function groupItems<Member extends Pick<Item, 'trade' | 'locationNote'>>(
 }
 
 /** A phrase for each way in which the choice narrows the list. None if it takes every item. */
-export function describeChoice(choice: ReportChoice, plans: readonly Plan[]): string[] {
+export function describeChoice(
+  choice: ReportChoice,
+  plans: readonly Plan[],
+  kind: ProjectKind = 'defects',
+): string[] {
+  const { status } = WORDS[kind];
   const planNames = choice.planIds.map((id) => plans.find((plan) => plan.id === id)?.name ?? '');
   const list = (label: string, names: string[], nameless: string): string | false =>
     names.length > 0 && `${label}: ${names.map((name) => name || nameless).join(', ')}`;
@@ -106,7 +113,12 @@ export function describeChoice(choice: ReportChoice, plans: readonly Plan[]): st
       '',
     ),
     choice.overdueOnly && 'Overdue items only',
-    !choice.includeComplete && !choice.overdueOnly && 'Open items only',
-    !choice.includeOpen && 'Complete items only',
+    !choice.includeComplete && !choice.overdueOnly && `${status.open} items only`,
+    !choice.includeOpen && `${status.complete} items only`,
   ].filter((phrase) => phrase !== false);
+}
+
+/** Leaving out complete items keeps every plan and room. Any other choice keeps only its own. */
+export function keepsEveryPlace(choice: ReportChoice): boolean {
+  return describeChoice({ ...choice, includeComplete: true }, []).length === 0;
 }

@@ -3,16 +3,26 @@ import type { Item } from '../domain/item';
 import { photosOf } from '../domain/photo';
 import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
 import type { ReportPart } from '../domain/report-batch';
-import { describeChoice } from '../domain/report-choice';
+import {
+  checklistWith,
+  chooseChecklist,
+  hasEntries,
+  reportedPhotos,
+  type ReportedChecklist,
+} from '../domain/report-checklist';
+import { describeChoice, keepsEveryPlace } from '../domain/report-choice';
 import { tradeToAsk } from '../domain/report-form';
 import { readTiles, type Tiles } from '../domain/tiles';
 import { earlierWording } from '../domain/visit';
 import type { FileStore } from '../platform/files/types';
 
 /** All that a report may show. Layout never sees the snapshot, so a left-out item cannot leak. */
-export interface ReportContent extends ProjectSnapshot {
+export interface ReportContent extends Omit<ProjectSnapshot, 'checklist'> {
+  checklist: ReportedChecklist;
   options: ReportOptions;
   part?: ReportPart;
+  /** What all the parts hold between them. */
+  whole: { items: Item[]; checklist: ReportedChecklist };
   /** The ways in which this is less than the whole list. */
   narrowing: string[];
   /** With one, each open item has a box and a note to fill in. */
@@ -33,21 +43,22 @@ export function chooseContent(
   today: CalendarDay,
   part?: ReportPart,
 ): ReportContent {
-  const inPart = part && new Set(part.itemIds);
-  const items = itemsInOrder(snapshot.items, options, today)
-    .filter(({ id }) => inPart?.has(id) ?? true)
-    .map((item) => withEarlierPhotos(item, options));
-  const narrowing = describeChoice(options, snapshot.plans);
+  const chosen = itemsInOrder(snapshot.items, options, today);
+  const whole = { items: chosen, checklist: chooseChecklist(snapshot, options, chosen) };
+  const isHere = ({ id }: { id: string }): boolean => !part || part.holders.get(id) === part.number;
+  const items = chosen.filter(isHere).map((item) => withEarlierPhotos(item, options));
+  const narrowing = describeChoice(options, snapshot.plans, snapshot.project.kind);
 
-  // Leaving out complete items keeps every plan. Any other choice keeps only those with its pins.
-  const keepsEveryPlan =
-    !part && describeChoice({ ...options, includeComplete: true }, []).length === 0;
+  const keepsEveryPlan = keepsEveryPlace(options);
   const pinnedOn = new Set(items.map(({ placement }) => placement?.planId));
-  const plans = snapshot.plans.filter(({ id }) => keepsEveryPlan || pinnedOn.has(id));
   return {
     ...snapshot,
-    plans,
+    plans: snapshot.plans.filter(
+      (plan) => pinnedOn.has(plan.id) || (keepsEveryPlan && isHere(plan)),
+    ),
     items,
+    checklist: checklistWith(whole.checklist, isHere),
+    whole,
     options,
     part,
     narrowing,
@@ -58,7 +69,7 @@ export function chooseContent(
 
 /** By the plan's id. */
 export async function tilesFor(
-  { plans }: ProjectSnapshot,
+  { plans }: ReportContent,
   files: FileStore,
 ): Promise<Map<string, Tiles>> {
   const tiled = plans.filter(({ tilesKey }) => tilesKey);
@@ -67,6 +78,21 @@ export async function tilesFor(
     return [id, await readTiles(file.read).finally(() => file.release())] as const;
   });
   return new Map(await Promise.all(read));
+}
+
+/** Any part may name what another holds. */
+function checklistTexts({ whole: { checklist, items } }: ReportContent): string[] {
+  if (!hasEntries(checklist)) return [];
+  return [
+    ...checklist.rooms.flatMap(({ name, notes, parts }) => [
+      name,
+      ...notes,
+      ...parts.map((part) => part.name),
+    ]),
+    ...checklist.readings.flatMap(({ name, values }) => [name, ...values]),
+    ...reportedPhotos(checklist).flatMap(({ markup }) => markup?.caption ?? []),
+    ...items.flatMap(({ title, locationNote }) => [title, locationNote]),
+  ];
 }
 
 /** Every text of the user's that the report prints. Fonts are loaded for these alone. */
@@ -82,6 +108,7 @@ export function typedTexts(content: ReportContent): string[] {
     company.details,
     ...narrowing,
     ...signatures.map(({ name }) => name),
+    ...checklistTexts(content),
     ...plans.flatMap(({ id, name }) => [
       name,
       ...(shapes[id] ?? []).map((shape) => shape.text ?? ''),

@@ -13,6 +13,7 @@ import {
   reportOf,
   withTiles,
 } from '../../test/support/report-fixtures';
+import { splitOrder } from '../domain/report-batch';
 import { estimateReport } from './estimate';
 
 const WORDS = {
@@ -92,13 +93,9 @@ test('the estimate is within 15%, and each part fits', async () => {
     expect(Math.abs(sizeBytes / whole.sizeBytes - 1)).toBeLessThan(0.15);
     if (whole.sizeBytes > limitBytes)
       expect(parts.flat().sort()).toEqual(items.map(({ id }) => id).sort());
+    const orders = splitOrder({}, parts);
     for (const [index, itemIds] of parts.entries()) {
-      const part = await reportOf(
-        snapshot,
-        stored,
-        { order },
-        { part: { number: index + 1, of: parts.length, itemIds } },
-      );
+      const part = await reportOf(snapshot, stored, { order }, { part: orders[index].part });
       expect([part.itemCount, part.sizeBytes <= limitBytes]).toEqual([itemIds.length, true]);
     }
   };

@@ -1,11 +1,15 @@
 import { calendarDayOf } from '../domain/dates';
 import type { FileKey } from '../domain/file-key';
 import type { Item } from '../domain/item';
+import type { Photo } from '../domain/photo';
 import type { Plan } from '../domain/plan';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
+import { hasEntries, NO_CHECKLIST } from '../domain/report-checklist';
+import { checklistPieces } from './checklist-pieces';
 import { chooseContent, tilesFor, type ReportContent } from './content';
 import { tilesUnder } from './layout/close-up';
 import type { PinnedItem } from './layout/plan-picture';
+import { bytesOf, split, sum, type Need, type Piece } from './split';
 import { writeContent, type ReportJob } from './write-report';
 
 export interface EstimateJob extends Pick<ReportJob, 'files' | 'fonts' | 'now' | 'signal'> {
@@ -17,7 +21,7 @@ export interface EstimateJob extends Pick<ReportJob, 'files' | 'fonts' | 'now' |
 export interface Estimate {
   sizeBytes: number;
   /**
-   * If the report is over the limit, the items of each part, in order. An item that is over the
+   * If the report is over the limit, the ids in each part, in order. An item that is over the
    * limit by itself, with its plan, gets a part of its own.
    */
   parts: string[][];
@@ -41,7 +45,7 @@ const textWeightOf = ({ title, description, locationNote, trade, closingNote }: 
   locationNote.length +
   trade.length +
   closingNote.length;
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+const needOf = ({ printKey, printBytes }: Photo): Need => [printKey, printBytes + PICTURE_OVERHEAD];
 
 export async function estimateReport(
   snapshot: ProjectSnapshot,
@@ -53,8 +57,13 @@ export async function estimateReport(
   const { items, plans, company } = content;
   const weightOf = (item: Item): number =>
     textWeightOf(item) + (content.askedTrade && item.status === 'open' ? FIELD_CHARACTERS : 0);
+  const bare = {
+    ...content,
+    checklist: NO_CHECKLIST,
+    whole: { items: [], checklist: NO_CHECKLIST },
+  };
   const sizeOf = async (changes: Partial<ReportContent>, withPictures = false): Promise<number> =>
-    (await writeContent({ ...content, ...changes }, { ...job, output: NOWHERE }, withPictures))
+    (await writeContent({ ...bare, ...changes }, { ...job, output: NOWHERE }, withPictures))
       .sizeBytes;
   const fileSize = async (key: FileKey | null | undefined): Promise<number> => {
     const file = key ? await files.open(key) : null;
@@ -71,6 +80,9 @@ export async function estimateReport(
     weights[1] > weights[0]
       ? (sampleBytes - (await sizeOf({ items: few }))) / (weights[1] - weights[0])
       : 0;
+  const checklistBytes = hasEntries(content.checklist)
+    ? (await sizeOf({ ...content, items: sample })) - sampleBytes
+    : 0;
 
   const planBytes = new Map<string, { sheet: number; thumbnail: number }>();
   for (const plan of plans) {
@@ -91,55 +103,34 @@ export async function estimateReport(
 
   const tiles = await tilesFor(content, files);
   const plansById = new Map(plans.map((plan) => [plan.id, plan]));
-  const sheetOf = (plan: Plan): [string, number] => [
-    `sheet ${plan.pictureKey}`,
-    planBytes.get(plan.id)!.sheet,
-  ];
-  /** What an item brings with it, by name, since a report holds each only once. */
-  function needsOf(item: Item): [string, number][] {
-    const needs = item.photos.map(({ printKey, printBytes }): [string, number] => [
-      printKey,
-      printBytes + PICTURE_OVERHEAD,
-    ]);
+  const sheetOf = (plan: Plan): Need => [`sheet ${plan.pictureKey}`, planBytes.get(plan.id)!.sheet];
+  function pieceOf(item: Item): Piece {
     const plan = plansById.get(item.placement?.planId ?? '');
     const cut = plan && tiles.get(plan.id);
     const under = cut ? tilesUnder(plan, item as PinnedItem, cut) : [];
-    return [
-      ...needs,
+    const needs = [
+      ...item.photos.map(needOf),
       ...(plan ? [sheetOf(plan)] : []),
-      ...under.map(({ key, range }): [string, number] => [
+      ...under.map(({ key, range }): Need => [
         `${key} ${range!.offset}`,
         range!.length + PICTURE_OVERHEAD,
       ]),
     ];
+    return { ids: [item.id], textBytes: perWeight * weightOf(item), needs };
   }
 
+  const pinnedOn = new Set(items.map(({ placement }) => placement?.planId));
+  const groups = [
+    ...checklistPieces(content.checklist, checklistBytes, needOf),
+    ...plans
+      .filter(({ id }) => !pinnedOn.has(id))
+      .map((plan) => [{ ids: [plan.id], textBytes: 0, needs: [sheetOf(plan)] }]),
+    ...items.map((item) => [pieceOf(item)]),
+  ];
   const fixed = sampleBytes - perWeight * weights[1] + (await fileSize(company.logo?.fileKey));
-  const needs = items.map(needsOf);
-  const everything = new Map([...plans.map(sheetOf), ...needs.flat()]);
   const thumbnails = [...planBytes.values()].map(({ thumbnail }) => thumbnail);
-  const sizeBytes = Math.round(
-    fixed +
-      (thumbnails[0] ?? 0) +
-      perWeight * sum(items.map(weightOf)) +
-      sum([...everything.values()]),
-  );
-  if (sizeBytes <= limitBytes * PART_SAFETY) return { sizeBytes, parts: [] };
-
-  const parts: string[][] = [];
-  let held = new Set<string>();
-  let room = -1;
-  items.forEach((item, index) => {
-    const cost = (): number =>
-      perWeight * weightOf(item) +
-      sum(needs[index]!.map(([name, bytes]) => (held.has(name) ? 0 : bytes)));
-    if (cost() > room) {
-      parts.push([]);
-      [held, room] = [new Set(), limitBytes * PART_SAFETY - fixed - Math.max(0, ...thumbnails)];
-    }
-    room -= cost();
-    for (const [name] of needs[index]!) held.add(name);
-    parts.at(-1)!.push(item.id);
-  });
-  return { sizeBytes, parts };
+  const sizeBytes = Math.round(fixed + (thumbnails[0] ?? 0) + bytesOf(groups.flat()));
+  const safeBytes = limitBytes * PART_SAFETY;
+  if (sizeBytes <= safeBytes) return { sizeBytes, parts: [] };
+  return { sizeBytes, parts: split(groups, safeBytes - fixed - Math.max(0, ...thumbnails)) };
 }

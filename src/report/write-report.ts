@@ -8,7 +8,7 @@ import type { Fonts } from '../platform/fonts/types';
 import { breather } from './breathe';
 import { chooseContent, tilesFor, typedTexts, type ReportContent } from './content';
 import { fieldPainter } from './form/paint-fields';
-import { itemGroups, layOut } from './layout/lay-out';
+import { layOut, photosInOrder } from './layout/lay-out';
 import { PAPERS } from './layout/look';
 import { Numbering } from './layout/numbering';
 import { ReportDocument } from './paint/document';
@@ -84,11 +84,7 @@ export async function writeContent(
       hasSummary: content.items.length > MOST_WITHOUT_SUMMARY,
     };
     const doc = newDocument(content, now, spool);
-    const items = withPictures ? itemGroups(content).flatMap((group) => group.items) : [];
-    photos = new ReadAhead(
-      files,
-      items.flatMap((item) => item.photos),
-    );
+    photos = new ReadAhead(files, withPictures ? photosInOrder(content) : []);
     const pictures = new Pictures(doc, files, photos);
     const plans = new Plans(doc, files, pictures, breathe);
     const painter = new PagePainter(doc, {

@@ -2,9 +2,9 @@ import type { Box } from '../../domain/coordinates';
 import { widened } from '../../domain/geometry';
 import type { Item } from '../../domain/item';
 import { gap, keptWithNext, type Row } from '../layout/flow';
-import { FAINT, TAPE, TYPE } from '../layout/look';
-import { frame, heightOf, stack, tagged, text, type FieldMark, type Mark } from '../layout/marks';
-import type { Setting } from '../layout/setting';
+import { FAINT, TYPE } from '../layout/look';
+import { frame, text, type FieldMark, type Mark } from '../layout/marks';
+import { calloutRows, type Setting } from '../layout/setting';
 
 export const FIELD_EDGE = { colour: FAINT, width: 0.75 };
 
@@ -18,18 +18,10 @@ const INSTRUCTION =
   'Save this PDF and send it back. A printed, scanned or flattened copy cannot be read.';
 
 /** None for a report that has no form. */
-export function instructionRows({ content, type, body }: Setting): Row[] {
-  if (!content.askedTrade) return [];
-  const [x, width] = [body.x + 12, body.width - 12];
-  const heading = type.line('When the work is done', TYPE.title);
-  const lines = type.lines(INSTRUCTION, TYPE.body, width);
-  const height = heightOf([heading, ...lines]);
-  const marks: Mark[] = [
-    { kind: 'shape', x: body.x, y: 0, path: `M0 0 H3 V${height} H0 Z`, fill: TAPE },
-    text(heading, x, 0),
-    ...tagged({ type: 'P' }, stack(lines, x, heading.style.leading)),
-  ];
-  return [{ height, marks }, gap(14)];
+export function instructionRows(setting: Setting): Row[] {
+  return setting.content.askedTrade
+    ? calloutRows(setting, 'When the work is done', INSTRUCTION)
+    : [];
 }
 
 function answerRow({ type, body }: Setting, item: Item): Row {

@@ -1,19 +1,15 @@
+import { visitNames, type Change } from '../../domain/checklist-changes';
 import { spellDay } from '../../domain/dates';
 import type { Item } from '../../domain/item';
-import {
-  FINDING_LABELS,
-  findingOf,
-  FINDINGS,
-  groupByFinding,
-  type Finding,
-} from '../../domain/visit';
+import { FINDING_LABELS, findingOf, groupByFinding } from '../../domain/visit';
 import type { ReportContent } from '../content';
 import { FAINT, INK, RED } from './look';
 
-export const FINDING_COLOURS: Record<Finding, string> = {
+export const FINDING_COLOURS: Record<Change['finding'], string> = {
   new: RED,
   worse: RED,
   unchecked: FAINT,
+  unrecorded: FAINT,
   same: INK,
   repaired: '#1B7A3D',
   closed: '#1B7A3D',
@@ -32,14 +28,13 @@ export function comparisonGroups({
   }));
 }
 
-export function comparisonCounts({
-  project,
-  items,
-}: ReportContent): [label: string, count: number][] {
-  return FINDINGS.filter((finding) => finding !== 'closed').map((finding) => [
-    FINDING_LABELS[project.kind][finding],
-    items.filter((item) => findingOf(item) === finding).length,
-  ]);
+/** Such as "Entry, 6 January 2027". */
+export function datedVisitNames(
+  content: ReportContent,
+  earlierDay = content.previousVisit!.inspectionDate,
+): string[] {
+  const days = [earlierDay, content.visit.inspectionDate];
+  return visitNames(content).map((name, side) => `${name}, ${spellDay(days[side]!)}`);
 }
 
 function named(items: readonly { number: number }[]): string {
@@ -51,7 +46,7 @@ function named(items: readonly { number: number }[]): string {
 export function comparisonRemarks({
   visit,
   previousVisit,
-  items,
+  whole: { items },
   removedItems,
 }: ReportContent): string[] {
   const unchecked = items.filter((item) => findingOf(item) === 'unchecked');

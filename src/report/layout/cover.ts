@@ -1,18 +1,17 @@
 import { fitInside } from '../../domain/coordinates';
 import { spellDay } from '../../domain/dates';
 import type { Plan } from '../../domain/plan';
-import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
+import { WORDS } from '../../domain/words';
 import { instructionRows } from '../form/answer-rows';
 import type { TextStyle } from '../text/typesetter';
-import { comparisonCounts, comparisonRemarks } from './comparison';
+import { countRows, remarkRows } from './cover-counts';
 import { factRows, labelled } from './facts';
-import { beside, Flow, gap, paragraph, totalHeight, type Row } from './flow';
+import { beside, gap, paragraph, totalHeight, type Flow, type Row } from './flow';
 import { FAINT, INK, TAPE, TYPE } from './look';
-import { frame, rule, tagged, text, textEndingAt, type Mark, type Page } from './marks';
+import { frame, rule, tagged, text, textEndingAt, type Mark } from './marks';
 import { drawnMarks, scaleBarMarks } from './plan-picture';
 import type { Setting } from './setting';
-import { signOffRows } from './sign-off';
 
 const TAPE_STRIP =
   'M2 0 H131 L128 3.5 L132 6 L128.5 10 L131 13 L127.5 16.5 L130 20 H0 L3 16 L0 13.5 L3.5 9.5 L0.5 6.5 L3.5 3 Z';
@@ -23,7 +22,7 @@ const SECTION_GAP = 20;
 const COLUMNS = 4;
 
 /** One page, unless long notes run on. */
-export function layOutCover(setting: Setting): Page[] {
+export function layOutCover(setting: Setting, flow: Flow): void {
   const { content, type, body } = setting;
   const { notes } = content.project;
   const top = [
@@ -31,12 +30,13 @@ export function layOutCover(setting: Setting): Page[] {
     ...titleRows(setting),
     ...detailRows(setting),
     ...countRows(setting),
+    gap(SECTION_GAP),
+    ...remarkRows(setting),
     ...instructionRows(setting),
   ];
   const notesFact = { label: 'Notes', value: notes, style: TYPE.body, width: body.width };
   const noteRows = notes ? [...labelled(type, notesFact, body.x), gap(SECTION_GAP)] : [];
 
-  const flow = new Flow(body);
   flow.add(top);
   const [plan] = content.plans;
   const room = body.height - totalHeight([...top, ...noteRows]);
@@ -44,8 +44,6 @@ export function layOutCover(setting: Setting): Page[] {
   // The plan stays on the cover even when the notes cannot.
   const notesFit = totalHeight(picture) <= room;
   flow.add(notesFit ? [...noteRows, ...picture] : [...picture, gap(SECTION_GAP), ...noteRows]);
-  if (content.items.length === 0) flow.add([gap(SECTION_GAP), ...signOffRows(setting)]);
-  return flow.pages;
 }
 
 function letterheadRows({ content: { company }, type, body }: Setting): Row[] {
@@ -87,11 +85,14 @@ function titleRows({ content: { options, project, part }, type, body }: Setting)
   const block = (value: string, style: TextStyle, tag?: 'H1'): Row[] =>
     value ? paragraph(type.name(value, style, body.width), body.x, body.width, tag) : [];
   const title = block(options.title, TYPE.coverTitle, 'H1');
-  const label = type.line(part ? `Part ${part.number} of ${part.of}` : 'Property inspection', {
-    ...TYPE.tag,
-    size: 10,
-    leading: 20,
-  });
+  const label = type.line(
+    part ? `Part ${part.number} of ${part.of}` : WORDS[project.kind].reportKind,
+    {
+      ...TYPE.tag,
+      size: 10,
+      leading: 20,
+    },
+  );
   const longTitle = { ...TYPE.coverTitle, size: 22, leading: 28 };
 
   return [
@@ -118,8 +119,8 @@ function titleRows({ content: { options, project, part }, type, body }: Setting)
 
 function detailRows({ content: { project }, type, body, today }: Setting): Row[] {
   const facts = [
-    { label: 'Client', value: project.client },
-    { label: 'Prepared by', value: project.preparedBy },
+    { label: WORDS[project.kind].client, value: project.client },
+    { label: WORDS[project.kind].preparedBy, value: project.preparedBy },
     { label: 'Inspection date', value: spellDay(project.inspectionDate) },
     { label: 'Report date', value: spellDay(today) },
   ]
@@ -130,43 +131,6 @@ function detailRows({ content: { project }, type, body, today }: Setting): Row[]
     { height: 12, marks: [rule(body.x, 0, body.width, INK, 0.75)] },
     ...factRows(type, facts, body.x, body.width),
     gap(12),
-  ];
-}
-
-function countRows({ content, type, body }: Setting): Row[] {
-  const { items, options, narrowing } = content;
-  const { total, open, complete } = countItems(items);
-  const urgent = items.filter((item) => item.status === 'open' && item.priority === 'high').length;
-  const counts: [string, number][] = options.includeComplete
-    ? [
-        ['Total', total],
-        ['Open', open],
-        ['Complete', complete],
-      ]
-    : [['Open', open]];
-  counts.push(['Open, high priority', urgent]);
-
-  const shown = options.compare ? comparisonCounts(content) : counts;
-  const figures = shown.flatMap(([label, count], index) => {
-    const x = body.x + (index * body.width) / Math.max(COLUMNS, shown.length);
-    return [
-      text(type.line(label, TYPE.label), x, 12),
-      text(type.line(String(count), TYPE.figure), x, 24),
-    ];
-  });
-  const remarks = [
-    total === 0 && 'Report has no items.',
-    ...(options.compare ? comparisonRemarks(content) : []),
-    narrowing.length > 0 && `This is not the whole list. ${narrowing.join('. ')}.`,
-  ].filter((remark) => remark !== false);
-
-  return [
-    { height: 62, marks: [rule(body.x, 0, body.width), ...figures, rule(body.x, 62, body.width)] },
-    gap(SECTION_GAP),
-    ...remarks.flatMap((remark) => [
-      ...paragraph(type.name(remark, TYPE.body, body.width), body.x, body.width),
-      gap(SECTION_GAP / 2),
-    ]),
   ];
 }
 

@@ -22,16 +22,30 @@ export function totalHeight(rows: readonly Row[]): number {
   return rows.reduce((sum, row) => sum + row.height, 0);
 }
 
+/** One row that has these, each under the one before. */
+export function stacked(rows: readonly Row[]): Row {
+  const joined = gap(0);
+  for (const row of rows) {
+    joined.marks.push(...row.marks.map((mark) => ({ ...mark, y: mark.y + joined.height })));
+    joined.height += row.height;
+  }
+  return joined;
+}
+
+/** One row that has these, side by side from its top. */
+export function level(rows: readonly Row[]): Row {
+  return {
+    height: Math.max(...rows.map(({ height }) => height)),
+    marks: rows.flatMap(({ marks }) => marks),
+  };
+}
+
 /** The rows with something of this height beside them, which no page break may cut. */
 export function beside(rows: readonly Row[], marks: Mark[], height: number): Row[] {
   if (marks.length === 0) return [...rows];
   let count = 0;
   while (count < rows.length && totalHeight(rows.slice(0, count)) < height) count++;
-  const joined = gap(0);
-  for (const row of rows.slice(0, count)) {
-    joined.marks.push(...row.marks.map((mark) => ({ ...mark, y: mark.y + joined.height })));
-    joined.height += row.height;
-  }
+  const joined = stacked(rows.slice(0, count));
   const keepWithNext = count < rows.length && rows[count - 1]?.keepWithNext;
   // A screen reader meets it before or after the rows, never in the middle of a paragraph.
   const rest = rows.slice(count);

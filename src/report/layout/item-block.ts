@@ -1,16 +1,17 @@
 import { calendarDayOf, spellDay } from '../../domain/dates';
-import { PRIORITY_LABELS, STATUS_LABELS, type Item } from '../../domain/item';
+import { PRIORITY_LABELS, type Item } from '../../domain/item';
 import { PIN_COLOURS, pinMark } from '../../domain/pin-mark';
 import type { Plan } from '../../domain/plan';
 import { isOverdue } from '../../domain/report-choice';
 import { earlierWording, FINDING_LABELS, findingOf } from '../../domain/visit';
+import { WORDS } from '../../domain/words';
 import { CLOSE_UP, closeUp } from './close-up';
 import { FINDING_COLOURS } from './comparison';
 import { labelled, factRows, type Fact } from './facts';
 import { beside, gap, keptWithNext, paragraph, totalHeight, type Row } from './flow';
-import { FAINT, RED, TYPE } from './look';
+import { RED, TYPE } from './look';
 import { anchor, pin, rule, tagged, text, textEndingAt, type Mark } from './marks';
-import { photoRows } from './photo-rows';
+import { itemPhotoRows } from './item-photos';
 import type { PinnedItem } from './plan-picture';
 import type { Setting } from './setting';
 
@@ -43,7 +44,7 @@ export function itemBlock(setting: Setting, item: Item, plan: Plan | undefined):
     CLOSE_UP.height,
   );
 
-  const rows = [...head, ...details, ...photoRows(setting, item, x, width)];
+  const rows = [...head, ...details, ...itemPhotoRows(setting, item, x, width)];
   const keptCount =
     totalHeight(rows) <= body.height * KEEP_WHOLE_SHARE
       ? rows.length - 1
@@ -51,19 +52,10 @@ export function itemBlock(setting: Setting, item: Item, plan: Plan | undefined):
   return [...keptWithNext(rows.slice(0, keptCount)), ...rows.slice(keptCount), gap(PADDING)];
 }
 
-/** Heads the page that a long item runs on to. */
-export function continuedRow({ type, body }: Setting, item: Item): Row {
-  const line = type.line(`Item ${item.number}, continued`, { ...TYPE.tag, colour: FAINT });
-  return {
-    height: 30,
-    marks: tagged(null, [rule(body.x, 0, body.width), text(line, body.x + INDENT, 10)]),
-  };
-}
-
 function noteRows({ content, type }: Setting, item: Item, x: number, width: number): Row[] {
   const notes = {
     'Described at the earlier visit as': content.options.compare && earlierWording(item),
-    'Close-out note': item.closingNote,
+    [WORDS[content.project.kind].closingNote]: item.closingNote,
   };
   return Object.entries(notes).flatMap(([label, value]) =>
     value ? [gap(6), ...labelled(type, { label, value, style: TYPE.body, width }, x)] : [],
@@ -83,6 +75,7 @@ function headingRows({ content, type, body }: Setting, item: Item): Row[] {
   const badge = pin(type, item, { x: body.x + (width * scale) / 2, y, scale });
 
   const { leading } = TYPE.title;
+  const { kind } = content.project;
   const finding = content.options.compare && findingOf(item);
   const status = {
     ...TYPE.tag,
@@ -94,7 +87,7 @@ function headingRows({ content, type, body }: Setting, item: Item): Row[] {
       ? { ...TYPE.tag, leading, colour: RED }
       : { ...TYPE.label, leading, size: TYPE.tag.size };
   const statusLine = type.line(
-    finding ? FINDING_LABELS[content.project.kind][finding] : STATUS_LABELS[item.status],
+    finding ? FINDING_LABELS[kind][finding] : WORDS[kind].status[item.status],
     status,
   );
   const pillWidth = Math.max(54, statusLine.width + 8);
@@ -105,6 +98,7 @@ function headingRows({ content, type, body }: Setting, item: Item): Row[] {
     path: `M0 0 H${pillWidth} V15 H0 Z`,
     stroke: { colour: status.colour, width: 0.75 },
   };
+  const showsPriority = kind !== 'rental' || item.priority !== 'normal';
   const priorityLine = type.line(`${PRIORITY_LABELS[item.priority]} priority`, priority);
 
   return [
@@ -120,7 +114,7 @@ function headingRows({ content, type, body }: Setting, item: Item): Row[] {
       marks: [
         ...tagged(tag ?? null, badge),
         ...first!.marks,
-        textEndingAt(priorityLine, right - pillWidth - 8, 0),
+        ...(showsPriority ? [textEndingAt(priorityLine, right - pillWidth - 8, 0)] : []),
         pill,
         text(statusLine, right - (pillWidth + statusLine.width) / 2, 0),
       ],

@@ -1,23 +1,27 @@
 import type { Item } from '../../domain/item';
+import type { Photo } from '../../domain/photo';
+import { hasEntries, reportedPhotos } from '../../domain/report-checklist';
 import { groupItems, NO_NAME } from '../../domain/report-choice';
 import { countOf } from '../../domain/text';
 import type { Breathe } from '../breathe';
 import type { ReportContent } from '../content';
 import { instructionRows, withAnswerRow } from '../form/answer-rows';
+import { layOutChanges } from './changes';
+import { layOutReadings, layOutRoom } from './checklist';
 import { comparisonGroups } from './comparison';
 import { layOutCover } from './cover';
-import { Flow, gap, keptWithNext, type Row } from './flow';
-import { continuedRow, itemBlock } from './item-block';
+import { Flow, gap } from './flow';
+import { itemBlock } from './item-block';
 import { itemTable } from './item-table';
-import { TYPE } from './look';
-import { anchor, textEndingAt, type Page } from './marks';
+import type { Page } from './marks';
 import { layOutPlanPages } from './plan-page';
 import type { PinnedItem } from './plan-picture';
-import { pageHeading, type Setting } from './setting';
+import { continuedRow, sectionHeading, type Setting } from './setting';
 import { signOffRows } from './sign-off';
+import { startOfTable } from './table';
 
 /** The items in the order in which they print, under their headings. */
-export function itemGroups(content: ReportContent): { name: string; items: Item[] }[] {
+function itemGroups(content: ReportContent): { name: string; items: Item[] }[] {
   const {
     items,
     options: { order, compare },
@@ -30,6 +34,10 @@ export function itemGroups(content: ReportContent): { name: string; items: Item[
   }));
 }
 
+export function photosInOrder({ checklist, items }: ReportContent): Photo[] {
+  return [...reportedPhotos(checklist), ...items.flatMap(({ photos }) => photos)];
+}
+
 /** Hands over each page once it is full, so that a long report is never held whole. */
 export async function layOut(
   setting: Setting,
@@ -37,13 +45,23 @@ export async function layOut(
   breathe: Breathe,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const { plans, items } = setting.content;
-  for (const page of layOutCover(setting)) await onPage(page);
+  const { plans, items, checklist } = setting.content;
   const flow = new Flow(setting.body);
   const handOver = async (): Promise<void> => {
     for (const page of flow.takeFullPages()) await onPage(page);
     await breathe();
   };
+
+  layOutCover(setting, flow);
+  // With nothing else to print, the signatures go on the cover.
+  if (items.length > 0 || hasEntries(checklist)) flow.endPage();
+  layOutChanges(setting, flow);
+  for (const room of checklist.rooms) {
+    layOutRoom(setting, flow, room);
+    await handOver();
+  }
+  layOutReadings(setting, flow);
+  if (items.length > 0) flow.add([gap(24)]);
 
   const pinned = new Map<string | undefined, Item[]>(plans.map(({ id }) => [id, []]));
   for (const item of items) pinned.get(item.placement?.planId)?.push(item);
@@ -53,7 +71,7 @@ export async function layOut(
   }
   if (setting.hasSummary) await layOutSummary(setting, flow, handOver);
 
-  flow.endPage();
+  if (items.length > 0) flow.endPage();
   flow.add(instructionRows(setting));
   const groups = itemGroups(setting.content);
   const plansById = new Map(plans.map((plan) => [plan.id, plan]));
@@ -66,31 +84,23 @@ export async function layOut(
         block[0]!.marks = block[0]!.marks.filter(({ kind }) => kind === 'anchor');
         block.unshift(
           gap(groupIndex && 12),
-          countedHeading(setting, `group-${groupIndex}`, group.name, group.items.length),
+          sectionHeading(
+            setting,
+            `group-${groupIndex}`,
+            group.name,
+            countOf(group.items.length, 'item'),
+          ),
         );
       }
-      flow.add(withAnswerRow(setting, item, block), () => continuedRow(setting, item));
+      flow.add(withAnswerRow(setting, item, block), () =>
+        continuedRow(setting, `Item ${item.number}`),
+      );
       onProgress(done++ / items.length);
       await handOver();
     }
   }
-  if (items.length > 0) flow.add(signOffRows(setting));
+  flow.add(signOffRows(setting));
   for (const page of flow.pages) await onPage(page);
-}
-
-function countedHeading(
-  setting: Setting,
-  anchorName: string,
-  title: string,
-  itemCount: number,
-): Row {
-  const { type, body } = setting;
-  const count = type.line(countOf(itemCount, 'item'), TYPE.fact);
-  const heading = pageHeading(setting, title, {
-    marks: [textEndingAt(count, body.x + body.width, 6.5)],
-    width: count.width,
-  });
-  return { ...heading, marks: [anchor(anchorName, 0, { title, level: 0 }), ...heading.marks] };
 }
 
 /** It starts in the room under the last plan, if a few of its lines fit there. */
@@ -101,9 +111,13 @@ async function layOutSummary(
 ): Promise<void> {
   const { items } = setting.content;
   const { head, row } = itemTable(setting);
-  const top = [countedHeading(setting, 'summary', 'Summary', items.length), gap(4), head()];
+  const top = [
+    sectionHeading(setting, 'summary', 'Summary', countOf(items.length, 'item')),
+    gap(4),
+    head(),
+  ];
   const first = items.slice(0, 6).map(row);
-  flow.add([...keptWithNext([...top, ...first.slice(0, -1)]), ...first.slice(-1)], head);
+  flow.add(startOfTable(top, first, first.length), head);
   for (const item of items.slice(first.length)) {
     flow.add([row(item)], head, true);
     await handOver();

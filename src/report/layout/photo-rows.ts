@@ -1,15 +1,13 @@
 import { fitInside } from '../../domain/coordinates';
 import { spellDay } from '../../domain/dates';
-import type { Item } from '../../domain/item';
 import { markupScene, NO_MARKUP, photoSheet } from '../../domain/markup';
 import type { Photo } from '../../domain/photo';
-import { gap, type Row } from './flow';
+import { gap, level, stacked, type Row } from './flow';
 import { TYPE } from './look';
 import { frame, heightOf, stack, tagged, text, type Mark } from './marks';
 import { sceneMarks } from './plan-picture';
 import type { Setting } from './setting';
 
-const SIZES = { small: { perRow: 4, maxHeight: 120 }, large: { perRow: 2, maxHeight: 200 } };
 const GAP = 8;
 const CAPTION = { ...TYPE.label, colour: TYPE.body.colour };
 
@@ -17,6 +15,13 @@ interface Column {
   x: number;
   width: number;
   perRow: number;
+  maxHeight: number;
+}
+
+interface Album {
+  /** What they are photos of, such as "item 3". */
+  subject: string;
+  photos: readonly Photo[];
 }
 
 /** A panorama or a sliver is fitted in a more ordinary cell, so its neighbours keep their size. */
@@ -32,12 +37,11 @@ function whenTaken({ takenAt, visitDay }: Photo): string {
 /** Photos side by side at one height, each whole, with its marks on it and its caption and time below. */
 function rowsOf(
   setting: Setting,
-  item: Item,
+  album: Album,
   all: readonly Photo[],
-  { x, width, perRow }: Column,
+  { x, width, perRow, maxHeight }: Column,
 ): Row[] {
-  const { content, type } = setting;
-  const { maxHeight } = SIZES[content.options.photoSize];
+  const { type } = setting;
   const rows: Row[] = [];
 
   for (let start = 0; start < all.length; start += perRow) {
@@ -63,10 +67,10 @@ function rowsOf(
         {
           kind: 'picture',
           key: photo.printKey,
-          owner: `A photo of item ${item.number}`,
+          owner: `A photo of ${album.subject}`,
           tag: {
             type: 'Figure',
-            alt: `Photo ${item.photos.indexOf(photo) + 1} of item ${item.number}`,
+            alt: `Photo ${album.photos.indexOf(photo) + 1} of ${album.subject}`,
           },
           ...box,
         },
@@ -82,58 +86,38 @@ function rowsOf(
   return rows;
 }
 
-/** The two sides of a comparison, or before and after. Null for photos of one kind. */
-function sidesOf({ content }: Setting, { photos, earlier }: Item): [string, Photo[]][] | null {
-  const split = (isLater: (photo: Photo) => unknown, names: string[]): [string, Photo[]][] =>
-    names.map((name, side) => [name, photos.filter((photo) => !!isLater(photo) === (side === 1))]);
-  if (content.options.compare && earlier && photos.length > 0) {
-    const days = [
-      photos[0]!.visitDay ?? content.previousVisit!.inspectionDate,
-      content.visit.inspectionDate,
-    ];
-    const names = days.map((day, side) => `${side ? 'This' : 'Earlier'} visit, ${spellDay(day)}`);
-    return split(({ visitDay }) => !visitDay, names);
-  }
-  return photos.some(({ isAfter }) => isAfter)
-    ? split(({ isAfter }) => isAfter, ['Before', 'After'])
-    : null;
+const spaced = (rows: Row[]): Row[] => rows.flatMap((row) => [gap(GAP), row]);
+
+export function photoRows(setting: Setting, album: Album, column: Column): Row[] {
+  return spaced(rowsOf(setting, album, album.photos, column));
 }
 
-export function photoRows(setting: Setting, item: Item, x: number, width: number): Row[] {
-  const { type, content } = setting;
-  const { perRow } = SIZES[content.options.photoSize];
-  const spaced = (rows: Row[]): Row[] => rows.flatMap((row) => [gap(GAP), row]);
-  const sides = sidesOf(setting, item);
-  if (!sides) return spaced(rowsOf(setting, item, item.photos, { x, width, perRow }));
-
+/** Two named columns, such as before and after. Each photo is level with the other side's. */
+export function sideBySideRows(
+  setting: Setting,
+  subject: string,
+  sides: readonly [name: string, photos: Photo[]][],
+  { x, width, maxHeight }: Omit<Column, 'perRow'>,
+): Row[] {
+  const { type } = setting;
+  const album = { subject, photos: sides.flatMap(([, photos]) => photos) };
   const half = width / 2 - GAP;
   const columns = sides.map(([name, photos], side) => {
-    const column = {
-      x: x + side * (half + 2 * GAP),
-      width: half,
-      perRow: photos.length > 1 ? 2 : 1,
-    };
+    const left = x + side * (half + 2 * GAP);
+    const column = { x: left, width: half, perRow: photos.length > 1 ? 2 : 1, maxHeight };
     const none = {
       height: TYPE.label.leading,
-      marks: [text(type.line('No photo', TYPE.label), column.x, 0)],
+      marks: [text(type.line('No photo', TYPE.label), left, 0)],
     };
-    const [first = none, ...rest] = rowsOf(setting, item, photos, column);
-    const top = TYPE.tag.leading + 2;
-    const marks = [
-      text(type.line(name, TYPE.tag), column.x, 0),
-      ...first.marks.map((mark) => ({ ...mark, y: mark.y + top })),
-    ];
-    return [{ height: top + first.height, marks }, ...rest];
+    const [first = none, ...rest] = rowsOf(setting, album, photos, column);
+    const heading = {
+      height: TYPE.tag.leading + 2,
+      marks: [text(type.line(name, TYPE.tag), left, 0)],
+    };
+    return [stacked([heading, first]), ...rest];
   });
-  const joined = Array.from(
-    { length: Math.max(...columns.map(({ length }) => length)) },
-    (_, index) => {
-      const pair = columns.flatMap((rows) => rows[index] ?? []);
-      return {
-        height: Math.max(...pair.map(({ height }) => height)),
-        marks: pair.flatMap(({ marks }) => marks),
-      };
-    },
+  const length = Math.max(...columns.map((rows) => rows.length));
+  return spaced(
+    Array.from({ length }, (_, at) => level(columns.flatMap((rows) => rows[at] ?? []))),
   );
-  return spaced(joined);
 }

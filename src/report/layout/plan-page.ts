@@ -1,9 +1,10 @@
 import { fitInside, type Box } from '../../domain/coordinates';
-import { STATUS_LABELS, type Item } from '../../domain/item';
+import type { Item } from '../../domain/item';
 import { pinMark } from '../../domain/pin-mark';
 import type { Plan } from '../../domain/plan';
 import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
+import { WORDS } from '../../domain/words';
 import { detailKeys, detailsIn, type Detail } from './details';
 import { gap, totalHeight, type Flow, type Row } from './flow';
 import { itemTable } from './item-table';
@@ -119,13 +120,19 @@ export function layOutPlanPages(
   }
 }
 
-function legend({ type, body }: Setting, items: readonly Item[]): { marks: Mark[]; width: number } {
+function legend(
+  { content, type, body }: Setting,
+  items: readonly Item[],
+): { marks: Mark[]; width: number } {
   const counts = countItems(items);
   const entries = (['open', 'complete'] as const)
     .filter((status) => counts[status] > 0)
     .map((status) => ({
       mark: pinMark({ number: 0, status }),
-      line: type.line(`${STATUS_LABELS[status]} (${counts[status]})`, TYPE.fact),
+      line: type.line(
+        `${WORDS[content.project.kind].status[status]} (${counts[status]})`,
+        TYPE.fact,
+      ),
     }));
   const symbolWidth = 28;
   const width = entries.reduce((sum, { line }) => sum + symbolWidth + line.width, 0);

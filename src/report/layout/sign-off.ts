@@ -1,60 +1,87 @@
 import { spellDay } from '../../domain/dates';
-import { SIGNATURE_PAD } from '../../domain/signature';
-import { gap, type Row } from './flow';
-import { INK, TYPE } from './look';
-import { anchor, heightOf, rule, stack, tagged, text, type Mark } from './marks';
-import type { Setting } from './setting';
+import { PARTIES, SIGNATURE_PAD, type Party, type Signature } from '../../domain/signature';
+import { PARTY_LABELS } from '../../domain/words';
+import type { ReportContent } from '../content';
+import { gap, level, paragraph, stacked, type Row } from './flow';
+import { FAINT, INK, TYPE } from './look';
+import { rule, type Mark } from './marks';
+import { sectionHeading, type Setting } from './setting';
 
 const PER_ROW = 3;
 const GUTTER = 20;
+/** Room to write a name or a date by hand. */
+const WRITING_HEIGHT = 22;
 
-/** Each signature on its line, over its name and date. */
-export function signOffRows({ content: { signatures }, type, body }: Setting): Row[] {
-  if (signatures.length === 0) return [];
-  const width = (body.width - (PER_ROW - 1) * GUTTER) / PER_ROW;
+/** Without a signature, it is lines to sign on paper. */
+interface Place {
+  party?: Party | null;
+  signature?: Signature;
+}
+
+/** A rental record always has a place for both parties. */
+function placesOf({ project, signatures }: ReportContent): Place[] {
+  if (project.kind !== 'rental') return signatures.map((signature) => ({ signature }));
+  return [...PARTIES, null].flatMap((party): Place[] => {
+    const own = signatures.filter((signature) => (signature.party ?? null) === party);
+    return party && own.length === 0 ? [{ party }] : own.map((signature) => ({ party, signature }));
+  });
+}
+
+function placeRows(
+  { type }: Setting,
+  { party, signature }: Place,
+  x: number,
+  width: number,
+): Row[] {
   const scale = width / SIGNATURE_PAD.width;
   const padHeight = SIGNATURE_PAD.height * scale;
-  const heading = tagged({ type: 'H2' }, [text(type.line('Signed', TYPE.title), body.x, 10)]);
-  const rows: Row[] = [
-    gap(8),
-    {
-      height: 28,
-      marks: [
-        anchor('signed', 0, { title: 'Signatures', level: 0 }),
-        rule(body.x, 0, body.width, INK, 0.75),
-        ...heading,
-      ],
-      keepWithNext: true,
-    },
+  const words = (value: string, style = TYPE.label): Row[] =>
+    paragraph(type.name(value, style, width), x, width);
+  const line = (height: number, ...marks: Mark[]): Row => ({
+    height: height + 3,
+    marks: [...marks, rule(x, height, width, FAINT)],
+  });
+  const heading = party ? words(PARTY_LABELS[party], TYPE.tag) : [];
+  if (!signature) {
+    const blanks = ['Name', 'Date'].flatMap((label) => [line(WRITING_HEIGHT), ...words(label)]);
+    return [...heading, line(padHeight), ...words('Signature'), ...blanks];
+  }
+
+  const ink: Mark = {
+    kind: 'shape',
+    x,
+    y: 0,
+    path: signature.path,
+    scale,
+    stroke: { colour: INK, width: SIGNATURE_PAD.strokeWidth, cap: 'round' },
+    tag: { type: 'Figure', alt: `The signature of ${signature.name}` },
+  };
+  return [
+    ...heading,
+    line(padHeight, ink),
+    ...words(signature.name, TYPE.body),
+    ...words(spellDay(signature.signedOn)),
+  ];
+}
+
+/** Each signature on its line, over its name and date. */
+export function signOffRows(setting: Setting): Row[] {
+  const { content, body } = setting;
+  const places = placesOf(content);
+  if (places.length === 0) return [];
+  const width = (body.width - (PER_ROW - 1) * GUTTER) / PER_ROW;
+  const rows = [
+    gap(content.items.length > 0 ? 12 : 24),
+    sectionHeading(setting, 'signed', 'Signatures'),
   ];
 
-  for (let start = 0; start < signatures.length; start += PER_ROW) {
-    const row = gap(0);
-    signatures.slice(start, start + PER_ROW).forEach(({ name, path, signedOn }, index) => {
-      const x = body.x + index * (width + GUTTER);
-      const ink: Mark = {
-        kind: 'shape',
-        x,
-        y: 0,
-        path,
-        scale,
-        stroke: { colour: INK, width: SIGNATURE_PAD.strokeWidth, cap: 'round' },
-      };
-      const lines = [
-        ...type.name(name, TYPE.body, width),
-        type.line(spellDay(signedOn), TYPE.label),
-      ];
-      const marks = tagged({ type: 'P' }, stack(lines.slice(0, -1), x, padHeight + 3));
-      const date = text(lines.at(-1)!, x, padHeight + 3 + heightOf(lines.slice(0, -1)));
-      row.marks.push(
-        ...tagged({ type: 'Figure', alt: `The signature of ${name}` }, [ink]),
-        rule(x, padHeight, width),
-        ...marks,
-        date,
+  for (let start = 0; start < places.length; start += PER_ROW) {
+    const columns = places
+      .slice(start, start + PER_ROW)
+      .map((place, index) =>
+        stacked([gap(10), ...placeRows(setting, place, body.x + index * (width + GUTTER), width)]),
       );
-      row.height = Math.max(row.height, padHeight + 3 + heightOf(lines));
-    });
-    rows.push(row, gap(8));
+    rows.push(level(columns));
   }
   return rows;
 }
