@@ -34,7 +34,7 @@ test('a builder walks the list again, closes items out and compares the visits',
   await app.tap('New visit', 'Start visit', 'Walk through');
   await expect(app.heading('#2 Door rubs')).toBeVisible();
   await app.tap('Worse');
-  await expect(page.getByRole('img', { name: 'Earlier photo 1' })).toBeVisible();
+  await expect(app.button('Earlier photo 1')).toBeVisible();
   await app.tap('Edit item');
   await app.radio('Complete').tap();
   await app.tap('Take after photo');

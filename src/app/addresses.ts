@@ -16,6 +16,8 @@ const config = {
     NewProject: 'new-project',
     ChooseProject: 'choose-project',
     Suggestions: 'settings/suggestions',
+    RoomTemplates: 'settings/rooms',
+    RoomTemplate: 'settings/rooms/edit',
     ProjectHome: project,
     EditProject: `${project}/edit`,
     PlanSetup: `${project}/add-plan`,
@@ -25,6 +27,14 @@ const config = {
     ImportList: `${project}/import-list`,
     ItemEditor: { path: `${project}/items/:itemId`, parse: { x: Number, y: Number } },
     PhotoViewer: `${project}/items/:itemId/photos/:photoId`,
+    EarlierPhoto: `${project}/items/:itemId/earlier/:photoId`,
+    Checklist: `${project}/checklist`,
+    AddRooms: `${project}/checklist/add`,
+    Room: `${project}/checklist/rooms/:roomId`,
+    EditRoom: `${project}/checklist/rooms/:roomId/edit`,
+    Readings: `${project}/checklist/readings`,
+    OverviewCamera: `${project}/checklist/camera`,
+    OverviewPhoto: `${project}/checklist/photos/:photoId`,
     NewVisit: `${project}/new-visit`,
     Walk: `${project}/walk`,
     Report: `${project}/report`,
@@ -43,15 +53,29 @@ interface Place {
 
 /** A screen with those that lead to it, so that Back works after a launch or a reload. */
 function stackTo(place: Place): Place[] {
-  const { projectId, itemId, planId } = (place.params ?? {}) as Partial<Routes['ItemEditor']>;
+  const { projectId, itemId, planId, roomId } = (place.params ?? {}) as Partial<
+    Routes['ItemEditor']
+  >;
   const report = { name: 'Report', params: { projectId } };
+  const checklist = { name: 'Checklist', params: { projectId } };
+  const room = { name: roomId ? 'Room' : 'Readings', params: { projectId, roomId } };
   const parents: Partial<Record<string, Place>> = {
     ProjectHome: { name: 'Tabs' },
     ItemEditor: planId
       ? { name: 'PlanEditor', params: { projectId, planId } }
-      : { name: 'ItemList', params: { projectId } },
+      : roomId
+        ? room
+        : { name: 'ItemList', params: { projectId } },
     ImportList: { name: 'ItemList', params: { projectId } },
     PhotoViewer: { name: 'ItemEditor', params: { projectId, itemId } },
+    EarlierPhoto: { name: 'ItemEditor', params: { projectId, itemId } },
+    RoomTemplate: { name: 'RoomTemplates' },
+    AddRooms: checklist,
+    Room: checklist,
+    Readings: checklist,
+    EditRoom: room,
+    OverviewCamera: room,
+    OverviewPhoto: room,
     ReportViewer: report,
     ReadyReports: report,
     Sign: report,

@@ -8,6 +8,15 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+import { AddRoomsScreen } from '../screens/checklist/add-rooms-screen';
+import { ChecklistScreen } from '../screens/checklist/checklist-screen';
+import { EditRoomScreen } from '../screens/checklist/edit-room-screen';
+import { OverviewCameraScreen } from '../screens/checklist/overview-camera-screen';
+import { OverviewPhotoScreen } from '../screens/checklist/overview-photo-screen';
+import { ReadingsScreen } from '../screens/checklist/readings-screen';
+import { RoomScreen } from '../screens/checklist/room-screen';
+import { RoomTemplateScreen } from '../screens/checklist/room-template-screen';
+import { RoomTemplatesScreen } from '../screens/checklist/room-templates-screen';
 import { ImportListScreen } from '../screens/import-list/import-list-screen';
 import { ItemEditorScreen } from '../screens/item-editor/item-editor-screen';
 import { OpenDrafts, OpenDraftsContext } from '../screens/item-editor/open-drafts';
@@ -28,6 +37,7 @@ import { ReportedFixedScreen } from '../screens/returned-report/reported-fixed-s
 import { ReturnedReportScreen } from '../screens/returned-report/returned-report-screen';
 import type { Routes } from '../screens/routes';
 import { SuggestionsScreen } from '../screens/settings/suggestions-screen';
+import { EarlierPhotoScreen } from '../screens/visits/earlier-photo-screen';
 import { NewVisitScreen } from '../screens/visits/new-visit-screen';
 import { WalkScreen } from '../screens/visits/walk-screen';
 import { useTheme } from '../ui/theme';
@@ -80,6 +90,16 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
             getId={({ params }) => params.itemId}
           />
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PANNING} />
+          <Stack.Screen name="EarlierPhoto" component={EarlierPhotoScreen} options={PANNING} />
+          <Stack.Screen name="AddRooms" component={AddRoomsScreen} />
+          <Stack.Screen name="Checklist" component={ChecklistScreen} />
+          <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+          <Stack.Screen name="OverviewCamera" component={OverviewCameraScreen} options={PANNING} />
+          <Stack.Screen name="OverviewPhoto" component={OverviewPhotoScreen} options={PANNING} />
+          <Stack.Screen name="Readings" component={ReadingsScreen} />
+          <Stack.Screen name="Room" component={RoomScreen} />
+          <Stack.Screen name="RoomTemplate" component={RoomTemplateScreen} />
+          <Stack.Screen name="RoomTemplates" component={RoomTemplatesScreen} />
           <Stack.Screen name="NewVisit" component={NewVisitScreen} />
           <Stack.Screen name="Walk" component={WalkScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />

@@ -126,14 +126,14 @@ export function locationOf(room: Pick<Room, 'name'>, part: Pick<Part, 'name'>): 
 export type RoomItem = Pick<Item, 'id' | 'number' | 'title' | 'locationNote' | 'status'>;
 
 /** The room's items: those of each part, in the parts' order, and the others. */
-export function itemsIn(
+export function itemsIn<Member extends RoomItem>(
   room: Pick<Room, 'name' | 'parts'>,
-  items: readonly RoomItem[],
-): { byPart: RoomItem[][]; others: RoomItem[] } {
+  items: readonly Member[],
+): { byPart: Member[][]; others: Member[] } {
   const name = foldName(room.name);
   const locations = room.parts.map((part) => foldName(locationOf(room, part)));
-  const byPart = room.parts.map((): RoomItem[] => []);
-  const others: RoomItem[] = [];
+  const byPart = room.parts.map((): Member[] => []);
+  const others: Member[] = [];
   for (const item of items.filter((item) => foldName(roomOf(item)) === name)) {
     const note = foldName(item.locationNote);
     const exact = locations.indexOf(note);
@@ -156,6 +156,18 @@ export function progressOf(rooms: readonly Room[]): Progress {
     inspected: parts.filter(({ faults }) => faults).length,
     faulty: parts.filter(({ faults }) => faults?.length).length,
   };
+}
+
+/** A room's, or without one those of the meters, keys and alarms. Undefined if it is not there. */
+export function overviewsOf(
+  condition: Condition | null,
+  roomId?: string | null,
+): Photo[] | undefined {
+  return roomId ? roomIn(condition, roomId)?.photos : condition?.readingPhotos;
+}
+
+export function roomIn(condition: Condition | null, roomId?: string): Room | undefined {
+  return condition?.rooms.find(({ id }) => id === roomId);
 }
 
 export function photosIn({ rooms, readingPhotos }: Condition): Photo[] {

@@ -31,6 +31,8 @@ const BUILT_IN: RoomOutline[] = Object.entries({
   Outside: ['Garden', 'Paths and driveway', 'Fences and gates', 'Gutters', 'Mailbox', 'Bins'],
 }).map(([name, parts]) => ({ name, parts: parts.join('\n') }));
 
+export const NEW_TEMPLATE: RoomOutline = { name: '', parts: SHELL.join('\n') };
+
 /** How many of each room a new checklist is offered. */
 export const USUAL_HOME: Record<string, number> = {
   Hall: 1,

@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import { COMMON_DEFECTS, ROOM_WORDS, type RoomKind } from './common-defects';
 import { itemFieldsSchema } from './item';
+import type { ProjectKind } from './project';
+import { ANY_MARKS, marksOfPart } from './rental-marks';
 import { foldName, searchable } from './text';
 
 export const suggestionSchema = itemFieldsSchema.pick({ title: true, trade: true });
@@ -50,21 +52,32 @@ function builtInFor(location: string): Suggestion[] {
   return [...BUILT_IN].sort((a, b) => order(a) - order(b));
 }
 
-/** The user's frequent and recent titles, those that they added, and then the usual ones here. */
+const withoutTrade = (title: string): Suggestion => ({ title, trade: '' });
+
+/**
+ * The user's frequent and recent titles, those that they added, and then the usual ones here.
+ * A rental record's have no trades, and start with those of the part that the location names.
+ */
 export function rankSuggestions(
   { used, edits }: SuggestionSources,
   location: string,
+  kind: ProjectKind = 'defects',
 ): Suggestion[] {
   const edited = new Map(edits.map((edit) => [foldName(edit.title), edit]));
   const ranked = new Map<string, Suggestion>();
-  for (const entry of [...ownSuggestions(used), ...edits, ...builtInFor(location)]) {
+  const own = [...ownSuggestions(used), ...edits];
+  const entries =
+    kind === 'rental'
+      ? [...marksOfPart(location).map(withoutTrade), ...own, ...ANY_MARKS.map(withoutTrade)]
+      : [...own, ...builtInFor(location)];
+  for (const entry of entries) {
     const key = foldName(entry.title);
     const edit = edited.get(key);
     if (edit?.isHidden) continue;
     const { title, trade } = edit ?? ranked.get(key) ?? entry;
     ranked.set(key, { title, trade: edit ? trade : trade || entry.trade });
   }
-  return [...ranked.values()];
+  return [...ranked.values()].map((one) => (kind === 'rental' ? withoutTrade(one.title) : one));
 }
 
 /** Those whose title or trade holds every typed word. */

@@ -18,7 +18,9 @@ export interface Visit extends VisitFields {
 }
 
 /** What a walk-through finds an item to be. */
-export type Outcome = 'same' | 'worse' | 'repaired';
+export const OUTCOMES = ['worse', 'same', 'repaired'] as const;
+
+export type Outcome = (typeof OUTCOMES)[number];
 
 /** How an item stands against the visit before, in the order in which a comparison prints. */
 export const FINDINGS = ['new', 'worse', 'unchecked', 'same', 'repaired', 'closed'] as const;

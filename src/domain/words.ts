@@ -9,6 +9,9 @@ export interface Words {
   preparedBy: string;
   status: Record<Status, string>;
   closingNote: string;
+  /** In an item's history. */
+  completed: string;
+  newVisitIntro: string;
   pinHint: string;
   reportTitle: string;
   /** On the tape on a report's cover. */
@@ -26,6 +29,10 @@ export const WORDS: Record<ProjectKind, Words> = {
     preparedBy: 'Prepared by',
     status: STATUS_LABELS,
     closingNote: 'Close-out note',
+    completed: 'Completed',
+    newVisitIntro:
+      'The new visit has the same plans, items and numbers, and takes its own photos. Walk ' +
+      'through the items, then send a report that compares the two visits.',
     pinHint: 'Tap the plan to pin a defect',
     reportTitle: 'Defect report',
     reportKind: 'Property inspection',
@@ -38,6 +45,10 @@ export const WORDS: Record<ProjectKind, Words> = {
     preparedBy: 'Tenant',
     status: { open: 'Noted', complete: 'Repaired' },
     closingNote: 'Repair note',
+    completed: 'Repaired',
+    newVisitIntro:
+      'Start a new visit when you move out. You go through the same rooms with the earlier ' +
+      'answers and photos in view, then send a report that compares the two visits.',
     pinHint: 'Tap the plan to pin a mark',
     reportTitle: 'Condition report',
     reportKind: 'Rental condition',

@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { clockTimeOf } from '../domain/dates';
 import type { Item, ItemDraft } from '../domain/item';
 import { filesOfPhoto, type Photo } from '../domain/photo';
 import type { Shutter } from '../platform/camera/types';
 import type { PickedFile } from '../platform/pickers/types';
+import { keepShot, makePhoto } from './new-photos';
 import { tilesOf } from './plan-tiles';
 import { useServices, type Services } from './services';
 import { useChange, useDeletion } from './stored';
@@ -40,30 +40,6 @@ export function useItemReader(): (id: string) => Promise<Item | null> {
 
 export function developShots({ darkroom }: Services, client: QueryClient): void {
   void darkroom.develop().then((changed) => changed && void client.invalidateQueries());
-}
-
-/** A shot is a photo as soon as it is on disk. It gets its three sizes once its item is saved. */
-async function keepShot({ store, device }: Services, shoot: Shutter['shoot']): Promise<Photo> {
-  const takenAt = clockTimeOf(new Date());
-  device.feel('tap');
-  const { bytes, sizePx } = await shoot();
-  const key = store.newFileKey('jpg');
-  await device.files.write(key, bytes);
-  return {
-    id: store.newId(),
-    fileKey: key,
-    printKey: key,
-    printBytes: bytes.length,
-    thumbnailKey: key,
-    widthPx: sizePx.width,
-    heightPx: sizePx.height,
-    takenAt,
-  };
-}
-
-async function makePhoto({ store, media }: Services, file: PickedFile): Promise<Photo> {
-  const { importPhoto } = await import('../media/photo');
-  return importPhoto(file, (await store.getSettings()).photoQuality, media);
 }
 
 export interface DraftActions {

@@ -1,12 +1,16 @@
 import { useMemo } from 'react';
+import type { ProjectKind } from '../domain/project';
 import { roomOf } from '../domain/report-choice';
 import { rankSuggestions, type Suggestion, type SuggestionEdit } from '../domain/suggestions';
 import { useChange, useStored } from './stored';
 
 /** The likeliest first, for an item with this location note. */
-export function useSuggestions(location: string): Suggestion[] | undefined {
+export function useSuggestions(location: string, kind?: ProjectKind): Suggestion[] | undefined {
   const sources = useStored(['suggestions'], (store) => store.getSuggestions());
-  return useMemo(() => sources && rankSuggestions(sources, location), [sources, location]);
+  return useMemo(
+    () => sources && rankSuggestions(sources, location, kind),
+    [sources, location, kind],
+  );
 }
 
 /** Empty if there is none. */

@@ -3,7 +3,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 
 interface Props {
-  what: 'project' | 'plan' | 'item' | 'photo' | 'report';
+  what: 'project' | 'plan' | 'item' | 'photo' | 'room' | 'report';
   /** Undefined while it is being read, which is too brief for a spinner. */
   found: null | undefined;
 }

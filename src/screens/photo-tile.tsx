@@ -6,12 +6,19 @@ import { markupScene, photoSheet } from '../domain/markup';
 import type { Photo } from '../domain/photo';
 import { StoredPicture } from './stored-picture';
 
+interface Props {
+  photo: Photo;
+  whole?: boolean;
+  /** Its thumbnail is sharp enough. */
+  small?: boolean;
+}
+
 /** A photo with its marks. It fills its parent, which must be square, or for `whole` of its shape. */
-export function PhotoTile({ photo, whole }: { photo: Photo; whole?: boolean }): ReactElement {
+export function PhotoTile({ photo, whole, small }: Props): ReactElement {
   const sheet = photoSheet(photo);
   return (
     <>
-      <StoredPicture fileKey={photo.printKey} fit="cover" />
+      <StoredPicture fileKey={small ? photo.thumbnailKey : photo.printKey} fit="cover" />
       {photo.markup && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <ScenePicture

@@ -11,6 +11,9 @@ export type Routes = {
   NewProject: undefined;
   ChooseProject: undefined;
   Suggestions: undefined;
+  RoomTemplates: undefined;
+  /** Without a name, it is a new one. */
+  RoomTemplate: { name: string } | undefined;
   ProjectHome: InProject;
   EditProject: InProject;
   PlanSetup: InProject;
@@ -33,11 +36,24 @@ export type Routes = {
     copyOf?: string;
     /** Opens on the camera. */
     camera?: true;
+    /** What a new item from a room's checklist starts with. */
+    roomId?: string;
+    title?: string;
+    locationNote?: string;
     planId?: string;
     x?: number;
     y?: number;
   };
   PhotoViewer: InProject & { itemId: string; photoId: string };
+  EarlierPhoto: InProject & { itemId: string; photoId: string };
+  Checklist: InProject;
+  AddRooms: InProject;
+  Room: InProject & { roomId: string };
+  EditRoom: InProject & { roomId: string };
+  Readings: InProject;
+  /** Without a room, these two are for the meters, keys and alarms. */
+  OverviewCamera: InProject & { roomId?: string };
+  OverviewPhoto: InProject & { roomId?: string; photoId: string };
   NewVisit: InProject;
   Walk: InProject;
   /** `visitId` is that of a closed visit. */
@@ -57,13 +73,14 @@ export function useAppNavigation(): NativeStackNavigationProp<Routes> {
 }
 
 /**
- * Replaces this screen with a project's home, and opens Plan Setup over it. The two steps are
+ * Replaces this screen with a project's home, and opens another over it. The two steps are
  * apart so that a browser's history gets an entry for each.
  */
-export function goToPlanSetup(
+export function goIntoProject(
   navigation: Pick<NativeStackNavigationProp<Routes>, 'replace' | 'push'>,
   projectId: string,
+  screen: 'PlanSetup' | 'Checklist',
 ): void {
   navigation.replace('ProjectHome', { projectId });
-  setTimeout(() => navigation.push('PlanSetup', { projectId }));
+  setTimeout(() => navigation.push(screen, { projectId }));
 }

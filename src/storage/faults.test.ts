@@ -34,6 +34,7 @@ async function buildScene() {
   await store.editSuggestions([{ ...SUGGESTION, trade: '' }]);
   await store.addRooms(projectId, [ROOM, ROOM]);
   const { rooms, readings } = await store.getChecklist(projectId);
+  await store.answerParts(projectId, rooms[0].id, [{ name: 'Floor', faults: ['dirty'] }]);
   await store.addOverviewPhoto(projectId, rooms[0].id, photos[1]);
   await store.editTemplates([{ ...ROOM, isHidden: true }]);
   const newLogo = async () => ({ fileKey: (await newPhoto()).fileKey, widthPx: 4, heightPx: 3 });
@@ -124,6 +125,8 @@ const ACTIONS = {
       { name: 'Floor', faults: [] },
     ],
   ],
+  answerRest: (s) => [...s.room, 'fine'],
+  takeBackRest: (s) => [...s.room, { parts: [{ name: 'Floor' }], itemIds: [s.item.id] }],
   addReading: (s) => [s.projectId, { kind: 'meter', name: 'Heat' }],
   setReading: (s) => [...s.reading, '00123'],
   deleteReading: (s) => s.reading,

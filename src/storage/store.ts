@@ -12,7 +12,7 @@ import {
   deleteOverviewPhoto,
   markOverviewPhoto,
 } from './checklist/overview-photos';
-import { getChecklist, listRoomItems } from './checklist/queries';
+import { getChecklist, listCheckedItems, listRoomItems } from './checklist/queries';
 import { addReading, deleteReading, setReading } from './checklist/readings';
 import {
   addRooms,
@@ -22,6 +22,7 @@ import {
   moveRoom,
   setRoomNote,
 } from './checklist/rooms';
+import { answerRest, takeBackRest } from './checklist/rest-of-room';
 import { editTemplates, listTemplates, resetTemplates } from './checklist/templates';
 import {
   acceptClaims,
@@ -179,12 +180,15 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
 
     getChecklist: reads(getChecklist),
     listRoomItems: reads(listRoomItems),
+    listCheckedItems: reads(listCheckedItems),
     addRooms: writes(addRooms),
     editRoom: writes(editRoom),
     moveRoom: writes(moveRoom),
     deleteRoom: writes(deleteRoom),
     setRoomNote: writes(setRoomNote),
     answerParts: writes(answerParts),
+    answerRest: writes(answerRest),
+    takeBackRest: writes(takeBackRest),
     addReading: writes(addReading),
     setReading: writes(setReading),
     deleteReading: writes(deleteReading),

@@ -2,6 +2,10 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Gauge from 'lucide-react-native/icons/gauge';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -76,6 +80,11 @@ const ICONS = {
   calendar: Calendar,
   camera: Camera,
   check: Check,
+  checklist: ClipboardCheck,
+  done: CircleCheck,
+  pending: CircleDashed,
+  meter: Gauge,
+  fewer: Minus,
   close: X,
   collapse: ChevronUp,
   delete: Trash,

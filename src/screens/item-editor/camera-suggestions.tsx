@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ItemFields } from '../../domain/item';
+import type { ProjectKind } from '../../domain/project';
+import { WORDS } from '../../domain/words';
 import { Chip } from '../../ui/chip';
 import { FloatingHint } from '../../ui/floating';
 import { LastRoomChip } from './room-name';
@@ -10,12 +12,19 @@ import { useTitleSuggestions } from './title-suggestions';
 const ROWS = [0, 1];
 const MAX_CHIPS = 32;
 
+interface Props {
+  projectId: string;
+  kind: ProjectKind;
+}
+
 /** What the item says so far, and the likeliest titles in two rows that scroll together. */
-export function CameraSuggestions({ projectId }: { projectId: string }): ReactElement {
+export function CameraSuggestions({ projectId, kind }: Props): ReactElement {
   const { control } = useFormContext<ItemFields>();
   const [title, trade, location] = useWatch({ control, name: ['title', 'trade', 'locationNote'] });
-  const { suggestions, pick } = useTitleSuggestions();
-  const summary = [title || 'What is wrong?', trade, location].filter(Boolean).join(' · ');
+  const { suggestions, pick } = useTitleSuggestions(kind);
+  const summary = [title || 'What is wrong?', WORDS[kind].hasTrades && trade, location]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View>

@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import type { Item } from '../../domain/item';
 import { MAX_PHOTOS_PER_ITEM } from '../../domain/photo';
+import type { ProjectKind } from '../../domain/project';
 import { Button } from '../../ui/button';
 import { useAttempt } from '../attempt';
 import { CameraFrame } from '../camera-frame/camera-frame';
@@ -11,6 +12,7 @@ interface Props {
   title: string;
   /** Null for a new item, which alone is offered titles. */
   item: Item | null;
+  kind: ProjectKind;
   session: DraftSession;
   isAfter: boolean;
   notice: ReactNode;
@@ -22,7 +24,7 @@ interface Props {
 
 /** All that a defect needs, over the live picture: shutter, title and Save. */
 export function CameraView(props: Props): ReactElement {
-  const { title, item, session, isAfter, notice, onBack, onDetails, onSave, onFail } = props;
+  const { title, item, kind, session, isAfter, notice, onBack, onDetails, onSave, onFail } = props;
   const attempt = useAttempt();
   const { draft } = useSyncExternalStore(session.subscribe, session.getState);
   const { photos, arriving } = session.stage(isAfter);
@@ -42,7 +44,7 @@ export function CameraView(props: Props): ReactElement {
       onFail={onFail}
     >
       {notice}
-      {!item && !isAfter && <CameraSuggestions projectId={draft.projectId} />}
+      {!item && !isAfter && <CameraSuggestions projectId={draft.projectId} kind={kind} />}
     </CameraFrame>
   );
 }

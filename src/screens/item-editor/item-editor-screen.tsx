@@ -9,14 +9,14 @@ import { ItemForm } from './item-form';
 
 /** What the form would hold with nothing changed. Null if there is no such item. */
 function unchanged(params: Routes['ItemEditor'], { item, draft }: ItemAndDraft): ItemDraft | null {
-  const { projectId, itemId, isNew, planId, x = 0, y = 0 } = params;
+  const { projectId, itemId, isNew, planId, x = 0, y = 0, title = '', locationNote = '' } = params;
   if (item) return draftOf(item);
   if (!draft && !isNew) return null;
   const placement = planId ? { planId, at: point<Fraction>(x, y) } : null;
   return {
     projectId,
     itemId,
-    fields: BLANK_ITEM,
+    fields: { ...BLANK_ITEM, title, locationNote },
     placement: draft ? draft.placement : placement,
     photos: [],
   };

@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { showDayOf } from '../../domain/dates';
-import {
-  PRIORITY_LABELS,
-  STATUS_LABELS,
-  type Item,
-  type ItemFields as Fields,
-} from '../../domain/item';
+import { PRIORITY_LABELS, type Item, type ItemFields as Fields } from '../../domain/item';
+import type { ProjectKind } from '../../domain/project';
 import { narrowed } from '../../domain/suggestions';
+import { WORDS } from '../../domain/words';
 import { Chip, ChipStrip } from '../../ui/chip';
 import { FormSegmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
@@ -19,10 +16,16 @@ import { TradeField } from './trade-field';
 
 const MAX_CHIPS = 16;
 
-function TitleField({ savedTitle }: { savedTitle?: string }): ReactElement {
+function TitleField({
+  kind,
+  savedTitle,
+}: {
+  kind: ProjectKind;
+  savedTitle?: string;
+}): ReactElement {
   const { control } = useFormContext<Fields>();
   const title = useWatch({ control, name: 'title' });
-  const { suggestions, pick } = useTitleSuggestions();
+  const { suggestions, pick } = useTitleSuggestions(kind);
   const offered =
     title === savedTitle ? [] : narrowed(suggestions, title).filter((one) => one.title !== title);
 
@@ -42,16 +45,18 @@ function TitleField({ savedTitle }: { savedTitle?: string }): ReactElement {
 
 interface Props {
   projectId: string;
+  kind: ProjectKind;
   item: Item | null;
   /** The photos, which follow the title. */
   children: ReactNode;
 }
 
-export function ItemFields({ projectId, item, children }: Props): ReactElement {
+export function ItemFields({ projectId, kind, item, children }: Props): ReactElement {
+  const { hasTrades, status, completed } = WORDS[kind];
   const { control } = useFormContext<Fields>();
   return (
     <>
-      <TitleField savedTitle={item?.title} />
+      <TitleField kind={kind} savedTitle={item?.title} />
       {children}
       <FormTextField control={control} name="description" label="Description" multiline />
       <Stack gap={0}>
@@ -63,15 +68,15 @@ export function ItemFields({ projectId, item, children }: Props): ReactElement {
         />
         {!item && <LastRoomChip projectId={projectId} />}
       </Stack>
-      <TradeField projectId={projectId} control={control} />
+      {hasTrades && <TradeField projectId={projectId} control={control} />}
       <FormSegmented control={control} name="priority" label="Priority" options={PRIORITY_LABELS} />
-      <DayField optional control={control} name="dueDate" label="Due date" />
+      {hasTrades && <DayField optional control={control} name="dueDate" label="Due date" />}
       <FormSegmented
         control={control}
         name="status"
         label="Status"
-        options={STATUS_LABELS}
-        hint={item?.completedAt ? `Completed ${showDayOf(item.completedAt)}` : undefined}
+        options={status}
+        hint={item?.completedAt ? `${completed} ${showDayOf(item.completedAt)}` : undefined}
       />
     </>
   );

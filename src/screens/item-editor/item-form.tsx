@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { itemFieldsSchema, type Item, type ItemDraft } from '../../domain/item';
+import { WORDS } from '../../domain/words';
 import { useDraftActions } from '../../queries/item-drafts';
 import { useItemActions } from '../../queries/items';
 import { usePlans } from '../../queries/plans';
@@ -51,6 +52,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
   const { handleSubmit, subscribe } = form;
 
   const project = useProject(projectId);
+  const kind = project?.kind ?? 'defects';
   // Read once: saving a new item moves the project's counter on.
   const [number, setNumber] = useState(item?.number);
   if (!number && project) setNumber(project.lastItemNumber + 1);
@@ -138,6 +140,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
           session={session}
           isAfter={camera.isAfter}
           item={item}
+          kind={kind}
           notice={unkept}
           onBack={opensCamera && !camera.isAfter ? navigation.goBack : closeCamera}
           onDetails={closeCamera}
@@ -159,15 +162,15 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
           }
         >
           <Stack padded>
-            {item && <ClaimPanel item={item} onConfirm={confirmFixed} />}
-            <ItemFields projectId={projectId} item={item}>
-              {item?.earlier && <EarlierPhotos photos={item.earlier.photos} height={104} />}
+            {item && WORDS[kind].hasTrades && <ClaimPanel item={item} onConfirm={confirmFixed} />}
+            <ItemFields projectId={projectId} kind={kind} item={item}>
+              {item?.earlier && <EarlierPhotos item={item} height={104} />}
               {photosField(false)}
             </ItemFields>
-            <CloseOut hasAfterPhotos={session.stage(true).photos.length > 0}>
+            <CloseOut kind={kind} hasAfterPhotos={session.stage(true).photos.length > 0}>
               {photosField(true)}
             </CloseOut>
-            {item && project && <ItemHistory itemId={itemId} kind={project.kind} />}
+            {item && <ItemHistory itemId={itemId} kind={kind} />}
             <Stack across wrap gap={8}>
               <Button
                 grow

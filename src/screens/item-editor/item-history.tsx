@@ -4,6 +4,7 @@ import { REPORTED_FIXED } from '../../domain/claim';
 import { showDay } from '../../domain/dates';
 import type { ProjectKind } from '../../domain/project';
 import { FINDING_LABELS } from '../../domain/visit';
+import { WORDS } from '../../domain/words';
 import { useHistory } from '../../queries/visits';
 import { Field } from '../../ui/field';
 import { Stack } from '../../ui/stack';
@@ -18,7 +19,7 @@ export function ItemHistory({ itemId, kind }: { itemId: string; kind: ProjectKin
     reported: REPORTED_FIXED,
     noted: 'Note from the trade',
     rejected: 'Found not fixed',
-    completed: 'Completed',
+    completed: WORDS[kind].completed,
     reopened: 'Reopened',
   };
   return (

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { ItemFields } from '../../domain/item';
+import type { ProjectKind } from '../../domain/project';
 import type { Suggestion } from '../../domain/suggestions';
 import { useSuggestions } from '../../queries/suggestions';
 
@@ -10,9 +11,9 @@ interface TitleSuggestions {
   pick(suggestion: Suggestion): void;
 }
 
-export function useTitleSuggestions(): TitleSuggestions {
+export function useTitleSuggestions(kind: ProjectKind): TitleSuggestions {
   const { control, getValues, setValue } = useFormContext<ItemFields>();
-  const suggestions = useSuggestions(useWatch({ control, name: 'locationNote' })) ?? [];
+  const suggestions = useSuggestions(useWatch({ control, name: 'locationNote' }), kind) ?? [];
   const suggestedTrade = useRef('');
 
   function pick({ title, trade }: Suggestion): void {

@@ -30,10 +30,11 @@ interface Props {
   photo: Photo;
   label: string;
   onChange(markup: Markup): void;
+  onDelete?(): void;
 }
 
 /** With no tool chosen, one finger pans. */
-export function MarkupView({ photo, label, onChange }: Props): ReactElement {
+export function MarkupView({ photo, label, onChange, onDelete }: Props): ReactElement {
   const { prompt } = useDialogs();
   const uri = useFileUri(photo.fileKey);
   const [editor] = useState(
@@ -85,6 +86,9 @@ export function MarkupView({ photo, label, onChange }: Props): ReactElement {
             disabled={history.future.length === 0}
             onPress={() => editor.travel('future')}
           />
+          {onDelete && (
+            <IconButton label="Delete photo" icon="delete" colour="red" onPress={onDelete} />
+          )}
         </View>
         <Stack across gap={0}>
           {TOOLS.map(([name, label, icon]) => (

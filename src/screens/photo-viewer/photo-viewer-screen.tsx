@@ -1,13 +1,9 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { showClockTime } from '../../domain/dates';
-import type { Markup } from '../../domain/markup';
-import { IconButton } from '../../ui/icon-button';
-import { Screen } from '../../ui/screen';
 import { Absent } from '../absent';
 import type { DraftSession } from '../item-editor/draft-session';
 import { useOpenSession } from '../item-editor/open-drafts';
-import { useAppNavigation, type ScreenProps } from '../routes';
-import { MarkupView } from './markup-view';
+import type { ScreenProps } from '../routes';
+import { PhotoPager } from './photo-pager';
 
 function PhotoViewer({
   session,
@@ -16,44 +12,15 @@ function PhotoViewer({
   session: DraftSession;
   photoId: string;
 }): ReactElement {
-  const navigation = useAppNavigation();
   const { draft } = useSyncExternalStore(session.subscribe, session.getState);
-  const { photos } = session.stage(!!draft.photos.find(({ id }) => id === photoId)?.isAfter);
-  const index = photos.findIndex(({ id }) => id === photoId);
-  const photo = photos[index];
-  if (!photo) return <Absent what="photo" found={null} />;
-
-  const title = `${photo.isAfter ? 'After photo' : 'Photo'} ${index + 1} of ${photos.length}`;
-  const step = (by: number): void => navigation.setParams({ photoId: photos[index + by]?.id });
-  const mark = (markup: Markup): void => void session.markPhoto(photoId, markup);
-
+  const isAfter = !!draft.photos.find(({ id }) => id === photoId)?.isAfter;
   return (
-    <Screen
-      fixed
-      fullWidth
-      title={title}
-      subtitle={photo.takenAt ? `Taken ${showClockTime(photo.takenAt)}` : 'No date in the photo'}
-      actions={
-        photos.length > 1 && (
-          <>
-            <IconButton
-              label="Previous photo"
-              icon="previous"
-              disabled={index === 0}
-              onPress={() => step(-1)}
-            />
-            <IconButton
-              label="Next photo"
-              icon="next"
-              disabled={index === photos.length - 1}
-              onPress={() => step(1)}
-            />
-          </>
-        )
-      }
-    >
-      <MarkupView key={photo.id} photo={photo} label={title} onChange={mark} />
-    </Screen>
+    <PhotoPager
+      name={isAfter ? 'After photo' : 'Photo'}
+      photos={session.stage(isAfter).photos}
+      photoId={photoId}
+      onMark={(markup) => void session.markPhoto(photoId, markup)}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import { calendarDayOf } from '../../domain/dates';
 import { useProjectActions } from '../../queries/projects';
 import { useSettings } from '../../queries/settings';
 import { Absent } from '../absent';
-import { goToPlanSetup, type ScreenProps } from '../routes';
+import { goIntoProject, type ScreenProps } from '../routes';
 import { ProjectForm } from './project-form';
 
 export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): ReactElement {
@@ -16,15 +16,19 @@ export function NewProjectScreen({ navigation }: ScreenProps<'NewProject'>): Rea
       title="New project"
       initial={{
         name: '',
+        kind: 'defects',
         address: '',
         client: '',
         preparedBy: settings.defaultPreparedBy,
         inspectionDate: calendarDayOf(new Date()),
         notes: '',
       }}
+      offersKind
       onSave={async (fields) => {
         const projectId = await create(fields);
-        return () => goToPlanSetup(navigation, projectId);
+        // Few tenants have a floor plan.
+        const first = fields.kind === 'rental' ? 'Checklist' : 'PlanSetup';
+        return () => goIntoProject(navigation, projectId, first);
       }}
     />
   );

@@ -1,24 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { projectFieldsSchema, type ProjectFields } from '../../domain/project';
+import { WORDS } from '../../domain/words';
 import { useDevice } from '../../queries/services';
 import { Button } from '../../ui/button';
+import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
+import { Segmented } from '../../ui/segmented';
 import { Stack } from '../../ui/stack';
 import { FormTextField } from '../../ui/text-field';
 import { useAttempt } from '../attempt';
 import { DayField } from '../day-field';
 import { useLeaveGuard } from '../leave-guard';
 
+const KINDS = { defects: WORDS.defects.kind, rental: WORDS.rental.kind };
+const RENTAL_HINT = 'A room-by-room checklist for moving in, to compare when you move out.';
+
 interface Props {
   title: string;
   initial: ProjectFields;
+  offersKind: boolean;
   /** Resolves with a function that leaves the screen. */
   onSave(fields: ProjectFields): Promise<() => void>;
 }
 
-export function ProjectForm({ title, initial, onSave }: Props): ReactElement {
+export function ProjectForm({ title, initial, offersKind, onSave }: Props): ReactElement {
   const { installation } = useDevice();
   const attempt = useAttempt();
   const { control, handleSubmit, formState } = useForm({
@@ -26,6 +33,10 @@ export function ProjectForm({ title, initial, onSave }: Props): ReactElement {
     defaultValues: initial,
     mode: 'onChange',
   });
+  const { value: kind = 'defects', onChange: setKind } = useController({
+    control,
+    name: 'kind',
+  }).field;
   const { isDirty } = formState;
   const allowLeaving = useLeaveGuard(isDirty);
   useEffect(
@@ -51,19 +62,20 @@ export function ProjectForm({ title, initial, onSave }: Props): ReactElement {
           autoCapitalize="words"
           autoFocus={initial.name === ''}
         />
-        <FormTextField
-          control={control}
-          name="address"
-          label="Site address"
-          autoCapitalize="words"
-        />
-        <FormTextField control={control} name="client" label="Client" autoCapitalize="words" />
-        <FormTextField
-          control={control}
-          name="preparedBy"
-          label="Prepared by"
-          autoCapitalize="words"
-        />
+        {offersKind && (
+          <Field label="Kind" hint={kind === 'rental' ? RENTAL_HINT : undefined}>
+            <Segmented label="Kind" options={KINDS} value={kind} onChange={setKind} />
+          </Field>
+        )}
+        {(['address', 'client', 'preparedBy'] as const).map((name) => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={WORDS[kind][name]}
+            autoCapitalize="words"
+          />
+        ))}
         <DayField control={control} name="inspectionDate" label="Inspection date" />
         <FormTextField control={control} name="notes" label="Notes" multiline />
       </Stack>

@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showDay } from '../../domain/dates';
 import type { ProjectSummary } from '../../domain/project';
+import { statusWord, WORDS } from '../../domain/words';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { CORNER, GUTTER, useTheme } from '../../ui/theme';
 
 const COUNTER_COLOURS = { total: 'ink', open: 'red', complete: 'green' } as const;
+const LABEL_WIDTHS = { defects: 88, rental: 112 };
 
 /** Longer notes are folded, so that they cannot push the plans off the screen. */
 const SHORT_NOTES = /^.{0,80}$/;
@@ -16,10 +18,11 @@ export function ProjectHeader({ project }: { project: ProjectSummary }): ReactEl
   const theme = useTheme();
   const [unfolded, setUnfolded] = useState(false);
   const folded = !unfolded && !SHORT_NOTES.test(project.notes);
+  const words = WORDS[project.kind];
   const facts = Object.entries({
-    'Site address': project.address,
-    Client: project.client,
-    'Prepared by': project.preparedBy,
+    [words.address]: project.address,
+    [words.client]: project.client,
+    [words.preparedBy]: project.preparedBy,
     Inspected: showDay(project.inspectionDate),
     Notes: project.notes,
   }).filter(([, value]) => value !== '');
@@ -29,7 +32,7 @@ export function ProjectHeader({ project }: { project: ProjectSummary }): ReactEl
       <Stack gap={4}>
         {facts.map(([label, value]) => (
           <View key={label} style={styles.fact}>
-            <View style={styles.label}>
+            <View style={[styles.label, { minWidth: LABEL_WIDTHS[project.kind] }]}>
               <Text variant="note" colour="faint">
                 {label}
               </Text>
@@ -47,7 +50,10 @@ export function ProjectHeader({ project }: { project: ProjectSummary }): ReactEl
           >
             <Text variant="display" colour={COUNTER_COLOURS[name]} centred>
               {project.counts[name]}
-              <Text variant="label" colour="faint">{`\n${name}`}</Text>
+              <Text
+                variant="label"
+                colour="faint"
+              >{`\n${name === 'total' ? name : statusWord(project.kind, name)}`}</Text>
             </Text>
           </View>
         ))}
@@ -59,7 +65,7 @@ export function ProjectHeader({ project }: { project: ProjectSummary }): ReactEl
 const styles = StyleSheet.create({
   header: { gap: 16, paddingHorizontal: GUTTER, paddingTop: 4 },
   fact: { flexDirection: 'row', gap: 8 },
-  label: { minWidth: 88, paddingTop: 2 },
+  label: { paddingTop: 2 },
   counters: { flexDirection: 'row', borderWidth: 1, borderRadius: CORNER },
   counter: { flex: 1, paddingTop: 8, paddingBottom: 4 },
 });

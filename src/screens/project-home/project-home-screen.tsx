@@ -9,6 +9,7 @@ import { Screen } from '../../ui/screen';
 import { SectionTape } from '../../ui/tape';
 import { Absent } from '../absent';
 import { useBackups } from '../backup/backups';
+import { ChecklistButton } from '../checklist/checklist-button';
 import { ReportedFixedRow } from '../returned-report/reported-fixed-row';
 import type { ScreenProps } from '../routes';
 import { VisitRows, WalkRow } from '../visits/visit-rows';
@@ -28,6 +29,7 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
 
   if (!project || !plans) return <Absent what="project" found={project ? undefined : project} />;
 
+  const isRental = project.kind === 'rental';
   const [firstPlan] = plans;
   const addPlan = (): void => navigation.navigate('PlanSetup', { projectId });
   const openPlan = (planId: string): void =>
@@ -37,12 +39,16 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
     <Screen
       title={project.name}
       footer={
-        <Button
-          label="Open plan"
-          icon="plan"
-          tone="main"
-          onPress={() => (firstPlan ? openPlan(firstPlan.id) : addPlan())}
-        />
+        isRental ? (
+          <ChecklistButton projectId={projectId} />
+        ) : (
+          <Button
+            label="Open plan"
+            icon="plan"
+            tone="main"
+            onPress={() => (firstPlan ? openPlan(firstPlan.id) : addPlan())}
+          />
+        )
       }
     >
       <ProjectHeader project={project} />
@@ -54,7 +60,7 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
         icon="list"
         onPress={() => navigation.navigate('ItemList', { projectId })}
       />
-      <ReportedFixedRow projectId={projectId} />
+      {!isRental && <ReportedFixedRow projectId={projectId} />}
       <Row
         label="Create report"
         icon="report"
@@ -71,7 +77,7 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
         icon="backUp"
         onPress={() => backUp(projectId)}
       />
-      <VisitRows projectId={projectId} />
+      <VisitRows projectId={projectId} kind={project.kind} />
     </Screen>
   );
 }

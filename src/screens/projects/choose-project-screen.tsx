@@ -5,7 +5,7 @@ import { useProjects } from '../../queries/projects';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Absent } from '../absent';
-import { goToPlanSetup, type ScreenProps } from '../routes';
+import { goIntoProject, type ScreenProps } from '../routes';
 import { ProjectRow } from './project-row';
 
 /** Asks where a file from another app belongs. Plan Setup then takes it. */
@@ -31,7 +31,7 @@ export function ChooseProjectScreen({ navigation }: ScreenProps<'ChooseProject'>
         <ProjectRow
           key={project.id}
           project={project}
-          onPress={() => goToPlanSetup(navigation, project.id)}
+          onPress={() => goIntoProject(navigation, project.id, 'PlanSetup')}
         />
       ))}
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { showDayOf } from '../../domain/dates';
 import { showCounts, type ProjectSummary } from '../../domain/project';
+import { statusWord } from '../../domain/words';
 import { RowFrame } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -12,9 +13,13 @@ interface Props {
 }
 
 export function ProjectRow({ project, after, onPress }: Props): ReactElement {
-  const { name, address, counts, updatedAt } = project;
+  const { name, kind, address, counts, updatedAt } = project;
   const updated = `Updated ${showDayOf(updatedAt)}`;
-  const hint = [address, `${counts.open} open of ${counts.total}`, updated].join('. ');
+  const hint = [
+    address,
+    `${counts.open} ${statusWord(kind, 'open')} of ${counts.total}`,
+    updated,
+  ].join('. ');
   const countColour = counts.open > 0 ? 'red' : counts.total > 0 ? 'green' : 'faint';
 
   return (

@@ -53,6 +53,12 @@ export function SettingsScreen(): ReactElement {
         icon="list"
         onPress={() => navigation.navigate('Suggestions')}
       />
+      <Row
+        label="Room templates"
+        detail="What a rental record checks in each room"
+        icon="checklist"
+        onPress={() => navigation.navigate('RoomTemplates')}
+      />
       <SectionTape>Your data</SectionTape>
       <Stack padded>
         <Text colour="faint">

@@ -6,13 +6,11 @@ import { useSuggestionActions, useSuggestions } from '../../queries/suggestions'
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/empty-state';
-import { IconButton } from '../../ui/icon-button';
 import type { PromptField } from '../../ui/prompt';
-import { RowFrame } from '../../ui/row';
+import { RemovableRow } from '../../ui/removable-row';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { Stack } from '../../ui/stack';
-import { Text } from '../../ui/text';
 import { UndoBar, type Undoable } from '../../ui/undo-bar';
 import { useAttempt } from '../attempt';
 
@@ -83,26 +81,12 @@ export function SuggestionsScreen(): ReactElement {
           )
         }
         renderItem={({ item }) => (
-          <RowFrame
+          <RemovableRow
             label={item.title}
-            hint={item.trade}
+            detail={item.trade || 'No trade'}
             onPress={() => attempt(() => ask(item))}
-            after={
-              <IconButton
-                label={`Remove ${item.title}`}
-                icon="delete"
-                colour="faint"
-                onPress={() => attempt(() => remove(item))}
-              />
-            }
-          >
-            <Stack grow gap={0}>
-              <Text variant="strong">{item.title}</Text>
-              <Text variant="note" colour="faint">
-                {item.trade || 'No trade'}
-              </Text>
-            </Stack>
-          </RowFrame>
+            onRemove={() => attempt(() => remove(item))}
+          />
         )}
       />
       <UndoBar last={last} onDone={() => setLast(null)} />

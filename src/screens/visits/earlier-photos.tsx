@@ -1,40 +1,46 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { showDay } from '../../domain/dates';
-import type { Photo } from '../../domain/photo';
+import type { Item } from '../../domain/item';
 import { Field } from '../../ui/field';
 import { Text } from '../../ui/text';
 import { CORNER, GUTTER, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
 import { PhotoTile } from '../photo-tile';
+import { useAppNavigation } from '../routes';
 
 interface Props {
-  photos: Photo[];
+  item: Item;
   height: number;
 }
 
 /** Whole, and side by side. They belong to a closed visit, so they cannot be changed. */
-export function EarlierPhotos({ photos, height }: Props): ReactElement {
+export function EarlierPhotos({ item, height }: Props): ReactElement {
   const theme = useTheme();
+  const navigation = useAppNavigation();
+  const { id: itemId, projectId } = item;
+  const photos = item.earlier?.photos ?? [];
   const maxWidth = useWindowDimensions().width - (photos.length > 1 ? 4 : 2) * GUTTER;
   const day = photos[0]?.visitDay;
   if (!day) return <Text colour="faint">No earlier photo</Text>;
 
   return (
     <Field label={`At the visit of ${showDay(day)}`}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.strip}>
+      <ScrollView horizontal contentContainerStyle={styles.strip}>
         {photos.map((photo, index) => {
           const aspectRatio = photo.widthPx / photo.heightPx;
           const width = Math.min(maxWidth, height * aspectRatio);
           return (
             <View key={photo.id} style={{ width }}>
-              <View
-                accessible
-                role="img"
-                aria-label={`Earlier photo ${index + 1}`}
+              <Touchable
+                label={`Earlier photo ${index + 1}`}
+                onPress={() =>
+                  navigation.navigate('EarlierPhoto', { projectId, itemId, photoId: photo.id })
+                }
                 style={[styles.photo, { aspectRatio, backgroundColor: theme.desk }]}
               >
                 <PhotoTile whole photo={photo} />
-              </View>
+              </Touchable>
               {!!photo.markup?.caption && <Text variant="note">{photo.markup.caption}</Text>}
             </View>
           );

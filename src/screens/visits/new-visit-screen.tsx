@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { calendarDayOf, showDay } from '../../domain/dates';
 import type { Project } from '../../domain/project';
 import { visitFieldsSchema } from '../../domain/visit';
+import { WORDS } from '../../domain/words';
 import { useProject } from '../../queries/projects';
 import { useVisitActions } from '../../queries/visits';
 import { Button } from '../../ui/button';
@@ -20,6 +21,7 @@ import { useAppNavigation, type ScreenProps } from '../routes';
 function NewVisitForm({ project }: { project: Project }): ReactElement {
   const navigation = useAppNavigation();
   const { start } = useVisitActions(project.id);
+  const words = WORDS[project.kind];
   const attempt = useAttempt();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(visitFieldsSchema),
@@ -35,10 +37,7 @@ function NewVisitForm({ project }: { project: Project }): ReactElement {
   return (
     <Screen title="New visit" footer={<Button label="Start visit" tone="main" onPress={submit} />}>
       <Stack padded>
-        <Text>
-          The new visit has the same plans, items and numbers, and takes its own photos. Walk
-          through the items, then send a report that compares the two visits.
-        </Text>
+        <Text>{words.newVisitIntro}</Text>
         <Notice
           message={`This closes the record of ${showDay(project.inspectionDate)}.`}
           detail="It can then no longer be changed or signed. You can make its report again at any time."
@@ -47,7 +46,7 @@ function NewVisitForm({ project }: { project: Project }): ReactElement {
         <FormTextField
           control={control}
           name="preparedBy"
-          label="Prepared by"
+          label={words.preparedBy}
           autoCapitalize="words"
         />
       </Stack>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Finding, Outcome } from '../../domain/visit';
+import { OUTCOMES, type Finding, type Outcome } from '../../domain/visit';
 import { Button } from '../../ui/button';
-
-const OUTCOMES: Outcome[] = ['worse', 'same', 'repaired'];
 
 interface Props {
   labels: Record<Finding, string>;

@@ -3,7 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PinCloseUp } from '../../canvas/pin-close-up';
 import { clamp } from '../../domain/geometry';
 import type { Item, Placement } from '../../domain/item';
+import type { ProjectKind } from '../../domain/project';
 import { countOf } from '../../domain/text';
+import { shownAs, WORDS } from '../../domain/words';
 import { useFileUri } from '../../queries/held';
 import { usePlanPictures, usePlans } from '../../queries/plans';
 import { useSettings } from '../../queries/settings';
@@ -48,13 +50,22 @@ function Spot({
 }
 
 /** An item as it was, and where to find it. */
-export function StopView({ itemId }: { itemId: string }): ReactElement | null {
+export function StopView({
+  itemId,
+  kind,
+}: {
+  itemId: string;
+  kind: ProjectKind;
+}): ReactElement | null {
   const navigation = useAppNavigation();
   const item = useItem(itemId);
   const { height } = useWindowDimensions();
   if (!item) return null;
 
-  const { projectId, number, title, description, locationNote, trade, placement, photos } = item;
+  const { projectId, number, title, description, locationNote, trade, placement, photos } = shownAs(
+    kind,
+    item,
+  );
   const context = [locationNote, trade, photos.length > 0 && countOf(photos.length, 'new photo')];
   return (
     <Stack padded gap={12}>
@@ -66,8 +77,8 @@ export function StopView({ itemId }: { itemId: string }): ReactElement | null {
           {context.filter(Boolean).join(' · ')}
         </Text>
       </Stack>
-      <ItemStanding item={item} />
-      <EarlierPhotos photos={item.earlier?.photos ?? []} height={clamp(height - 430, 140, 280)} />
+      {WORDS[kind].hasTrades && <ItemStanding item={item} />}
+      <EarlierPhotos item={item} height={clamp(height - 430, 140, 280)} />
       <View style={styles.beside}>
         {placement && <Spot item={item} placement={placement} />}
         <Stack grow gap={8}>

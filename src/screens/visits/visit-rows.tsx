@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { showDay } from '../../domain/dates';
+import type { ProjectKind } from '../../domain/project';
 import { useStops, useVisits } from '../../queries/visits';
 import { Row } from '../../ui/row';
 import { SectionTape } from '../../ui/tape';
@@ -21,13 +22,20 @@ export function WalkRow({ projectId }: { projectId: string }): ReactElement | nu
   );
 }
 
-export function VisitRows({ projectId }: { projectId: string }): ReactElement {
+export function VisitRows({
+  projectId,
+  kind,
+}: {
+  projectId: string;
+  kind: ProjectKind;
+}): ReactElement {
   const navigation = useAppNavigation();
   const closed = (useVisits(projectId) ?? []).filter(({ closedAt }) => closedAt !== null).reverse();
   return (
     <>
       <Row
         label="New visit"
+        detail={kind === 'rental' && closed.length === 0 ? 'For when you move out' : undefined}
         icon="calendar"
         onPress={() => navigation.navigate('NewVisit', { projectId })}
       />

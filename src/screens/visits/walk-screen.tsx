@@ -88,7 +88,7 @@ function Walk({ projectId, kind, stops }: Props): ReactElement {
         <OutcomeButtons labels={FINDING_LABELS[kind]} finding={stop.finding} onChoose={choose} />
       }
     >
-      <StopView itemId={stop.id} />
+      <StopView itemId={stop.id} kind={kind} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_OVERVIEW_PHOTOS } from '../../domain/checklist';
+import { MAX_OVERVIEW_PHOTOS, overviewsOf } from '../../domain/checklist';
 import type { Markup } from '../../domain/markup';
 import type { Photo } from '../../domain/photo';
 import { Problem } from '../../domain/problem';
@@ -16,8 +16,7 @@ export async function addOverviewPhoto(
   photo: Photo,
 ): Promise<void> {
   const visitId = await changeProject(change, projectId);
-  const { rooms, readingPhotos } = await conditionAt(change.db, visitId);
-  const others = roomId === null ? readingPhotos : rooms.find(({ id }) => id === roomId)?.photos;
+  const others = overviewsOf(await conditionAt(change.db, visitId), roomId);
   if (found(others, 'room').length >= MAX_OVERVIEW_PHOTOS) {
     throw new Problem('bad-input', `Maximum ${MAX_OVERVIEW_PHOTOS} photos.`);
   }

@@ -1,5 +1,15 @@
-import type { Checklist, Condition, Fault, RoomItem } from '../../domain/checklist';
+import { sql } from 'kysely';
+import {
+  itemsIn,
+  type Checklist,
+  type Condition,
+  type Fault,
+  type RoomItem,
+} from '../../domain/checklist';
+import type { Item, Status } from '../../domain/item';
 import type { Photo } from '../../domain/photo';
+import type { CheckedItem } from '../../domain/room-answers';
+import { findingOf } from '../../domain/visit';
 import { PHOTO_COLUMNS, photoOf } from '../photos';
 import type { Db } from '../tables';
 import { currentVisitOf, listVisits } from '../visits';
@@ -74,4 +84,32 @@ export function listRoomItems(db: Db, projectId: string): Promise<RoomItem[]> {
     .where('locationNote', '<>', '')
     .orderBy('number')
     .execute();
+}
+
+type CheckedRow = Omit<CheckedItem, 'finding'> & Pick<Item, 'outcome'> & { was: Status | null };
+
+/** The items of the room with this name, in the open visit. */
+export async function listCheckedItems(
+  db: Db,
+  projectId: string,
+  name: string,
+): Promise<CheckedItem[]> {
+  const { others } = itemsIn({ name, parts: [] }, await listRoomItems(db, projectId));
+  const { rows } = await sql<CheckedRow>`
+    select now.itemId as id, now.number, now.title, now.locationNote, now.status, now.outcome,
+      (select status from itemRecords join visits on visits.id = visitId
+        where itemId = now.itemId and visits.number = visit.number - 1) as was,
+      (select thumbnailKey from photos where itemId = now.itemId and visitId = visit.id
+        order by sortOrder limit 1) as thumbnailKey,
+      (select thumbnailKey from photos join visits on visits.id = visitId
+        where itemId = now.itemId and visits.number < visit.number
+        order by visits.number desc, sortOrder limit 1) as earlierThumbnailKey
+    from itemRecords as now join visits as visit on visit.id = now.visitId
+    where visit.id = ${currentVisitOf(projectId)}
+      and now.itemId in (select value from json_each(${JSON.stringify(others.map(({ id }) => id))}))
+    order by now.number`.execute(db);
+  return rows.map(({ outcome, was, ...item }) => ({
+    ...item,
+    finding: findingOf({ ...item, outcome, earlier: was ? { status: was } : undefined }),
+  }));
 }

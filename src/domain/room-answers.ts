@@ -1,0 +1,73 @@
+import {
+  describeFaults,
+  itemsIn,
+  named,
+  type Faults,
+  type Part,
+  type Room,
+  type RoomItem,
+} from './checklist';
+import type { FileKey } from './file-key';
+import type { Finding } from './visit';
+
+/** An item as its room's checklist shows it. */
+export interface CheckedItem extends RoomItem {
+  finding: Finding;
+  thumbnailKey: FileKey | null;
+  earlierThumbnailKey: FileKey | null;
+}
+
+/** What one tap says of all that is unanswered in a room: it is fine, or as it was before. */
+export type Verdict = 'fine' | 'same';
+
+export interface RestAnswers {
+  parts: Part[];
+  /** The items that are found to be the same. */
+  itemIds: string[];
+}
+
+/** It leaves a part unanswered if the part's items say otherwise. */
+export function restAnswers(
+  verdict: Verdict,
+  room: Room,
+  earlier: Room | undefined,
+  items: readonly CheckedItem[],
+): RestAnswers {
+  const { byPart } = itemsIn(room, items);
+
+  function answerFor(name: string, own: CheckedItem[]): Faults {
+    const isClear = own.every(({ status }) => status === 'complete');
+    if (verdict === 'fine') return isClear ? [] : null;
+    const was = named(earlier?.parts, name)?.faults ?? null;
+    const has = (wanted: Finding): boolean => own.some(({ finding }) => finding === wanted);
+    const hasChanged = was?.length ? isClear && has('repaired') : has('new') || has('worse');
+    return hasChanged ? null : was;
+  }
+
+  return {
+    parts: room.parts.flatMap(({ name, faults: given }, index) => {
+      const faults = given ? null : answerFor(name, byPart[index]!);
+      return faults ? { name, faults } : [];
+    }),
+    itemIds: items.flatMap(({ id, finding }) =>
+      verdict === 'same' && finding === 'unchecked' ? id : [],
+    ),
+  };
+}
+
+/** Undefined if neither would answer anything. */
+export function verdictToOffer(
+  room: Room,
+  earlier: Room | undefined,
+  items: readonly CheckedItem[],
+): Verdict | undefined {
+  return (['same', 'fine'] as const).find((verdict) => {
+    const { parts, itemIds } = restAnswers(verdict, room, earlier, items);
+    return parts.length + itemIds.length > 0;
+  });
+}
+
+/** The title that an item starts with, such as "Walls damaged". */
+export function titleFor({ name, faults }: Part): string {
+  return `${name} ${describeFaults(faults).toLowerCase()}`;
+}

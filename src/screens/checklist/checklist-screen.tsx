@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { progressOf } from '../../domain/checklist';
+import { READINGS_TITLE } from '../../domain/readings';
+import { useChecklist } from '../../queries/checklist';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Absent } from '../absent';
+import type { ScreenProps } from '../routes';
+import { describeRooms, isDone } from './progress';
+import { RoomPicker } from './room-picker';
+import { RoomRow } from './room-row';
+
+export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>): ReactElement {
+  const { projectId } = route.params;
+  const checklist = useChecklist(projectId);
+  if (!checklist) return <Absent what="project" found={checklist} />;
+
+  const { rooms, readings } = checklist;
+  if (rooms.length === 0) return <RoomPicker isFirst projectId={projectId} />;
+
+  const next = rooms.find((room) => !isDone(room));
+  const verb = progressOf(rooms).inspected === 0 ? 'Start' : 'Continue';
+  const recorded = readings.filter(({ value }) => value !== '').length;
+  return (
+    <Screen
+      title="Checklist"
+      subtitle={describeRooms(rooms)}
+      actions={
+        <Button
+          label="Add rooms"
+          tone="plain"
+          onPress={() => navigation.navigate('AddRooms', { projectId })}
+        />
+      }
+      footer={
+        next ? (
+          <Button
+            label={`${verb} with ${next.name}`}
+            tone="main"
+            onPress={() => navigation.navigate('Room', { projectId, roomId: next.id })}
+          />
+        ) : (
+          <Button
+            label="Create report"
+            icon="report"
+            tone="main"
+            onPress={() => navigation.navigate('Report', { projectId })}
+          />
+        )
+      }
+    >
+      {rooms.map((room, index) => (
+        <RoomRow
+          key={room.id}
+          projectId={projectId}
+          room={room}
+          isFirst={index === 0}
+          isLast={index === rooms.length - 1}
+        />
+      ))}
+      <Row
+        label={READINGS_TITLE}
+        detail={`${recorded} of ${readings.length} recorded`}
+        icon="meter"
+        onPress={() => navigation.navigate('Readings', { projectId })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  ALARM_LABELS,
+  READING_VALUES,
+  showReading,
+  usedBetween,
+  type Reading,
+} from '../../domain/readings';
+import { useChecklistActions } from '../../queries/checklist';
+import { useDialogs } from '../../ui/dialogs';
+import { Field } from '../../ui/field';
+import { IconButton } from '../../ui/icon-button';
+import { Stack } from '../../ui/stack';
+import { ToggleRow } from '../../ui/toggle-row';
+import { useAttempt } from '../attempt';
+import { useEarlierName } from './earlier-name';
+import { SavedField } from './saved-field';
+
+const INPUTS = {
+  meter: { inputMode: 'decimal', placeholder: 'Reading' },
+  key: { inputMode: 'numeric', placeholder: 'How many' },
+} as const;
+
+interface Props {
+  projectId: string;
+  reading: Reading;
+  earlier: Reading | undefined;
+}
+
+export function ReadingRow({ projectId, reading, earlier }: Props): ReactElement {
+  const { id, kind, name, value } = reading;
+  const { setReading, deleteReading } = useChecklistActions(projectId);
+  const { confirm } = useDialogs();
+  const attempt = useAttempt();
+  const earlierName = useEarlierName(projectId);
+  const used = earlier && kind === 'meter' && usedBetween(earlier.value, value);
+  const hint =
+    earlier &&
+    `${earlierName}: ${showReading(kind, earlier.value)}${used ? ` · ${used} used since` : ''}`;
+
+  async function remove(): Promise<void> {
+    const isBlank = !value && !earlier?.value;
+    if (
+      isBlank ||
+      (await confirm({ title: `Remove “${name}” from this visit?`, action: 'Remove' }))
+    ) {
+      await deleteReading(id);
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <Stack grow>
+        {kind === 'alarm' ? (
+          <Field label={name} hint={hint}>
+            <ToggleRow
+              subject={name}
+              options={Object.entries(ALARM_LABELS).map(([state, label]) => ({
+                label,
+                value: state,
+                isOn: state === value,
+              }))}
+              onToggle={(state) => attempt(() => setReading(id, state === value ? '' : state))}
+            />
+          </Field>
+        ) : (
+          <SavedField
+            {...INPUTS[kind]}
+            label={name}
+            hint={hint}
+            initial={value}
+            schema={READING_VALUES[kind]}
+            onSave={(typed) => setReading(id, typed)}
+          />
+        )}
+      </Stack>
+      <View style={styles.remove}>
+        <IconButton
+          label={`Remove ${name}`}
+          icon="delete"
+          colour="faint"
+          onPress={() => attempt(remove)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 4 },
+  // Level with the field, under its label.
+  remove: { marginTop: 22, marginRight: -12 },
+});
