@@ -14,6 +14,8 @@ export interface ReportPart {
 export interface ReportOrder {
   options: ReportOptions;
   part?: ReportPart;
+  /** What a CSV file holds, unless it is the items. */
+  table?: string;
 }
 
 /** One for each trade that has a chosen item, and one for the chosen items that have no trade. */
@@ -57,7 +59,13 @@ export function fileNameOf(
 ): string {
   const { trade, part } = namesOf(order);
   return safeFileName(
-    [projectName, order.options.compare ? 'comparison' : '', trade, calendarDayOf(now), part],
+    [
+      projectName,
+      order.options.compare ? 'comparison' : '',
+      trade,
+      calendarDayOf(now),
+      order.table ?? part,
+    ],
     extension,
   );
 }

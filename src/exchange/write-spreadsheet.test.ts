@@ -4,19 +4,15 @@ import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { anItem, aPlan, aSnapshot, REPORT_OPTIONS } from '../../test/support/report-fixtures';
 import { itemTable } from './item-table';
-import { writeSpreadsheet } from './write-spreadsheet';
+import { writeSpreadsheets } from './write-spreadsheet';
 
 const RISKY = ['=SUM(A1)', '+61 7 5550 0000', '-5 mm', '@site', "'=1", '=1\n+2'];
 
-const write = (items, format, options = {}) =>
-  writeSpreadsheet(
-    itemTable(
-      aSnapshot(items, [aPlan({ name: 'Ground' })]),
-      { ...REPORT_OPTIONS, ...options },
-      new Date(2027, 0, 6),
-    ),
-    format,
-  );
+const write = async (items, format, options = {}) => {
+  const snapshot = aSnapshot(items, [aPlan({ name: 'Ground' })]);
+  const table = itemTable(snapshot, { ...REPORT_OPTIONS, ...options }, new Date(2027, 0, 6));
+  return (await writeSpreadsheets([table], format))[0];
+};
 const xlsxRows = async (...request) =>
   readSheet(Buffer.from(await write(request[0], 'xlsx', request[1])), { trim: false });
 const csvRows = async (items) =>
@@ -107,7 +103,7 @@ test('a flag is a date and a reply is text, in columns that only a list with the
   const reportedAt = new Date(2027, 0, 5, 23, 30).toISOString();
   const standings = new Map([['item-2', { trade: 'Tiler', reportedAt, note: '=Готово' }]]);
   const table = itemTable(aSnapshot(titled(['A', 'B'])), REPORT_OPTIONS, new Date(), standings);
-  const rows = await readSheet(Buffer.from(await writeSpreadsheet(table, 'xlsx')));
+  const rows = await readSheet(Buffer.from((await writeSpreadsheets([table], 'xlsx'))[0]));
 
   expect(rows.map((row) => row.slice(-2))).toEqual([
     ['Reported fixed', 'Reply'],

@@ -1,7 +1,7 @@
-import type { Cell } from 'hucre';
+import type { Cell, WriteSheet } from 'hucre';
 import { colToLetter, writeXlsx } from 'hucre/xlsx';
 import Papa from 'papaparse';
-import type { ItemTable } from './item-table';
+import type { ExportTable } from './export-table';
 
 export type SpreadsheetFormat = 'xlsx' | 'csv';
 
@@ -11,7 +11,7 @@ export type SpreadsheetFormat = 'xlsx' | 'csv';
  */
 export const FORMULA = /^'*[=+\-@\t\r]/;
 
-function toCsv({ columns, rows }: ItemTable): Uint8Array {
+function toCsv({ columns, rows }: ExportTable): Uint8Array {
   const fields = columns.map((column) => column.heading);
   // Without the byte order mark, Excel reads the file in the system's old encoding.
   const text = `\ufeff${Papa.unparse([fields, ...rows], { escapeFormulae: FORMULA })}\r\n`;
@@ -27,7 +27,7 @@ function contentOf(value: string | number, isDay: boolean | undefined): Partial<
   return text.startsWith('#') ? { richText: [{ text }] } : { value: text };
 }
 
-function toXlsx({ columns, rows }: ItemTable): Promise<Uint8Array> {
+function toSheet({ name, columns, rows }: ExportTable): WriteSheet {
   const alignment = { vertical: 'top', horizontal: 'left', wrapText: true } as const;
   const styles = columns.map(({ isDay }) => ({
     alignment,
@@ -43,22 +43,19 @@ function toXlsx({ columns, rows }: ItemTable): Promise<Uint8Array> {
     });
   });
 
-  return writeXlsx({
-    sheets: [
-      {
-        name: 'Items',
-        columns: columns.map(({ width }) => ({ width })),
-        cells,
-        freezePane: { rows: 1 },
-        autoFilter: { range: `A1:${colToLetter(columns.length - 1)}${rows.length + 1}` },
-      },
-    ],
-  });
+  return {
+    name,
+    columns: columns.map(({ width }) => ({ width })),
+    cells,
+    freezePane: { rows: 1 },
+    autoFilter: { range: `A1:${colToLetter(columns.length - 1)}${rows.length + 1}` },
+  };
 }
 
-export async function writeSpreadsheet(
-  table: ItemTable,
+/** One workbook with a sheet for each table, or a CSV file for each. */
+export async function writeSpreadsheets(
+  tables: readonly ExportTable[],
   format: SpreadsheetFormat,
-): Promise<Uint8Array> {
-  return format === 'csv' ? toCsv(table) : toXlsx(table);
+): Promise<Uint8Array[]> {
+  return format === 'csv' ? tables.map(toCsv) : [await writeXlsx({ sheets: tables.map(toSheet) })];
 }

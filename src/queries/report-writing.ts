@@ -10,6 +10,7 @@ import {
   splitOrder,
   type ReportOrder,
 } from '../domain/report-batch';
+import { checklistTables } from '../exchange/checklist-tables';
 import { itemTable } from '../exchange/item-table';
 import type { SpreadsheetFormat } from '../exchange/write-spreadsheet';
 import type { FontName, Fonts } from '../platform/fonts/types';
@@ -134,20 +135,27 @@ export async function writeReports(
   return written;
 }
 
+/** The items come first. As CSV, a rental record's checklist and readings are further files. */
 export async function writeList(
   { store, device }: Services,
   projectId: string,
   options: ReportOptions,
   format: SpreadsheetFormat,
-): Promise<WrittenReport> {
-  const { writeSpreadsheet } = await import('./spreadsheet-engine');
+): Promise<WrittenReport[]> {
+  const { writeSpreadsheets } = await import('./spreadsheet-engine');
   const snapshot = await store.snapshot(projectId, options.visitId);
   const now = new Date();
   const standings = standingsOf(await store.listProjectClaims(projectId), snapshot.visit.closedAt);
-  const table = itemTable(snapshot, options, now, standings);
-  const bytes = await writeSpreadsheet(table, format);
-  const fileKey = store.newFileKey(format);
-  await device.files.write(fileKey, bytes);
-  const file = { fileKey, sizeBytes: bytes.length, itemCount: table.rows.length };
-  return { ...describe(snapshot, { options }, now, file), label: `${format.toUpperCase()} list` };
+  const items = itemTable(snapshot, options, now, standings);
+  const tables = [items, ...checklistTables(snapshot, options, now)];
+  const written: WrittenReport[] = [];
+  for (const [index, bytes] of (await writeSpreadsheets(tables, format)).entries()) {
+    const fileKey = store.newFileKey(format);
+    await device.files.write(fileKey, bytes);
+    const table = index > 0 ? tables[index]!.name.toLowerCase() : undefined;
+    const file = { fileKey, sizeBytes: bytes.length, itemCount: table ? 0 : items.rows.length };
+    const label = `${format.toUpperCase()} ${table ?? 'list'}`;
+    written.push({ ...describe(snapshot, { options, table }, now, file), label });
+  }
+  return written;
 }

@@ -25,7 +25,7 @@ export function useSnapshot(projectId: string, visitId?: string): ProjectSnapsho
 
 interface ReportActions {
   write(request: Omit<ReportRequest, 'projectId'>): Promise<WrittenReport[]>;
-  writeList(options: ReportOptions, format: SpreadsheetFormat): Promise<WrittenReport>;
+  writeList(options: ReportOptions, format: SpreadsheetFormat): Promise<WrittenReport[]>;
   /** Lists them as exports. */
   keep(reports: WrittenReport[]): Promise<ReportExport[]>;
   /** The screen reads again only afterwards, which the share sheet need not wait for. */

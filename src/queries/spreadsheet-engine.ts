@@ -1,3 +1,3 @@
 // Loaded on demand as one piece, because reading and writing share their libraries.
 export { openList } from '../exchange/list-import/open-list';
-export { writeSpreadsheet } from '../exchange/write-spreadsheet';
+export { writeSpreadsheets } from '../exchange/write-spreadsheet';

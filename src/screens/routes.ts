@@ -60,7 +60,7 @@ export type Routes = {
   Report: InProject & { visitId?: string };
   /** `ids` are those of exports, joined by commas. */
   ReadyReports: InProject & { ids: string };
-  Sign: InProject;
+  Sign: InProject & { party?: string };
   ReturnedReport: InProject & { readingId: string };
   ReportedFixed: InProject;
   ReportViewer: InProject & { fileKey: string; fileName: string };

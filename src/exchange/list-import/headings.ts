@@ -6,7 +6,7 @@ export type Field = Exclude<ColumnUse, 'line' | 'nothing'>;
 
 const DEFECT = '(defect|issue|snag|deficiency|punch|punch ?(list )?item|task|item|work)s?';
 const FINISHED =
-  '(completed?|completion|closed?|closed out|resolved|fixed|rectified|done|sign(ed)? off)';
+  '(completed?|completion|closed?|closed out|resolved|fixed|rectified|repaired|done|sign(ed)? off)';
 
 /** For each field, the headings that mean it, from the surest to the least sure. */
 const PATTERNS: Record<Field, string[]> = {
@@ -57,7 +57,7 @@ const PATTERNS: Record<Field, string[]> = {
     `(date (of )?|actual )?${FINISHED}( date| on| at)?|erledigt am`,
     'status (changed|updated)( date| on| at)?',
   ],
-  closingNote: ['(close out|closeout|closing|completion) (note|comment)s?'],
+  closingNote: ['(close out|closeout|closing|completion|repair) (note|comment)s?'],
   createdOn: [
     '(date )?(created?|creation|raised|reported|opened|identified|logged|found|added|issued|observed|noted)( date| on| at| time)?|erstellt( am)?',
     '(inspection|open|issue|report) date|date (of )?inspect(ed|ion)|date|datum|fecha',

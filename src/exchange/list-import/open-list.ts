@@ -1,8 +1,9 @@
 import type { ItemLikeness, ListChoices, ListPreview, OpenList } from '../../domain/list-import';
 import { Problem } from '../../domain/problem';
 import type { ByteSource } from '../../platform/files/types';
+import { CHECKLIST_SHEETS } from '../checklist-tables';
 import { oldText, unicodeText } from './encodings';
-import { matchColumns } from './match-columns';
+import { isOwnExport, matchColumns } from './match-columns';
 import { readCsv } from './read-csv';
 import { readItems } from './read-items';
 import { readWorkbook } from './read-workbook';
@@ -30,6 +31,13 @@ function contentsOf(allSheets: Sheet[], encodings: Contents['encodings'] = null)
   return { sheets, tables, encodings };
 }
 
+/** The further sheets of a rental record's own export hold no items. */
+function withoutChecklist(sheets: Sheet[]): Sheet[] {
+  const others = sheets.filter(({ name }) => !Object.values(CHECKLIST_SHEETS).includes(name));
+  const isOwn = (sheet: Sheet): boolean => sheet.rows.length > 0 && isOwnExport(tableOf(sheet));
+  return others.length < sheets.length && others.some(isOwn) ? others : sheets;
+}
+
 /** The content decides what a file is, and not its name. */
 async function readFile(file: ByteSource): Promise<(encoding?: string) => Contents> {
   if (file.sizeBytes > MAX_BYTES) {
@@ -48,7 +56,7 @@ async function readFile(file: ByteSource): Promise<(encoding?: string) => Conten
     );
   }
   if (start === 'PK\x03\x04') {
-    const workbook = contentsOf(await readWorkbook(file));
+    const workbook = contentsOf(withoutChecklist(await readWorkbook(file)));
     return () => workbook;
   }
 

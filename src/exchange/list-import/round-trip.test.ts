@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import { itemsOf } from '../../../test/support/lists';
+import { aReading, aRental, aRoom } from '../../../test/support/rental-fixtures';
 import { anItem, aPlan, aSnapshot, REPORT_OPTIONS } from '../../../test/support/report-fixtures';
 import { PROJECT, testStore } from '../../../test/support/test-store';
 import { calendarDayOf } from '../../domain/dates';
 import { ITEM_LIMITS, itemFieldsSchema } from '../../domain/item';
+import { shownAs } from '../../domain/words';
+import { checklistTables } from '../checklist-tables';
 import { itemTable } from '../item-table';
-import { writeSpreadsheet } from '../write-spreadsheet';
+import { writeSpreadsheets } from '../write-spreadsheet';
 
 const AWKWARD = [
   ...'=+-@\'",;|\t\n\r <&#\u00a0\u0001',
@@ -55,22 +58,41 @@ const essence = (item) => ({
   days: [item.createdAt, item.completedAt].map((at) => at && calendarDayOf(new Date(at))),
 });
 
-test.each(['csv', 'xlsx'])('our own %s export comes back equal', async (format) => {
+const exported = (snapshot, format) => {
+  const request = [snapshot, REPORT_OPTIONS, new Date()];
+  return writeSpreadsheets([itemTable(...request), ...checklistTables(...request)], format);
+};
+const CHECKLIST = {
+  rooms: [aRoom('Hall', { Walls: [], Floor: null })],
+  readings: [aReading('meter', 'Gas', '1')],
+};
+
+test.each([
+  ['csv', 'defects'],
+  ['xlsx', 'defects'],
+  ['csv', 'rental'],
+  ['xlsx', 'rental'],
+])('our own %s export (%s) comes back equal', async (format, kind) => {
   const { store } = await testStore();
   await fc.assert(
     fc.asyncProperty(fc.array(item, { minLength: 1, maxLength: 6 }), async (fields) => {
-      const items = fields.map((item, index) => anItem(index + 1, item));
-      const table = itemTable(
-        { ...aSnapshot(items, [aPlan()]), previousVisit: {} },
-        REPORT_OPTIONS,
-        new Date(),
+      const items = fields.map((item, index) => shownAs(kind, anItem(index + 1, item)));
+      const snapshot = kind === 'rental' ? aRental(items, CHECKLIST) : aSnapshot(items);
+      const [file] = await exported(
+        { ...snapshot, plans: [aPlan()], previousVisit: { inspectionDate: '2026-01-05' } },
+        format,
       );
       const projectId = await store.createProject(PROJECT);
 
-      await store.addItems(projectId, await itemsOf(await writeSpreadsheet(table, format)));
+      await store.addItems(projectId, await itemsOf(file));
 
       expect((await store.snapshot(projectId)).items.map(essence)).toEqual(items.map(essence));
     }),
-    { seed: 7, numRuns: 40 },
+    { seed: 7, numRuns: kind === 'rental' ? 15 : 40 },
   );
+});
+
+test('the checklist of a record with no items is not taken for a list', async () => {
+  const [file] = await exported(aRental([], CHECKLIST), 'xlsx');
+  await expect(itemsOf(file)).rejects.toThrow('This list has no rows');
 });

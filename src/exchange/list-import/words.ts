@@ -14,7 +14,7 @@ export const STATUS_WORDS: Vocabulary<Status> = {
     {
       value: 'open',
       pattern:
-        /\b(not|nicht|non|no|incomplete|un(resolved|fixed|finished)|part(ly|ial|ially)?|almost|nearly|awaiting|waiting|pending|ready|needs?|requires?|to (be|do)|re-?open(ed)?|open(ed)?|ongoing|(in.?)?progress|outstanding|new|todo|started|assigned|initiated|required|review|hold|overdue|active|disputed?|rejected|failed|draft|wip|offen|ouverte?|abiert[oa])\b|^(n|o|false|0|\d\d? ?%|☐)$/,
+        /\b(not|nicht|non|no|incomplete|un(resolved|fixed|finished)|part(ly|ial|ially)?|almost|nearly|awaiting|waiting|pending|ready|needs?|requires?|to (be|do)|re-?open(ed)?|open(ed)?|ongoing|(in.?)?progress|outstanding|new|todo|started|assigned|initiated|required|review|hold|overdue|active|disputed?|rejected|failed|draft|wip|offen|ouverte?|abiert[oa])\b|^(n|o|noted|false|0|\d\d? ?%|☐)$/,
     },
     { value: 'open', pattern: /\b\d\d? ?%/ },
     {

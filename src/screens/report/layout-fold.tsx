@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
+import type { ProjectKind } from '../../domain/project';
 import type { ReportOptions } from '../../domain/report';
+import { WORDS } from '../../domain/words';
 import { useSettingsActions } from '../../queries/settings';
 import { Field } from '../../ui/field';
 import { Fold } from '../../ui/fold';
@@ -11,7 +13,13 @@ import { useAttempt } from '../attempt';
 const ORDERS = { number: 'By number', trade: 'By trade', room: 'By room' };
 const PAPERS = { a4: 'A4', letter: 'Letter' };
 
-export function LayoutFold({ control }: { control: Control<ReportOptions> }): ReactElement {
+interface Props {
+  control: Control<ReportOptions>;
+  kind: ProjectKind;
+}
+
+export function LayoutFold({ control, kind }: Props): ReactElement {
+  const orders = WORDS[kind].hasTrades ? ORDERS : { number: ORDERS.number, room: ORDERS.room };
   const [order, compare] = useWatch({ control, name: ['order', 'compare'] });
   const { value: paper, onChange: setPaper } = useController({ control, name: 'paper' }).field;
   const settings = useSettingsActions();
@@ -25,7 +33,7 @@ export function LayoutFold({ control }: { control: Control<ReportOptions> }): Re
     >
       <Stack padded>
         {!compare && (
-          <FormSegmented control={control} name="order" label="Order" options={ORDERS} />
+          <FormSegmented control={control} name="order" label="Order" options={orders} />
         )}
         <Field label="Paper" hint="Later reports use this too.">
           <Segmented

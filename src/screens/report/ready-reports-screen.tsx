@@ -1,17 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import type { ReportExport } from '../../domain/report';
 import { countOf } from '../../domain/text';
+import { useProject } from '../../queries/projects';
 import { useExports } from '../../queries/reports';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
 import { Absent } from '../absent';
 import { useAttempt } from '../attempt';
 import type { ScreenProps } from '../routes';
+import { EmailAdvice } from './email-advice';
 import { summaryOf, useReportFile } from './report-file';
 
 /** Reports that were made together, to be sent one by one. */
 export function ReadyReportsScreen({ route }: ScreenProps<'ReadyReports'>): ReactElement {
+  const project = useProject(route.params.projectId);
   const exports = useExports(route.params.projectId);
   const reports = route.params.ids
     .split(',')
@@ -31,6 +35,11 @@ export function ReadyReportsScreen({ route }: ScreenProps<'ReadyReports'>): Reac
       title="Ready to share"
       subtitle={`${countOf(reports.length, 'file')}, also in Past exports`}
     >
+      {project?.kind === 'rental' && (
+        <Stack padded>
+          <EmailAdvice />
+        </Stack>
+      )}
       {reports.map((report) => (
         <Row
           key={report.id}

@@ -12,7 +12,14 @@ const outgoing = ({ fileKey, fileName }: WrittenReport): OutgoingFile => ({
   mimeType: mediaTypeOf(fileKey),
 });
 
-export function summaryOf({ itemCount, includedComplete, sizeBytes }: WrittenReport): string {
+export function summaryOf({
+  itemCount,
+  includedComplete,
+  sizeBytes,
+  label,
+}: WrittenReport): string {
+  // A file of rooms or readings is not an empty one.
+  if (itemCount === 0 && label) return showBytes(sizeBytes);
   return `${countOf(itemCount, includedComplete ? 'item' : 'open item')} · ${showBytes(sizeBytes)}`;
 }
 

@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { showDay, calendarDayOf } from '../../domain/dates';
 import { reportOptionsSchema, type ProjectSnapshot, type ReportOptions } from '../../domain/report';
+import { chooseChecklist, hasEntries } from '../../domain/report-checklist';
 import { chooseItems, describeChoice, EVERY_ITEM, groupItems } from '../../domain/report-choice';
 import { tradeToAsk } from '../../domain/report-form';
 import type { Settings } from '../../domain/settings';
 import { countOf, showBytes } from '../../domain/text';
+import { statusWord, WORDS } from '../../domain/words';
 import { useEstimate } from '../../queries/report-estimate';
 import { Button } from '../../ui/button';
 import { FormCheckbox } from '../../ui/checkbox';
@@ -19,6 +21,7 @@ import { Stack } from '../../ui/stack';
 import { SectionTape } from '../../ui/tape';
 import { FormTextField } from '../../ui/text-field';
 import { OpenReturnedRow } from '../returned-report/open-returned-row';
+import { EmailAdvice } from './email-advice';
 import { ItemChoice } from './item-choice';
 import { LayoutFold } from './layout-fold';
 import { PastExports } from './past-exports';
@@ -35,16 +38,21 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
   const { project, plans, items, visit, previousVisit } = snapshot;
   const isClosed = visit.closedAt !== null;
   const { paper, emailLimitMegabytes } = settings;
-  const { progress, ...run } = useReportRun(project.id, emailLimitMegabytes);
+  const { kind } = project;
+  const [advisesEmail, setAdvisesEmail] = useState(false);
+  const { progress, ...run } = useReportRun(project.id, emailLimitMegabytes, () =>
+    setAdvisesEmail(kind === 'rental'),
+  );
   const { control, handleSubmit } = useForm<ReportOptions>({
     resolver: zodResolver(reportOptionsSchema),
     defaultValues: {
       ...EVERY_ITEM,
-      title: 'Defect report',
+      title: WORDS[kind].reportTitle,
       photoSize: 'large',
       order: 'number',
       visitId: isClosed ? visit.id : undefined,
       compare: previousVisit !== null,
+      includeChecklist: true,
       paper,
     },
     mode: 'onChange',
@@ -54,27 +62,43 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
     () => chooseItems(items, options, calendarDayOf(new Date())),
     [items, options],
   );
+  const checklist = useMemo(
+    () => chooseChecklist(snapshot, { ...options, includeChecklist: true }, chosen),
+    [snapshot, options, chosen],
+  );
+  const roomCount = options.includeChecklist ? checklist.rooms.length : 0;
+  const isEmpty = chosen.length === 0 && !(options.includeChecklist && hasEntries(checklist));
   const trades = useMemo(() => groupItems(chosen, 'trade').map(({ name }) => name), [chosen]);
   const tradeCount = trades.length;
   const onlyTrade = tradeToAsk({ ...snapshot, items: chosen }, { ...options, trades });
   const estimate = useEstimate(snapshot, options);
+  const rooms = roomCount > 0 ? `${countOf(roomCount, 'room')} · ` : '';
   const size = estimate ? ` · about ${showBytes(estimate.sizeBytes)}` : '';
 
   return (
     <Screen
       title={isClosed ? `Report of visit ${visit.number}` : 'Report'}
-      subtitle={`${countOf(chosen.length, 'item')}${size}`}
+      subtitle={`${rooms}${countOf(chosen.length, 'item')}${size}`}
       footer={
-        <RunProgress ref={progress} onCancel={run.cancel}>
-          <Stack across wrap gap={8}>
-            <Button grow label="Preview" icon="preview" onPress={handleSubmit(run.preview)} />
-            <Button grow label="Share" icon="share" tone="main" onPress={handleSubmit(run.share)} />
-          </Stack>
-        </RunProgress>
+        <>
+          {advisesEmail && <EmailAdvice onDismiss={() => setAdvisesEmail(false)} />}
+          <RunProgress ref={progress} onCancel={run.cancel}>
+            <Stack across wrap gap={8}>
+              <Button grow label="Preview" icon="preview" onPress={handleSubmit(run.preview)} />
+              <Button
+                grow
+                label="Share"
+                icon="share"
+                tone="main"
+                onPress={handleSubmit(run.share)}
+              />
+            </Stack>
+          </RunProgress>
+        </>
       }
     >
       <Stack padded>
-        {chosen.length === 0 && <Notice warning message="Report has no items." />}
+        {isEmpty && <Notice warning message="Report has no items." />}
         {estimate && estimate.parts.length > 1 && (
           <Notice
             message={`Too large for your ${emailLimitMegabytes} MB email limit`}
@@ -95,18 +119,25 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
             label={`Compare with the visit of ${showDay(previousVisit.inspectionDate)}`}
           />
         )}
-        <FormCheckbox control={control} name="includeComplete" label="Include complete items" />
+        {hasEntries(checklist) && (
+          <FormCheckbox control={control} name="includeChecklist" label="Include the checklist" />
+        )}
+        <FormCheckbox
+          control={control}
+          name="includeComplete"
+          label={`Include ${statusWord(kind, 'complete')} items`}
+        />
       </Stack>
       <Fold
         label="Choose items"
         icon="filter"
-        detail={describeChoice(options, plans).join(' · ') || 'Every item'}
+        detail={describeChoice(options, plans, kind).join(' · ') || 'Every item'}
       >
         <ItemChoice control={control} snapshot={snapshot} />
       </Fold>
-      <LayoutFold control={control} />
-      {!isClosed && <SignaturesFold projectId={project.id} />}
-      {chosen.length > 0 && <SectionTape>Other ways to send</SectionTape>}
+      <LayoutFold control={control} kind={kind} />
+      {!isClosed && <SignaturesFold projectId={project.id} kind={kind} />}
+      {!isEmpty && <SectionTape>Other ways to send</SectionTape>}
       {tradeCount > 1 && (
         <Row
           label="One report per trade"
@@ -123,10 +154,10 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
           onPress={handleSubmit(run.shareByTrade)}
         />
       )}
-      {chosen.length > 0 && (
+      {!isEmpty && (
         <Row
           label="Spreadsheet"
-          detail="The same items as XLSX or CSV, without photos"
+          detail={`The same ${roomCount > 0 ? 'record' : 'items'} as XLSX or CSV, without photos`}
           icon="spreadsheet"
           onPress={handleSubmit(run.shareList)}
         />

@@ -23,7 +23,11 @@ interface ReportRun {
 const MAX_NAMED_CHARACTERS = 20;
 
 /** Makes reports, one request at a time and with progress. Leaving the screen cancels it. */
-export function useReportRun(projectId: string, limitMegabytes: number): ReportRun {
+export function useReportRun(
+  projectId: string,
+  limitMegabytes: number,
+  onShared: () => void,
+): ReportRun {
   const navigation = useAppNavigation();
   const reports = useReportActions(projectId);
   const file = useReportFile();
@@ -90,14 +94,15 @@ export function useReportRun(projectId: string, limitMegabytes: number): ReportR
       { label: 'Excel (XLSX)', value: 'xlsx', tone: 'main' },
       { label: 'CSV', value: 'csv' },
     ]);
-    if (format) await send([await reports.writeList(options, format)]);
+    if (format) await send(await reports.writeList(options, format));
   }
 
   return {
     progress,
     cancel: () => running.current?.abort(),
     preview: (options) => attempt(async () => file.open((await write({ options }))[0]!)),
-    share: (options) => attempt(async () => send(await write({ options, acceptParts }))),
+    share: (options) =>
+      attempt(async () => send(await write({ options, acceptParts })).then(onShared)),
     shareByTrade: (options) =>
       attempt(async () => send(await write({ options, acceptParts, byTrade: true }))),
     shareList: (options) => attempt(() => shareList(options)),

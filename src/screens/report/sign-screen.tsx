@@ -3,23 +3,32 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { SignaturePad } from '../../canvas/signature-pad';
 import { calendarDayOf, showDay } from '../../domain/dates';
-import { signatureFieldsSchema } from '../../domain/signature';
+import type { Project } from '../../domain/project';
+import { PARTIES, signatureFieldsSchema, type Party } from '../../domain/signature';
+import { PARTY_LABELS } from '../../domain/words';
+import { useProject } from '../../queries/projects';
 import { useSignatureActions } from '../../queries/signatures';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { FormTextField } from '../../ui/text-field';
+import { Absent } from '../absent';
 import { useAttempt } from '../attempt';
 import { useLeaveGuard } from '../leave-guard';
-import type { ScreenProps } from '../routes';
+import { useAppNavigation, type ScreenProps } from '../routes';
 
-export function SignScreen({ route, navigation }: ScreenProps<'Sign'>): ReactElement {
-  const { add } = useSignatureActions(route.params.projectId);
+export const asParty = (party?: Party | null): string =>
+  party ? ` as ${PARTY_LABELS[party].toLowerCase()}` : '';
+
+function SignForm({ project, party }: { project: Project; party?: Party }): ReactElement {
+  const navigation = useAppNavigation();
+  const { add } = useSignatureActions(project.id);
+  const name = party ? { tenant: project.preparedBy, landlord: project.client }[party] : '';
   const attempt = useAttempt();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(signatureFieldsSchema),
-    defaultValues: { name: '', path: '' },
+    defaultValues: { party, name, path: '' },
   });
   const { value: path, onChange: setPath } = useController({ control, name: 'path' }).field;
   const allowLeaving = useLeaveGuard(formState.isDirty);
@@ -34,7 +43,7 @@ export function SignScreen({ route, navigation }: ScreenProps<'Sign'>): ReactEle
 
   return (
     <Screen
-      title="Sign"
+      title={`Sign${asParty(party)}`}
       actions={<Button label="Clear" tone="plain" disabled={!path} onPress={() => setPath('')} />}
       footer={<Button label="Save" tone="main" onPress={save} />}
     >
@@ -50,4 +59,10 @@ export function SignScreen({ route, navigation }: ScreenProps<'Sign'>): ReactEle
       </Stack>
     </Screen>
   );
+}
+
+export function SignScreen({ route: { params } }: ScreenProps<'Sign'>): ReactElement {
+  const project = useProject(params.projectId);
+  if (!project) return <Absent what="project" found={project} />;
+  return <SignForm project={project} party={PARTIES.find((party) => party === params.party)} />;
 }

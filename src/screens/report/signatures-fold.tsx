@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SignaturePicture } from '../../canvas/signature-pad';
 import { showDay } from '../../domain/dates';
-import type { Signature } from '../../domain/signature';
+import type { ProjectKind } from '../../domain/project';
+import { PARTIES, type Signature } from '../../domain/signature';
 import { useSignatureActions, useSignatures } from '../../queries/signatures';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
@@ -12,8 +13,14 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../attempt';
 import { useAppNavigation } from '../routes';
+import { asParty } from './sign-screen';
 
-export function SignaturesFold({ projectId }: { projectId: string }): ReactElement {
+interface Props {
+  projectId: string;
+  kind: ProjectKind;
+}
+
+export function SignaturesFold({ projectId, kind }: Props): ReactElement {
   const navigation = useAppNavigation();
   const signatures = useSignatures(projectId) ?? [];
   const { remove } = useSignatureActions(projectId);
@@ -43,7 +50,10 @@ export function SignaturesFold({ projectId }: { projectId: string }): ReactEleme
             </View>
             <Stack grow gap={0}>
               <Text variant="strong">{signature.name}</Text>
-              <Text variant="note" colour="faint">{`Signed ${showDay(signature.signedOn)}`}</Text>
+              <Text
+                variant="note"
+                colour="faint"
+              >{`Signed ${showDay(signature.signedOn)}${asParty(signature.party)}`}</Text>
             </Stack>
             <IconButton
               label={`Remove the signature of ${signature.name}`}
@@ -53,11 +63,14 @@ export function SignaturesFold({ projectId }: { projectId: string }): ReactEleme
             />
           </Stack>
         ))}
-        <Button
-          label="Add signature"
-          icon="add"
-          onPress={() => navigation.navigate('Sign', { projectId })}
-        />
+        {(kind === 'rental' ? PARTIES : [undefined]).map((party, index) => (
+          <Button
+            key={index}
+            label={party ? `Sign${asParty(party)}` : 'Add signature'}
+            icon="add"
+            onPress={() => navigation.navigate('Sign', { projectId, party })}
+          />
+        ))}
       </Stack>
     </Fold>
   );
