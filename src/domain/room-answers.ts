@@ -26,7 +26,7 @@ export interface RestAnswers {
   itemIds: string[];
 }
 
-/** It leaves a part unanswered if the part's items say otherwise. */
+/** It never contradicts what has been said of a part's items, or of an item's part. */
 export function restAnswers(
   verdict: Verdict,
   room: Room,
@@ -34,24 +34,29 @@ export function restAnswers(
   items: readonly CheckedItem[],
 ): RestAnswers {
   const { byPart } = itemsIn(room, items);
+  const faultsBefore = (name: string): Faults => named(earlier?.parts, name)?.faults ?? null;
 
   function answerFor(name: string, own: CheckedItem[]): Faults {
     const isClear = own.every(({ status }) => status === 'complete');
     if (verdict === 'fine') return isClear ? [] : null;
-    const was = named(earlier?.parts, name)?.faults ?? null;
+    const was = faultsBefore(name);
     const has = (wanted: Finding): boolean => own.some(({ finding }) => finding === wanted);
-    const hasChanged = was?.length ? isClear && has('repaired') : has('new') || has('worse');
-    return hasChanged ? null : was;
+    if (was?.length === 0) return has('new') || has('worse') ? null : was;
+    if (!was || !isClear || !has('repaired')) return was;
+    // Which of several faults a repair put right is not known.
+    return was.length === 1 ? [] : null;
   }
 
+  const putRight = room.parts.flatMap(({ name, faults }, index) =>
+    faults?.length === 0 && faultsBefore(name)?.length ? byPart[index]! : [],
+  );
+  const same = items.filter((item) => item.finding === 'unchecked' && !putRight.includes(item));
   return {
     parts: room.parts.flatMap(({ name, faults: given }, index) => {
       const faults = given ? null : answerFor(name, byPart[index]!);
       return faults ? { name, faults } : [];
     }),
-    itemIds: items.flatMap(({ id, finding }) =>
-      verdict === 'same' && finding === 'unchecked' ? id : [],
-    ),
+    itemIds: verdict === 'same' ? same.map(({ id }) => id) : [],
   };
 }
 

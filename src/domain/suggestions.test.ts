@@ -17,6 +17,16 @@ test('the room brings its own defects forward', () => {
   expect(titles(rankSuggestions(NONE, 'Bedroom 2'), 60)).not.toContain('Tap drips');
 });
 
+test('a tenant is offered the part’s marks first, whatever the room is called, and no trade', () => {
+  const sources = {
+    used: [use('Gap', 'Joiner')],
+    edits: [{ ...use('Nail holes'), isHidden: true }],
+  };
+  const offered = rankSuggestions(sources, 'Outdoor bathroom, Walls', 'rental');
+  expect(titles(offered, 7).join()).toBe('Scuff marks,Chipped paint,Crack,Dent,Stain,Mould,Gap');
+  expect(offered.filter(({ trade }) => trade)).toEqual([]);
+});
+
 test('own titles come first, the frequent before the merely recent, with their latest trade', () => {
   const used = [use('Odd noise'), use('cracked TILE'), use('Gap', 'Joiner'), use('Gap', 'Painter')];
   expect(rankSuggestions({ used, edits: [] }, '').slice(0, 3)).toEqual([

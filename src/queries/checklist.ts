@@ -2,10 +2,16 @@ import type { Checklist, Part, RoomOutline } from '../domain/checklist';
 import type { Markup } from '../domain/markup';
 import type { NewReading } from '../domain/readings';
 import type { CheckedItem, Verdict } from '../domain/room-answers';
+import { roomStates, type RoomState } from '../domain/room-states';
 import { useChange, useDeletion, useStored } from './stored';
+import { useStops } from './visits';
 
 export function useChecklist(projectId: string): Checklist | null | undefined {
   return useStored(['checklist', projectId], (store) => store.getChecklist(projectId));
+}
+
+export function useRoomStates(projectId: string): RoomState[] {
+  return roomStates(useChecklist(projectId)?.rooms ?? [], useStops(projectId) ?? []);
 }
 
 export function useCheckedItems(projectId: string, roomName: string): CheckedItem[] | undefined {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { EarlierItem, Item } from '../domain/item';
 import { groupItems } from '../domain/report-choice';
+import { foldName } from '../domain/text';
 import { findingOf, type Stop } from '../domain/visit';
 import { PHOTO_COLUMNS, photoOf } from './photos';
 import type { Db } from './tables';
@@ -48,7 +49,7 @@ export async function earlierItems(
   return earlier;
 }
 
-/** What a walk-through visits, room by room. */
+/** What a walk-through visits, room by room: those of a checklist first, in its order. */
 export async function listStops(db: Db, projectId: string): Promise<Stop[]> {
   const { rows } = await sql<Pick<Item, 'id' | 'locationNote' | 'trade' | 'status' | 'outcome'>>`
     select now.itemId as id, now.locationNote, now.trade, now.status, now.outcome
@@ -58,7 +59,15 @@ export async function listStops(db: Db, projectId: string): Promise<Stop[]> {
       join itemRecords as now on now.itemId = was.itemId and now.visitId = visit.id
     where visit.id = ${currentVisitOf(projectId)}
     order by now.number`.execute(db);
+  const rooms = await db
+    .selectFrom('checklistRooms')
+    .select(['name', 'sortOrder'])
+    .where('visitId', '=', currentVisitOf(projectId))
+    .execute();
+  const places = new Map(rooms.map(({ name, sortOrder }) => [foldName(name), sortOrder]));
+  const placeOf = (name: string): number => places.get(foldName(name)) ?? Number.MAX_SAFE_INTEGER;
   return groupItems(rows, 'room')
+    .sort((a, b) => placeOf(a.name) - placeOf(b.name))
     .flatMap(({ items }) => items)
     .map(({ id, locationNote, ...state }) => ({
       id,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useChecklist } from '../../queries/checklist';
+import { useRoomStates } from '../../queries/checklist';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { useAppNavigation } from '../routes';
@@ -8,7 +8,7 @@ import { describeRooms } from './progress';
 /** The main action of a rental record's home screen. */
 export function ChecklistButton({ projectId }: { projectId: string }): ReactElement {
   const navigation = useAppNavigation();
-  const rooms = useChecklist(projectId)?.rooms ?? [];
+  const rooms = useRoomStates(projectId);
   return (
     <>
       {rooms.length > 0 && (

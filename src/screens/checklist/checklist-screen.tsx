@@ -1,31 +1,32 @@
 import type { ReactElement } from 'react';
 import { progressOf } from '../../domain/checklist';
 import { READINGS_TITLE } from '../../domain/readings';
-import { useChecklist } from '../../queries/checklist';
+import { useChecklist, useRoomStates } from '../../queries/checklist';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Absent } from '../absent';
 import type { ScreenProps } from '../routes';
-import { describeRooms, isDone } from './progress';
+import { describeRooms } from './progress';
 import { RoomPicker } from './room-picker';
 import { RoomRow } from './room-row';
 
 export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>): ReactElement {
   const { projectId } = route.params;
   const checklist = useChecklist(projectId);
+  const states = useRoomStates(projectId);
   if (!checklist) return <Absent what="project" found={checklist} />;
 
   const { rooms, readings } = checklist;
   if (rooms.length === 0) return <RoomPicker isFirst projectId={projectId} />;
 
-  const next = rooms.find((room) => !isDone(room));
+  const next = states.find(({ isDone }) => !isDone)?.room;
   const verb = progressOf(rooms).inspected === 0 ? 'Start' : 'Continue';
   const recorded = readings.filter(({ value }) => value !== '').length;
   return (
     <Screen
       title="Checklist"
-      subtitle={describeRooms(rooms)}
+      subtitle={describeRooms(states)}
       actions={
         <Button
           label="Add rooms"
@@ -50,11 +51,11 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
         )
       }
     >
-      {rooms.map((room, index) => (
+      {states.map((state, index) => (
         <RoomRow
-          key={room.id}
+          key={state.room.id}
           projectId={projectId}
-          room={room}
+          state={state}
           isFirst={index === 0}
           isLast={index === rooms.length - 1}
         />

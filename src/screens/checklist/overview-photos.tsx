@@ -4,14 +4,13 @@ import { MAX_OVERVIEW_PHOTOS, overviewsOf, type Checklist } from '../../domain/c
 import type { Photo } from '../../domain/photo';
 import { useOverviewIntake } from '../../queries/overview-intake';
 import { useDevice } from '../../queries/services';
-import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Waiting } from '../../ui/progress';
-import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { CORNER, GUTTER, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAttempt } from '../attempt';
+import { PhotoButtons } from '../photo-buttons';
 import { PhotoTile } from '../photo-tile';
 import { useAppNavigation } from '../routes';
 import { useEarlierName } from './earlier-name';
@@ -76,22 +75,12 @@ export function OverviewPhotos({ projectId, roomId, checklist, advice }: Props):
       ) : (
         strip || <Text colour="faint">{advice}</Text>
       )}
-      <Stack across wrap gap={8}>
-        <Button
-          grow
-          label="Take photos"
-          icon="camera"
-          disabled={space <= 0}
-          onPress={() => navigation.navigate('OverviewCamera', { projectId, roomId })}
-        />
-        <Button
-          grow
-          label="Choose photos"
-          icon="photos"
-          disabled={space <= 0}
-          onPress={() => void attempt(() => pickers.choosePhotos(space).then(addFiles))}
-        />
-      </Stack>
+      <PhotoButtons
+        noun="photo"
+        disabled={space <= 0}
+        onTake={() => navigation.navigate('OverviewCamera', { projectId, roomId })}
+        onChoose={() => void attempt(() => pickers.choosePhotos(space).then(addFiles))}
+      />
       {space <= 0 && (
         <Text variant="note" colour="faint">{`Maximum ${MAX_OVERVIEW_PHOTOS} photos.`}</Text>
       )}

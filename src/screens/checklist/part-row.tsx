@@ -32,7 +32,7 @@ export function PartRow({ part: { name, faults }, earlier, children, onTap }: Pr
     <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.rule }]}>
       <Stack across wrap gap={8}>
         <View style={[styles.half, styles.name]}>
-          <ProgressIcon total={1} inspected={faults ? 1 : 0} faulty={faults?.length ?? 0} />
+          <ProgressIcon isDone={!!faults} isFaulty={!!faults?.length} />
           <View style={styles.words}>
             <Text variant="strong">{name}</Text>
             {!!earlier && (

@@ -1,31 +1,35 @@
 import type { ReactElement } from 'react';
-import { NOT_INSPECTED, progressOf, type Progress, type Room } from '../../domain/checklist';
+import { NOT_INSPECTED, progressOf } from '../../domain/checklist';
+import type { RoomState } from '../../domain/room-states';
 import { countOf } from '../../domain/text';
 import { Icon } from '../../ui/icon';
 
-export function isDone({ parts }: Room): boolean {
-  return parts.every(({ faults }) => faults);
+export function describeRooms(states: readonly RoomState[]): string {
+  return `${states.filter(({ isDone }) => isDone).length} of ${countOf(states.length, 'room')} done`;
 }
 
-export function describeRooms(rooms: readonly Room[]): string {
-  return `${rooms.filter(isDone).length} of ${countOf(rooms.length, 'room')} done`;
-}
-
-export function describeRoom(room: Room): string {
+export function describeRoom({ room, unchecked }: RoomState): string {
   const { total, inspected, faulty } = progressOf([room]);
   return [
     inspected === 0 && NOT_INSPECTED,
     inspected > 0 && inspected < total && `${total - inspected} not inspected`,
     inspected === total && faulty === 0 && 'All fine',
     faulty > 0 && `${faulty} not fine`,
+    unchecked > 0 && `${countOf(unchecked, 'item')} to check`,
     room.photos.length > 0 ? countOf(room.photos.length, 'photo') : inspected > 0 && 'no photos',
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-/** For a room, a part or the readings. Words beside it must say the same. */
-export function ProgressIcon({ total, inspected, faulty }: Progress): ReactElement {
-  if (inspected < total) return <Icon name="pending" colour="faint" />;
-  return faulty > 0 ? <Icon name="warning" colour="red" /> : <Icon name="done" colour="green" />;
+/** For a room or a part. Words beside it must say the same. */
+export function ProgressIcon({
+  isDone,
+  isFaulty,
+}: {
+  isDone: boolean;
+  isFaulty: boolean;
+}): ReactElement {
+  if (!isDone) return <Icon name="pending" colour="faint" />;
+  return isFaulty ? <Icon name="warning" colour="red" /> : <Icon name="done" colour="green" />;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { progressOf, type Room } from '../../domain/checklist';
+import { progressOf } from '../../domain/checklist';
+import type { RoomState } from '../../domain/room-states';
 import { useRoomActions } from '../../queries/checklist';
 import { useDialogs } from '../../ui/dialogs';
 import { IconButton } from '../../ui/icon-button';
@@ -12,12 +13,13 @@ import { describeRoom, ProgressIcon } from './progress';
 
 interface Props {
   projectId: string;
-  room: Room;
+  state: RoomState;
   isFirst: boolean;
   isLast: boolean;
 }
 
-export function RoomRow({ projectId, room, isFirst, isLast }: Props): ReactElement {
+export function RoomRow({ projectId, state, isFirst, isLast }: Props): ReactElement {
+  const { room, isDone } = state;
   const navigation = useAppNavigation();
   const { move, remove } = useRoomActions(projectId, room.id);
   const { choose, confirm } = useDialogs();
@@ -49,7 +51,7 @@ export function RoomRow({ projectId, room, isFirst, isLast }: Props): ReactEleme
   return (
     <RowFrame
       label={room.name}
-      hint={describeRoom(room)}
+      hint={describeRoom(state)}
       onPress={() => navigation.navigate('Room', place)}
       after={
         <IconButton
@@ -60,13 +62,13 @@ export function RoomRow({ projectId, room, isFirst, isLast }: Props): ReactEleme
         />
       }
     >
-      <ProgressIcon {...progressOf([room])} />
+      <ProgressIcon isDone={isDone} isFaulty={progressOf([room]).faulty > 0} />
       <Stack grow gap={0}>
         <Text variant="strong" numberOfLines={2}>
           {room.name}
         </Text>
         <Text variant="note" colour="faint">
-          {describeRoom(room)}
+          {describeRoom(state)}
         </Text>
       </Stack>
     </RowFrame>

@@ -2,14 +2,13 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { moveBy } from '../../domain/order';
 import { MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
-import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { Field } from '../../ui/field';
 import { Icon } from '../../ui/icon';
 import { Waiting } from '../../ui/progress';
-import { Stack } from '../../ui/stack';
 import { CORNER, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { PhotoButtons } from '../photo-buttons';
 import { PhotoTile } from '../photo-tile';
 import type { DraftSession } from './draft-session';
 
@@ -81,16 +80,7 @@ export function PhotosField({ session, isAfter, onTake, onChoose, onView }: Prop
           ))}
         </ScrollView>
       )}
-      <Stack across wrap gap={8}>
-        <Button grow label={`Take ${noun}`} icon="camera" disabled={room === 0} onPress={onTake} />
-        <Button
-          grow
-          label={`Choose ${noun}s`}
-          icon="photos"
-          disabled={room === 0}
-          onPress={onChoose}
-        />
-      </Stack>
+      <PhotoButtons {...{ noun, onTake, onChoose }} disabled={room === 0} />
     </Field>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from '../../ui/text';
 import { CORNER, GUTTER, useTheme } from '../../ui/theme';
 
 const COUNTER_COLOURS = { total: 'ink', open: 'red', complete: 'green' } as const;
-const LABEL_WIDTHS = { defects: 88, rental: 112 };
+const LABEL_WIDTHS = { defects: 88, rental: 120 };
 
 /** Longer notes are folded, so that they cannot push the plans off the screen. */
 const SHORT_NOTES = /^.{0,80}$/;

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { showDayOf } from '../../domain/dates';
 import type { ProjectSummary } from '../../domain/project';
+import { WORDS } from '../../domain/words';
 import { usePlans } from '../../queries/plans';
 import { useProject } from '../../queries/projects';
+import { useVisits } from '../../queries/visits';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -25,12 +27,14 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
   const { projectId } = route.params;
   const project = useProject(projectId);
   const plans = usePlans(projectId);
+  const visitCount = useVisits(projectId)?.length ?? 1;
   const { backUp } = useBackups();
 
   if (!project || !plans) return <Absent what="project" found={project ? undefined : project} />;
 
   const isRental = project.kind === 'rental';
   const [firstPlan] = plans;
+  const hasStrip = !isRental || plans.length > 0;
   const addPlan = (): void => navigation.navigate('PlanSetup', { projectId });
   const openPlan = (planId: string): void =>
     navigation.navigate('PlanEditor', { projectId, planId });
@@ -38,6 +42,7 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
   return (
     <Screen
       title={project.name}
+      subtitle={visitCount > 1 ? `Visit ${visitCount}` : undefined}
       footer={
         isRental ? (
           <ChecklistButton projectId={projectId} />
@@ -52,8 +57,14 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
       }
     >
       <ProjectHeader project={project} />
-      <SectionTape>Plans</SectionTape>
-      <PlansStrip projectId={projectId} plans={plans} onOpen={openPlan} onAdd={addPlan} />
+      {hasStrip ? (
+        <>
+          <SectionTape>Plans</SectionTape>
+          <PlansStrip projectId={projectId} plans={plans} onOpen={openPlan} onAdd={addPlan} />
+        </>
+      ) : (
+        <SectionTape>{WORDS.rental.kind}</SectionTape>
+      )}
       <WalkRow projectId={projectId} />
       <Row
         label="Item list"
@@ -66,6 +77,14 @@ export function ProjectHomeScreen({ route, navigation }: ScreenProps<'ProjectHom
         icon="report"
         onPress={() => navigation.navigate('Report', { projectId })}
       />
+      {!hasStrip && (
+        <Row
+          label="Add plan"
+          detail="If you want to pin marks on a floor plan"
+          icon="plan"
+          onPress={addPlan}
+        />
+      )}
       <Row
         label="Edit project"
         icon="edit"

@@ -30,7 +30,9 @@ function NewVisitForm({ project }: { project: Project }): ReactElement {
   const submit = handleSubmit((fields) =>
     attempt(async () => {
       await start(fields);
-      if (navigation.isFocused()) navigation.goBack();
+      if (!navigation.isFocused()) return;
+      if (project.kind === 'rental') navigation.replace('Checklist', { projectId: project.id });
+      else navigation.goBack();
     }),
   );
 

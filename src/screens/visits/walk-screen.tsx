@@ -5,16 +5,15 @@ import { FINDING_LABELS, nextUnchecked, type Outcome, type Stop } from '../../do
 import { useProject } from '../../queries/projects';
 import { useDevice } from '../../queries/services';
 import { useStops, useVisitActions } from '../../queries/visits';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Absent } from '../absent';
 import { useAttempt } from '../attempt';
-import { useAppNavigation, type ScreenProps } from '../routes';
+import type { ScreenProps } from '../routes';
 import { OutcomeButtons } from './outcome-buttons';
 import { StopView } from './stop-view';
+import { WalkEnd } from './walk-end';
 
 interface Props {
   projectId: string;
@@ -23,7 +22,6 @@ interface Props {
 }
 
 function Walk({ projectId, kind, stops }: Props): ReactElement {
-  const navigation = useAppNavigation();
   const { setOutcome } = useVisitActions(projectId);
   const { feel } = useDevice();
   const attempt = useAttempt();
@@ -34,26 +32,10 @@ function Walk({ projectId, kind, stops }: Props): ReactElement {
   const stop = stops[index];
   const goTo = (index: number): void => setStopId(stops[index]?.id ?? null);
 
-  if (!stop) {
+  if (!stop)
     return (
-      <Screen fixed title="Walk through">
-        <EmptyState
-          icon="check"
-          title="Every item is checked"
-          detail="Add anything new as usual, then send the comparison."
-        >
-          <Button
-            label="Create report"
-            tone="main"
-            onPress={() => navigation.replace('Report', { projectId })}
-          />
-          {stops.length > 0 && (
-            <Button label="Go through them again" tone="plain" onPress={() => goTo(0)} />
-          )}
-        </EmptyState>
-      </Screen>
+      <WalkEnd {...{ projectId, kind }} onAgain={stops.length > 0 ? () => goTo(0) : undefined} />
     );
-  }
 
   const choose = (outcome: Outcome): Promise<void> =>
     attempt(async () => {

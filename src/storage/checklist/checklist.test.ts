@@ -121,6 +121,7 @@ test('the exit visit starts blank, and nothing done in it changes the entry reco
   const actions = [
     () => store.answerParts(id, room, [{ name: 'Walls', faults: [] }]),
     () => store.editRoom(id, room, { name: 'Study', parts: 'Walls\nDesk' }),
+    () => store.answerRest(id, room, 'same'),
     () => store.setRoomNote(id, room, 'Changed'),
     () => store.moveRoom(id, other, -1),
     () => store.deleteRoom(id, room),
