@@ -1,10 +1,11 @@
+import { fillWithPdfium } from '../test/support/fill-with-pdfium';
 import { readPdf } from '../test/support/read-pdf';
 import { expect, test } from './support/app';
 import { drawingSet, photo } from './support/uploads';
 
 test.use({ permissions: ['camera'] });
 
-test('a builder walks the list again, closes items out and compares the visits', async ({
+test('a builder hears from a trade, walks the list again, closes items out and compares the visits', async ({
   app,
 }) => {
   test.slow();
@@ -13,21 +14,35 @@ test('a builder walks the list again, closes items out and compares the visits',
   await app.startProject('Unit 1');
   await app.importPlan(drawingSet(1));
   const items = [
-    ['Cracked tile', 'Kitchen'],
-    ['Door rubs', 'Hall'],
-    ['Tap drips', 'Kitchen'],
-    ['Scuff', 'Porch'],
+    ['Cracked tile', 'Kitchen', 'Fitter'],
+    ['Door rubs', 'Hall', 'Joiner'],
+    ['Tap drips', 'Kitchen', 'Fitter'],
+    ['Scuff', 'Porch', 'Joiner'],
   ];
-  for (const [index, [title, room]] of items.entries()) {
+  for (const [index, [title, room, Trade]] of items.entries()) {
     const photos = index === 0 ? [await photo()] : [];
     await app.pinItem(
       { x: 0.2 * (index + 1), y: 0.5 },
-      { title, photos, fields: { 'Location note': room } },
+      { title, photos, fields: { 'Location note': room, Trade } },
     );
   }
   await app.backTo('Unit 1');
   await app.tap('Create report');
   const first = await readPdf((await app.share()).bytes);
+  await app.tap('One report per trade');
+  const sent = await app.download(() => app.tap('Share Fitter report'));
+  await app.backTo('Report');
+
+  await page.clock.setSystemTime(new Date(2027, 2, 20, 9));
+  const { bytes } = await fillWithPdfium(sent.bytes, {
+    'Item 1: Fixed': true,
+    'Item 3: Fixed': true,
+    'Item 3: Note': 'New washer',
+  });
+  await app.pick('Open a returned report', { name: sent.name, buffer: Buffer.from(bytes) });
+  await app.tap('Accept 2 answers');
+  await expect(app.text('2 items, open until you confirm')).toBeVisible();
+  await app.backTo('Report');
   await app.backTo('Unit 1');
 
   await page.clock.setSystemTime(new Date(2027, 3, 12, 9));
@@ -44,16 +59,21 @@ test('a builder walks the list again, closes items out and compares the visits',
   await app.tap('Shutter', 'Details');
   await app.saveItem({ title: 'Cracked tile', fields: { 'Close-out note': 'Tile replaced' } });
   await expect(app.button('Fixed')).toHaveAttribute('aria-pressed', 'true');
-  await app.tap('Next item', 'Not fixed');
+  await app.tap('Next item');
+  await expect(app.text(/^Reported fixed · Fitter · 20 Mar/)).toBeVisible();
+  await expect(app.text('New washer')).toBeVisible();
+  await app.tap('Not fixed');
   await expect(app.heading('#4 Scuff')).toBeVisible();
   await app.backTo('Unit 1');
   await expect(app.button('Walk through')).toContainText('3 of 4 checked');
+  await expect(app.button('Reported fixed')).toBeHidden();
 
   await app.tap('Item list');
   await app.addItem({ title: 'New dent' });
   await app.tap('#1 Cracked tile');
   await expect(page.getByRole('listitem')).toHaveText([
     /1 Mar.* · Added/,
+    /20 Mar.* · Reported fixed/,
     /12 Apr.* · Completed.*Tile replaced/,
   ]);
   await app.backTo('Item list');

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
+import { CHECKLIST_MOVES } from '../../test/support/checklist-moves';
 import { copyOfData, failAt, faultyStore, reopenSound } from '../../test/support/faults';
 import { pinAt, PROJECT, tempFolder } from '../../test/support/test-store';
 
 /** One project, as plainly as it can be told. */
-const EMPTY_MODEL = { lastNumber: 0, planIds: [], items: {}, drafts: {} };
+const EMPTY_MODEL = { lastNumber: 0, planIds: [], items: {}, drafts: {}, rooms: [], meter: null };
 const ITEM_IDS = ['a', 'b', 'c', 'd'];
 
 const pick = (list, choice: number) => list[choice % list.length];
@@ -73,6 +74,7 @@ const MOVES = {
     }
     return () => kit.store.deletePlan(planId, fate);
   },
+  ...CHECKLIST_MOVES,
 };
 
 async function observe({ store, connection }, projectId: string) {
@@ -84,11 +86,14 @@ async function observe({ store, connection }, projectId: string) {
   });
   const { plans, items } = await store.snapshot(projectId);
   const drafts = (await Promise.all(ITEM_IDS.map((id) => store.getDraft(id)))).filter(Boolean);
+  const { rooms, readings } = await store.getChecklist(projectId);
   const open = items.filter((item) => item.status === 'open').length;
   expect((await store.getProject(projectId)).counts).toMatchObject({ total: items.length, open });
 
   return {
     lastNumber: (await connection.execute('select * from projects'))[0].lastItemNumber,
+    rooms,
+    meter: readings[0]?.value ?? null,
     planIds: plans.map((plan) => plan.id),
     items: Object.fromEntries(
       items.map((item) => [item.id, { ...entryOf(item, item), number: item.number }]),
@@ -104,7 +109,7 @@ const turnsOfAWalk = fc.array(
     fault: fc.constantFrom('none', 'none', 'error', 'stop'),
     step: fc.noBias(fc.nat(24)),
   }),
-  { minLength: 50, maxLength: 50 },
+  { minLength: 80, maxLength: 80 },
 );
 
 test('a random walk of actions and faults loses nothing', async () => {
