@@ -22,6 +22,7 @@ import { ItemEditorScreen } from '../screens/item-editor/item-editor-screen';
 import { OpenDrafts, OpenDraftsContext } from '../screens/item-editor/open-drafts';
 import { PhotoViewerScreen } from '../screens/photo-viewer/photo-viewer-screen';
 import { ItemListScreen } from '../screens/item-list/item-list-screen';
+import { ListViewProvider } from '../screens/item-list/list-view';
 import { PlanEditorScreen } from '../screens/plan-editor/plan-editor-screen';
 import { PlanSetupScreen } from '../screens/plan-setup/plan-setup-screen';
 import { EditProjectScreen } from '../screens/project-form/edit-project-screen';
@@ -73,7 +74,10 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
       onReady={() => setReady(true)}
     >
       <OpenDraftsContext value={drafts}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ children }) => <ListViewProvider>{children}</ListViewProvider>}
+        >
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="NewProject" component={NewProjectScreen} />
           <Stack.Screen name="ChooseProject" component={ChooseProjectScreen} />

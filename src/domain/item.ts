@@ -27,6 +27,13 @@ export const itemFieldsSchema = z.object({
 
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
 
+/** What can be set for many items at once. */
+export const itemEditSchema = itemFieldsSchema
+  .pick({ trade: true, priority: true, dueDate: true, status: true })
+  .partial();
+
+export type ItemEdit = z.infer<typeof itemEditSchema>;
+
 export const BLANK_ITEM: ItemFields = {
   title: '',
   description: '',
@@ -69,8 +76,6 @@ export interface ItemRow
     Omit<ItemFields, 'description' | 'closingNote'> {
   thumbnailKey: FileKey | null;
 }
-
-export type ItemFilter = { status?: Status; trade?: string };
 
 /** An item's mark on a plan. */
 export interface Pin {

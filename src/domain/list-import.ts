@@ -1,8 +1,10 @@
 import type { CalendarDay } from './dates';
 import type { ItemFields, Priority, Status } from './item';
+import type { ProjectKind } from './project';
+import { WORDS } from './words';
 
 /** What a column of someone else's list can become. */
-export const COLUMN_USES = {
+const COLUMN_USES = {
   title: 'Title',
   description: 'Description',
   locationNote: 'Location note',
@@ -19,6 +21,18 @@ export const COLUMN_USES = {
 
 export type ColumnUse = keyof typeof COLUMN_USES;
 
+/** Those that this kind of project has, in its own words. */
+export function columnUsesOf(kind: ProjectKind): Partial<Record<ColumnUse, string>> {
+  const { closingNote, hasTrades, status } = WORDS[kind];
+  const uses = {
+    ...COLUMN_USES,
+    closingNote,
+    completedOn: kind === 'rental' ? status.complete : COLUMN_USES.completedOn,
+  };
+  const { trade, dueDate, ...others } = uses;
+  return hasTrades ? uses : others;
+}
+
 export const DAY_ORDERS = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' } as const;
 
 export type DayOrder = keyof typeof DAY_ORDERS;
@@ -34,6 +48,7 @@ export type ItemLikeness = Pick<ItemFields, 'title' | 'description' | 'locationN
 
 /** What the user has settled. The rest is worked out from the file. */
 export interface ListChoices {
+  kind?: ProjectKind;
   encoding?: string;
   sheet?: number;
   /** A row's number, or 0 for a list without headings. */

@@ -28,11 +28,23 @@ export function foldName(name: string): string {
   return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
 }
 
-/** Likewise, and whatever their accents. */
+/** Accents; Hebrew and Arabic vowels; the Indic dot; Thai tones; and what cannot be seen. */
+const OPTIONAL_MARKS =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u093c\u0e48-\u0e4b\ufe00-\ufe0f]|[\0\u00ad\u0640\u200b-\u200f]/g;
+
+/** What Unicode does not take apart, and what a phone's keyboard puts in place of what was typed. */
+const PLAIN_FORMS: Record<string, string> = {
+  ...{ æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ς: 'σ' },
+  ...{ '‘': "'", '’': "'", '“': '"', '”': '"', '‐': '-', '–': '-', '—': '-' },
+};
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
+/** Likewise, and whatever their accents. The item index stores this form. */
 export function searchable(text: string): string {
-  return foldName(text)
+  return foldName(text.toLowerCase())
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+    .replace(OPTIONAL_MARKS, '')
+    .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter]!);
 }
 
 export function countOf(count: number, noun: string): string {

@@ -48,7 +48,7 @@ test('every table is either backed up with a row to prove it, or known to be lef
     `select name from sqlite_schema where type = 'table'`,
   );
   const backedUp = [...Object.keys(PROJECT_TABLES), ...APP_TABLES];
-  const leftOut = ['drafts', 'draftPhotos', 'files', 'foundFiles'];
+  const leftOut = ['drafts', 'draftPhotos', 'files', 'foundFiles', 'itemIndex', 'unindexedItems'];
   expect(tables.map(({ name }) => name).sort()).toEqual([...backedUp, ...leftOut].sort());
 
   const { projects, app } = await original.store.getArchive(null);

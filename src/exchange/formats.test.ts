@@ -7,6 +7,14 @@ import { sourceOf } from '../domain/bytes';
 import { MIGRATIONS } from '../storage/migrations/migrations';
 import { restoreBackup } from './restore-backup';
 
+async function expectSearchable({ store }) {
+  for (const { id } of await store.listProjects()) {
+    for (const item of (await store.snapshot(id)).items) {
+      expect(await store.listItemIds(id, { search: item.title })).toContain(item.id);
+    }
+  }
+}
+
 describe.each(MIGRATIONS.map((_, index) => index + 1))(
   'what format version %i stored',
   (version) => {
@@ -29,12 +37,14 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))(
         photos: [{}],
       });
       expect(await kit.files.list()).toEqual(before);
+      await expectSearchable(kit);
     });
 
     test('is restored whole from its backup', async () => {
       const kit = await testStore();
       await restoreBackup(kit, sourceOf(read('backup.zip')));
       expect(await contentsOf(kit)).toMatchObject(contents());
+      await expectSearchable(kit);
     });
   },
 );

@@ -1,6 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { ItemFilter, ItemRow, Placement, Status } from '../domain/item';
+import type { CalendarDay } from '../domain/dates';
+import type { ItemEdit, ItemRow, Placement, Status } from '../domain/item';
+import type { ItemFilter, ItemOrder } from '../domain/item-search';
 import { useServices } from './services';
 import { useChange, useStored, useWhileSeen } from './stored';
 
@@ -13,11 +15,11 @@ interface ItemRows {
 }
 
 /** Pages double in length, so that reading a long scroll again after a change takes few queries. */
-export function useItemRows(projectId: string, filter: ItemFilter): ItemRows {
+export function useItemRows(projectId: string, filter: ItemFilter, order: ItemOrder): ItemRows {
   const { store } = useServices();
   const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['item rows', projectId, filter],
-    queryFn: ({ pageParam }) => store.listItems(projectId, filter, pageParam),
+    queryKey: ['item rows', projectId, filter, order],
+    queryFn: ({ pageParam }) => store.listItems(projectId, filter, { ...pageParam, order }),
     initialPageParam: { afterNumber: 0, limit: FIRST_PAGE_ROWS },
     getNextPageParam: (rows, _pages, { limit }) => {
       const last = rows[limit - 1];
@@ -40,10 +42,50 @@ export function useTrades(projectId: string): string[] {
   return useStored(['trades', projectId], (store) => store.listTrades(projectId)) ?? [];
 }
 
+interface Facets {
+  trades: string[];
+  firstDueDate: CalendarDay | null;
+}
+
+/** What there is to filter by. */
+export function useFacets(projectId: string): Facets | undefined {
+  return useStored(['facets', projectId], async (store) => {
+    const [trades, firstDueDate] = await Promise.all([
+      store.listTrades(projectId),
+      store.getFirstDueDate(projectId),
+    ]);
+    return { trades, firstDueDate };
+  });
+}
+
+/** Of every item that the filter lists, whether its row has been loaded or not. */
+export function useItemIds(projectId: string, filter: ItemFilter): string[] {
+  return (
+    useStored(['item ids', projectId, filter], (store) => store.listItemIds(projectId, filter)) ??
+    []
+  );
+}
+
+export function useHiddenPins(
+  projectId: string,
+  planId: string,
+  filter: ItemFilter | undefined,
+): string[] | undefined {
+  const { store } = useServices();
+  return useQuery({
+    queryKey: ['hidden pins', projectId, planId, filter],
+    queryFn: filter ? () => store.listHiddenPins(projectId, planId, filter) : skipToken,
+    placeholderData: (before, query) => (query?.queryKey[2] === planId ? before : undefined),
+    enabled: useWhileSeen(),
+  }).data;
+}
+
+export type Undo = () => Promise<void>;
+
 interface ItemActions {
   newId(): string;
-  /** Resolves with a function that undoes it. */
-  setStatus(id: string, status: Status): Promise<() => Promise<void>>;
+  setStatus(id: string, status: Status): Promise<Undo>;
+  edit(projectId: string, ids: readonly string[], edit: ItemEdit): Promise<Undo>;
   place(id: string, placement: Placement): Promise<void>;
 }
 
@@ -56,6 +98,10 @@ export function useItemActions(): ItemActions {
       async setStatus(id, status) {
         const before = await change((store) => store.setItemStatus(id, status));
         return () => change((store) => store.restoreItemStatus(id, before));
+      },
+      async edit(projectId, ids, edit) {
+        const edited = await change((store) => store.editItems(projectId, ids, edit));
+        return () => change((store) => store.restoreItems(projectId, edited));
       },
       place: (id, placement) => change((store) => store.placeItem(id, placement)),
     }),

@@ -1,5 +1,6 @@
 import type { FileKey } from '../domain/file-key';
 import type { FileStore } from '../platform/files/types';
+import { indexItems } from './item-index';
 import { takeReleasedFiles, unreferenced, verifyNewFiles } from './stored-files';
 import type { Db } from './tables';
 
@@ -25,6 +26,7 @@ export class ActionQueue {
     return this.read(async (db) => {
       const { result, released } = await db.transaction().execute(async (transaction) => {
         const result = await action(transaction);
+        await indexItems(transaction);
         await verifyNewFiles(transaction, this.files);
         return { result, released: await takeReleasedFiles(transaction) };
       });

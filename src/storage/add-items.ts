@@ -1,26 +1,12 @@
-import { sql } from 'kysely';
 import { noonOf, type CalendarDay, type Instant } from '../domain/dates';
 import { itemFieldsSchema } from '../domain/item';
 import type { ItemLikeness, ListedItem } from '../domain/list-import';
 import { foldName } from '../domain/text';
+import { insertMany } from './insert-many';
 import { listTrades } from './item-queries';
 import { valid } from './refusals';
 import type { Change, Db } from './tables';
 import { changeProject, currentVisitOf } from './visits';
-
-const ROWS_PER_INSERT = 2000;
-
-/** Rows travel as one JSON value, since building and binding each of their cells is far slower. */
-async function insertMany(db: Db, table: 'items' | 'itemRecords', rows: object[]): Promise<void> {
-  const columns = Object.keys(rows[0]!);
-  const values = columns.map((_, index) => sql`value ->> ${sql.lit(index)}`);
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const batch = rows.slice(start, start + ROWS_PER_INSERT).map((row) => Object.values(row));
-    await sql`
-      insert into ${sql.table(table)} (${sql.join(columns.map((name) => sql.ref(name)))})
-      select ${sql.join(values)} from json_each(${JSON.stringify(batch)})`.execute(db);
-  }
-}
 
 export function listLikenesses(db: Db, projectId: string): Promise<ItemLikeness[]> {
   return db

@@ -98,6 +98,11 @@ const ACTIONS = {
   addItems: (s) => [s.projectId, [s.saved.fields, { ...s.saved.fields, status: 'complete' }]],
   setItemStatus: (s) => [s.item.id, 'complete'],
   restoreItemStatus: (s) => [s.item.id, COMPLETE],
+  editItems: (s) => [s.projectId, [s.item.id], { trade: 'Tiler', status: 'complete' }],
+  restoreItems: (s) => [
+    s.projectId,
+    { editedAt: s.rejectedAt, before: [{ itemId: s.item.id, priority: 'low', ...COMPLETE }] },
+  ],
   placeItem: (s) => [s.item.id, pinAt(s.otherPlan.id)],
   developShot: (s) => [s.saved.photos[1].fileKey, s.unsaved.photos[0]],
   setOutcome: (s) => [s.item.id, 'worse'],

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Instant } from '../domain/dates';
 import {
   itemFieldsSchema,
@@ -7,15 +6,15 @@ import {
   type Placement,
   type Status,
 } from '../domain/item';
-import { foldName } from '../domain/text';
 import type { Outcome } from '../domain/visit';
 import { rejectClaims, restoreClaims } from './claims';
 import { discardDraft } from './drafts';
+import { spellTrade, writeRecords } from './edit-items';
 import { getItem } from './item-queries';
 import { photoRows } from './photos';
 import { placementColumns } from './placement';
 import { found, valid } from './refusals';
-import type { Change, Db } from './tables';
+import type { Change } from './tables';
 import { changeProject } from './visits';
 
 export type StatusState = Pick<Item, 'status' | 'completedAt'>;
@@ -27,18 +26,6 @@ interface RecordKey {
 
 function stateAfter(before: StatusState | null, status: Status, now: Instant): StatusState {
   return { status, completedAt: status === 'open' ? null : (before?.completedAt ?? now) };
-}
-
-/** The item's own spelling does not count, so that a trade's only item can correct it. */
-async function spellTrade(db: Db, { itemId, visitId }: RecordKey, typed: string): Promise<string> {
-  const other = await db
-    .selectFrom('itemRecords')
-    .select('trade')
-    .where((row) => row.and({ visitId, foldedTrade: foldName(typed) }))
-    .where('itemId', '<>', itemId)
-    .limit(1)
-    .executeTakeFirst();
-  return other?.trade ?? typed;
 }
 
 async function numberNewItem({ db, now }: Change, draft: ItemDraft): Promise<number> {
@@ -65,8 +52,7 @@ export async function saveItem(change: Change, draft: ItemDraft): Promise<Item> 
     ...fields,
     ...stateAfter(before, fields.status, now),
     ...found(await placementColumns(db, visitId, draft.placement), 'plan'),
-    trade: await spellTrade(db, key, fields.trade),
-    foldedTrade: foldName(fields.trade),
+    ...(await spellTrade(db, visitId, [draft.itemId], fields.trade)),
     updatedAt: now,
   };
   const number = before?.number ?? (await numberNewItem(change, draft));
@@ -90,18 +76,9 @@ async function changeItem(change: Change, item: Item): Promise<RecordKey> {
 }
 
 async function writeStatus(change: Change, item: Item, state: StatusState): Promise<void> {
-  const key = await changeItem(change, item);
-  await change.db
-    .updateTable('itemRecords')
-    .set({ status: state.status, completedAt: state.completedAt, updatedAt: change.now })
-    .where((row) => row.and(key))
-    .execute();
-  // A draft that kept the old status would bring it back when it is saved.
-  await change.db
-    .updateTable('drafts')
-    .set({ fieldsJson: sql`json_set(fieldsJson, '$.status', ${state.status})` })
-    .where((row) => row.and(key))
-    .execute();
+  const { itemId, visitId } = await changeItem(change, item);
+  const { status, completedAt } = state;
+  await writeRecords(change.db, visitId, [{ itemId, status, completedAt, updatedAt: change.now }]);
 }
 
 /** Gives the state before, for `restoreItemStatus`. */

@@ -1,15 +1,14 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { point } from '../domain/coordinates';
-import type { Item, ItemFilter, ItemRow, Pin } from '../domain/item';
+import type { Item, Pin } from '../domain/item';
 import type { Photo } from '../domain/photo';
-import { foldName } from '../domain/text';
 import { earlierItems } from './earlier-visits';
 import { photoOf, PHOTO_COLUMNS } from './photos';
 import { placementOf } from './placement';
 import type { Db } from './tables';
 import { isVisit, currentVisitOf } from './visits';
 
-const LISTED_COLUMNS = [
+export const LISTED_COLUMNS = [
   'itemRecords.itemId as id',
   'itemRecords.number',
   'title',
@@ -22,6 +21,11 @@ const LISTED_COLUMNS = [
   'x',
   'y',
 ] as const;
+
+/** For a `where` clause. */
+export function isOneOf(itemIds: readonly string[]): Expression<boolean> {
+  return sql`itemId in (select value from json_each(${JSON.stringify(itemIds)}))`;
+}
 
 async function selectItems(
   db: Db,
@@ -75,36 +79,6 @@ export async function getItem(db: Db, id: string): Promise<Item | null> {
 
 export function allItems(db: Db, projectId: string, visitId?: string): Promise<Item[]> {
   return selectItems(db, 'items.projectId', projectId, visitId);
-}
-
-/** One page in number order. The first page is after number 0. */
-export async function listItems(
-  db: Db,
-  projectId: string,
-  { status, trade }: ItemFilter,
-  { afterNumber, limit }: { afterNumber: number; limit: number },
-): Promise<ItemRow[]> {
-  const rows = await db
-    .selectFrom('itemRecords')
-    .leftJoin('photos', (join) =>
-      join
-        .onRef('photos.itemId', '=', 'itemRecords.itemId')
-        .onRef('photos.visitId', '=', 'itemRecords.visitId')
-        .on('sortOrder', '=', 0),
-    )
-    .select([...LISTED_COLUMNS, 'thumbnailKey'])
-    .where('itemRecords.visitId', '=', currentVisitOf(projectId))
-    .where('itemRecords.number', '>', afterNumber)
-    .$if(status !== undefined, (query) => query.where('status', '=', status!))
-    .$if(trade !== undefined, (query) => query.where('foldedTrade', '=', foldName(trade!)))
-    .orderBy('number')
-    .limit(limit)
-    .execute();
-
-  return rows.map(({ planId, x, y, ...row }) => ({
-    ...row,
-    placement: placementOf({ planId, x, y }),
-  }));
 }
 
 /** Hops along the index from each trade to the next, where `distinct` would read every item. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { databaseDamaged, Problem } from '../domain/problem';
 import type { FileStore } from '../platform/files/types';
+import { indexItems } from './item-index';
 import { keepFoundFiles } from './stored-files';
 import type { Db } from './tables';
 
@@ -47,6 +48,7 @@ export async function migrate(
       await sql.raw(statement).execute(transaction);
     }
     if (version === 0) await keepFoundFiles(transaction, files);
+    await indexItems(transaction);
     await sql.raw(`pragma user_version = ${migrations.length}`).execute(transaction);
   });
 }

@@ -145,8 +145,13 @@ test('everyday actions neither scan nor sort the items of a project', async () =
   await kit.store.saveItem(kit.newDraft(projectId, item, { photos: item.photos }));
   await kit.store.setItemStatus(item.id, 'complete');
   for (const filter of [{}, { status: 'open' }, { trade: 'a' }, { status: 'open', trade: 'a' }]) {
-    await kit.store.listItems(projectId, filter, { afterNumber: 0, limit: 50 });
+    await kit.store.listItems(projectId, filter, { afterNumber: 1, limit: 50 });
   }
+  const orders = ['priority', 'dueDate', 'trade', 'room'];
+  for (const order of orders) {
+    await kit.store.listItems(projectId, {}, { afterNumber: 1, limit: 50, order });
+  }
+  await kit.store.editItems(projectId, [item.id], { trade: 'Tiler' });
 
   const steps = [];
   for (const [sql, parameters] of statements.splice(0)) {
@@ -154,6 +159,9 @@ test('everyday actions neither scan nor sort the items of a project', async () =
     steps.push(...plan.map((step) => step.detail));
   }
   expect(steps.filter((step) => /SCAN (item|photos)|\((visitId)=\?\)$/.test(step))).toEqual([]);
+  for (const order of orders) {
+    expect(steps).toContainEqual(expect.stringContaining(`(projectId=? AND ${order}Rank>?)`));
+  }
   for (const columns of [
     '',
     'status=? AND ',

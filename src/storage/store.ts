@@ -35,6 +35,7 @@ import {
 import { deleteAllData } from './delete-all';
 import { discardDraft, getDraft, latestDraft, saveDraft } from './drafts';
 import { listStops } from './earlier-visits';
+import { editItems, restoreItems } from './edit-items';
 import {
   setOutcome,
   deleteItem,
@@ -44,7 +45,8 @@ import {
   setItemStatus,
 } from './item-changes';
 import { getHistory } from './item-history';
-import { getItem, listItems, listPins, listTrades } from './item-queries';
+import { getFirstDueDate, listHiddenPins, listItemIds, listItems } from './item-list';
+import { getItem, listPins, listTrades } from './item-queries';
 import { kyselyOn } from './kysely-driver';
 import { getLogo, setLogo } from './logo';
 import { migrate } from './migrate';
@@ -155,6 +157,9 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     changeSketch: writes(changeSketch),
 
     listItems: reads(listItems),
+    listItemIds: reads(listItemIds),
+    listHiddenPins: reads(listHiddenPins),
+    getFirstDueDate: reads(getFirstDueDate),
     listTrades: reads(listTrades),
     listPins: reads(listPins),
     getItem: reads(getItem),
@@ -163,6 +168,8 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     listLikenesses: reads(listLikenesses),
     setItemStatus: writes(setItemStatus),
     restoreItemStatus: writes(restoreItemStatus),
+    editItems: writes(editItems),
+    restoreItems: writes(restoreItems),
     placeItem: writes(placeItem),
     deleteItem: writes(deleteItem),
     listShots: reads(listShots),

@@ -76,6 +76,9 @@ export interface Tables {
       completedAt: Instant | null;
       updatedAt: Instant;
     };
+  /** With the columns that `item-index.ts` derives. */
+  itemIndex: { projectId: string; number: number };
+  unindexedItems: { itemId: string };
   reopenings: {
     itemId: string;
     visitId: string;

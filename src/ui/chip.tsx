@@ -52,8 +52,24 @@ export function ChipStrip(props: { children: ReactNode; padded?: boolean }): Rea
   );
 }
 
+/** Chips that wrap, where all of them should be in view. */
+export function ChipGroup({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   strip: { gap: 8 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   target: { justifyContent: 'center', maxWidth: 240 },
   chip: {
     alignItems: 'center',

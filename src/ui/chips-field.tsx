@@ -5,8 +5,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from './chip';
+import { Chip, ChipGroup } from './chip';
 import { Field } from './field';
 
 const FIRST_SHOWN = 12;
@@ -37,7 +36,7 @@ export function FormChips<Values extends FieldValues>(props: Props<Values>): Rea
   if (options.length < 2) return null;
   return (
     <Field label={label}>
-      <View role="group" aria-label={label} style={styles.chips}>
+      <ChipGroup label={label}>
         {shown.map(({ value, label }) => (
           <Chip
             key={value}
@@ -52,11 +51,7 @@ export function FormChips<Values extends FieldValues>(props: Props<Values>): Rea
             onPress={() => setShowsAll(true)}
           />
         )}
-      </View>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-});

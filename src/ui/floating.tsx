@@ -18,8 +18,8 @@ export function Floating({
 }
 
 /** Panels at the two ends of a line. Touches between them reach what is underneath. */
-export function FloatingBar({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.bar}>{children}</View>;
+export function FloatingBar(props: { children: ReactNode; wrap?: boolean }): ReactElement {
+  return <View style={[styles.bar, props.wrap && { flexWrap: 'wrap' }]}>{props.children}</View>;
 }
 
 export function FloatingHint({ children }: { children: string }): ReactElement {

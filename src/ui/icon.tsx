@@ -1,4 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
@@ -111,6 +113,8 @@ const ICONS = {
   projects: Folders,
   report: FileText,
   search: Search,
+  selectMany: CopyCheck,
+  sort: ArrowDownUp,
   settings: Settings,
   share: Share,
   sign: Signature,

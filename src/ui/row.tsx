@@ -16,20 +16,24 @@ interface FrameProps {
   after?: ReactNode;
   /** For a row that unfolds. */
   expanded?: boolean;
+  isMarked?: boolean;
   onPress(): void;
+  onLongPress?(): void;
 }
 
 export function RowFrame(props: FrameProps): ReactElement {
-  const { label, hint, children, before, after, expanded, onPress } = props;
+  const { label, hint, children, before, after, expanded, isMarked, onPress, onLongPress } = props;
   const theme = useTheme();
+  const backgroundColor = isMarked ? theme.wash : theme.surface;
   return (
-    <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.rule }]}>
+    <View style={[styles.row, { backgroundColor, borderColor: theme.rule }]}>
       {before}
       <Touchable
         label={label}
         accessibilityHint={hint}
         aria-expanded={expanded}
         onPress={onPress}
+        onLongPress={onLongPress}
         style={[styles.main, !before && { paddingLeft: GUTTER }, !after && { paddingRight: 12 }]}
       >
         {children}

@@ -14,17 +14,21 @@ const SHOWN_MS = 8000;
 
 interface Props {
   last: Undoable | null;
+  /** Holds the bar for as long as this is true. */
+  stays?: boolean;
   onDone(): void;
 }
 
 /** Floats at the bottom of its parent for a few seconds after a change. */
-export function UndoBar({ last, onDone }: Props): ReactElement | null {
+export function UndoBar({ last, stays, onDone }: Props): ReactElement | null {
   useEffect(() => {
-    if (!last) return;
-    AccessibilityInfo.announceForAccessibility(last.message);
+    if (last) AccessibilityInfo.announceForAccessibility(last.message);
+  }, [last]);
+  useEffect(() => {
+    if (!last || stays) return;
     const timer = setTimeout(onDone, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [last, onDone]);
+  }, [last, stays, onDone]);
 
   if (!last) return null;
   return (

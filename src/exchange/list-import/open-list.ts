@@ -1,4 +1,10 @@
-import type { ItemLikeness, ListChoices, ListPreview, OpenList } from '../../domain/list-import';
+import {
+  columnUsesOf,
+  type ItemLikeness,
+  type ListChoices,
+  type ListPreview,
+  type OpenList,
+} from '../../domain/list-import';
 import { Problem } from '../../domain/problem';
 import type { ByteSource } from '../../platform/files/types';
 import { CHECKLIST_SHEETS } from '../checklist-tables';
@@ -96,9 +102,10 @@ export async function openList(file: ByteSource, existing: ItemLikeness[] = []):
     const sheet = sheets[chosen];
     const isGuessed = choices.headingRow === undefined;
     const table = sheet && !isGuessed ? tableOf(sheet, choices.headingRow) : tables[chosen]!;
+    const offered = columnUsesOf(choices.kind ?? 'defects');
     const columns = matchColumns(table).map((column) => ({
       ...column,
-      use: choices.uses?.[column.index] ?? column.use,
+      use: choices.uses?.[column.index] ?? (column.use in offered ? column.use : 'line'),
     }));
     const reading = readItems(table, columns, choices);
     const fresh = reading.items.filter((item) => known.size === 0 || !known.has(likenessOf(item)));

@@ -185,3 +185,10 @@ test('text that does not fit is moved to the description, or its row is named', 
   expect(spilled.description).toContain('Column E: Hall');
   expect(remarksOf(preview)).toEqual({ shortened: [2], cut: [3], untitled: [4], spilled: [5] });
 });
+
+test('a rental record keeps a trade and a due date as lines, since it shows neither', async () => {
+  const list = 'Title,Trade,Due\nGap,Tiler,2/9/2020';
+  expect(await itemsOf(list, { kind: 'rental' })).toMatchObject([
+    { trade: '', dueDate: null, description: 'Trade: Tiler\nDue: 2/9/2020' },
+  ]);
+});

@@ -1,27 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showDay } from '../../domain/dates';
-import { PRIORITY_LABELS, STATUS_LABELS } from '../../domain/item';
-import type { ListedItem } from '../../domain/list-import';
+import { PRIORITY_LABELS } from '../../domain/item';
+import { columnUsesOf, type ListedItem } from '../../domain/list-import';
+import type { ProjectKind } from '../../domain/project';
+import { WORDS } from '../../domain/words';
 import { SectionTape } from '../../ui/tape';
 import { Text } from '../../ui/text';
 import { GUTTER, useTheme } from '../../ui/theme';
 
 const SHOWN = 3;
 
-function factsOf(item: ListedItem): string {
+function factsOf(item: ListedItem, kind: ProjectKind): string {
   const facts = [
     `${PRIORITY_LABELS[item.priority]} priority`,
     item.trade,
     item.locationNote,
     item.dueDate && `Due ${showDay(item.dueDate)}`,
     item.createdOn && `Created ${showDay(item.createdOn)}`,
-    item.completedOn && `Completed ${showDay(item.completedOn)}`,
+    item.completedOn && `${columnUsesOf(kind).completedOn} ${showDay(item.completedOn)}`,
   ];
   return facts.filter(Boolean).join(' · ');
 }
 
-export function FirstItems({ items }: { items: ListedItem[] }): ReactElement | null {
+interface Props {
+  kind: ProjectKind;
+  items: ListedItem[];
+}
+
+export function FirstItems({ kind, items }: Props): ReactElement | null {
   const theme = useTheme();
   if (items.length === 0) return null;
   return (
@@ -35,9 +42,9 @@ export function FirstItems({ items }: { items: ListedItem[] }): ReactElement | n
           <Text variant="strong">{item.title}</Text>
           <Text variant="note" colour="faint">
             <Text variant="label" colour={item.status === 'open' ? 'red' : 'green'}>
-              {STATUS_LABELS[item.status]}
+              {WORDS[kind].status[item.status]}
             </Text>
-            {` · ${factsOf(item)}`}
+            {` · ${factsOf(item, kind)}`}
           </Text>
           {!!item.description && (
             <Text variant="note" numberOfLines={8}>

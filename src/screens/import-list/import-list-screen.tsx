@@ -62,7 +62,7 @@ export function ImportListScreen({ route, navigation }: ScreenProps<'ImportList'
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  if (project === null) return <Absent what="project" found={project} />;
+  if (!project) return <Absent what="project" found={project} />;
   const header = { title: 'Import a list', subtitle: reading?.fileName };
   if (isBusy || waiting) {
     return (
@@ -75,6 +75,7 @@ export function ImportListScreen({ route, navigation }: ScreenProps<'ImportList'
     return (
       <ListReview
         header={header}
+        kind={project.kind}
         list={reading.list}
         onImport={(items) => attempt(() => importItems(items))}
       />

@@ -1,13 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { PRIORITY_LABELS, STATUS_LABELS } from '../../domain/item';
+import { PRIORITY_LABELS } from '../../domain/item';
 import {
-  COLUMN_USES,
+  columnUsesOf,
   withUse,
   type ListChoices,
   type ListedItem,
   type OpenList,
 } from '../../domain/list-import';
+import type { ProjectKind } from '../../domain/project';
 import { countOf } from '../../domain/text';
+import { WORDS } from '../../domain/words';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import type { HeaderProps } from '../../ui/header';
@@ -25,13 +27,14 @@ import { WordRows } from './word-rows';
 
 interface Props {
   header: HeaderProps;
+  kind: ProjectKind;
   list: OpenList;
   onImport(items: ListedItem[]): Promise<void>;
 }
 
-export function ListReview({ header, list, onImport }: Props): ReactElement {
+export function ListReview({ header, kind, list, onImport }: Props): ReactElement {
   const { choose } = useDialogs();
-  const [choices, setChoices] = useState<ListChoices>({});
+  const [choices, setChoices] = useState<ListChoices>({ kind });
   const [isAdding, setIsAdding] = useState(false);
   const preview = useMemo(() => list.preview(choices), [list, choices]);
   const { items, columns, days, sheets } = preview;
@@ -92,7 +95,7 @@ export function ListReview({ header, list, onImport }: Props): ReactElement {
           label={heading}
           detail={examples.join(' · ').replace(/\s+/g, ' ') || 'Empty'}
           question={`What is “${heading}”?`}
-          options={optionsOf(COLUMN_USES)}
+          options={optionsOf(columnUsesOf(kind))}
           value={use}
           isFaint={use === 'nothing'}
           onChange={(chosen) => change({ uses: withUse(columns, index, chosen) })}
@@ -101,7 +104,7 @@ export function ListReview({ header, list, onImport }: Props): ReactElement {
       <WordRows
         title="Statuses"
         words={preview.statuses}
-        labels={STATUS_LABELS}
+        labels={WORDS[kind].status}
         onChange={(key, value) => change({ statuses: { ...choices.statuses, [key]: value } })}
       />
       <WordRows
@@ -111,7 +114,7 @@ export function ListReview({ header, list, onImport }: Props): ReactElement {
         onChange={(key, value) => change({ priorities: { ...choices.priorities, [key]: value } })}
       />
       <FileRows preview={preview} onChange={change} />
-      <FirstItems items={items} />
+      <FirstItems kind={kind} items={items} />
     </Screen>
   );
 }

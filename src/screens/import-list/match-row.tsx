@@ -25,8 +25,10 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
-export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+export function optionsOf<Value extends string>(
+  labels: Partial<Record<Value, string>>,
+): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value]! }));
 }
 
 export function MatchRow<Value extends string | number>(props: Props<Value>): ReactElement {

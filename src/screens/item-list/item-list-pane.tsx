@@ -1,101 +1,104 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { STATUS_LABELS, type ItemFilter, type ItemRow, type Status } from '../../domain/item';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ItemEdit, ItemRow, Status } from '../../domain/item';
+import { countOf } from '../../domain/text';
 import { useClaimedItems } from '../../queries/claims';
-import { useItemActions, useItemRows, useTrades } from '../../queries/items';
-import { Chip, ChipStrip } from '../../ui/chip';
+import { useItemActions, useItemRows, type Undo } from '../../queries/items';
+import { useDevice } from '../../queries/services';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { LongList } from '../../ui/long-list';
 import { Stack } from '../../ui/stack';
 import { UndoBar, type Undoable } from '../../ui/undo-bar';
 import { useAttempt } from '../attempt';
 import { ReportedFixedRow } from '../returned-report/reported-fixed-row';
-import { useAppNavigation } from '../routes';
-import { ItemListRow, type PlanLinks } from './item-list-row';
+import { describeEdit } from './edit-sheet';
+import { ItemListRow, type ItemLinks } from './item-list-row';
+import { ListTools } from './list-tools';
+import type { ListView } from './list-view';
+import type { Selection } from './selection';
+import { SelectionBar } from './selection-bar';
+
+interface Props extends ItemLinks {
+  view: ListView;
+  selection: Selection;
+}
 
 /** The filters and the list, which a wide window also shows beside the plan. */
-export function ItemListPane(props: PlanLinks & { projectId: string }): ReactElement {
-  const { projectId, ...planLinks } = props;
-  const navigation = useAppNavigation();
+export function ItemListPane({ view, selection, ...links }: Props): ReactElement {
+  const { projectId, kind, today, filter, order } = view;
   const list = useRef<FlashListRef<ItemRow>>(null);
-  const trades = useTrades(projectId);
-  const [chosen, setChosen] = useState<ItemFilter>({});
-  // A trade goes with its last item, and its chip with it.
-  const filter = { ...chosen, trade: trades.find((trade) => trade === chosen.trade) };
-  const { rows, loadMore } = useItemRows(projectId, filter);
+  const { rows, loadMore } = useItemRows(projectId, filter, order);
   const claimed = useClaimedItems(projectId);
-  const { setStatus } = useItemActions();
+  const items = useItemActions();
+  const { feel } = useDevice();
   const attempt = useAttempt();
   const [last, setLast] = useState<Undoable | null>(null);
   const forgetLast = useCallback(() => setLast(null), []);
-  const filtered = filter.status !== undefined || filter.trade !== undefined;
 
-  function show(next: ItemFilter): void {
-    setChosen(next);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  const asked = JSON.stringify([filter, order]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
-  const tick = (item: ItemRow, status: Status): Promise<void> =>
+  const change = (subject: string, edit: ItemEdit, making: Promise<Undo>): Promise<void> =>
     attempt(async () => {
-      const undo = await setStatus(item.id, status);
-      const message = `Item ${item.number} ${status === 'open' ? 'reopened' : 'completed'}`;
-      setLast({ message, undo: () => attempt(undo) });
+      const undo = await making;
+      setLast({ message: `${subject} ${describeEdit(kind, edit)}`, undo: () => attempt(undo) });
     });
+  const tick = ({ id, number }: ItemRow, status: Status): Promise<void> =>
+    change(`Item ${number}`, { status }, items.setStatus(id, status));
+  const editMany = (ids: string[], edit: ItemEdit): Promise<void> =>
+    change(countOf(ids.length, 'item'), edit, items.edit(projectId, ids, edit));
 
+  if (!view.hasItems) {
+    return (
+      <EmptyState
+        icon="list"
+        title="No items yet"
+        detail="Tap a spot on the plan, or add an item here and place it later."
+      />
+    );
+  }
   return (
-    <Stack grow gap={4}>
-      <ChipStrip padded>
-        <Chip label="All" selected={!filtered} onPress={() => show({})} />
-        {(['open', 'complete'] as const).map((status) => (
-          <Chip
-            key={status}
-            label={STATUS_LABELS[status]}
-            selected={filter.status === status}
-            onPress={() =>
-              show({ ...filter, status: filter.status === status ? undefined : status })
-            }
+    <Stack grow gap={0}>
+      <ListTools view={view} selection={selection} />
+      <Stack grow gap={0}>
+        {rows?.length === 0 ? (
+          <EmptyState
+            icon="search"
+            title="No items match"
+            detail="Try fewer words, or another filter."
+          >
+            <Button label="Show all items" onPress={() => view.setFilter({})} />
+          </EmptyState>
+        ) : (
+          <LongList
+            ref={list}
+            data={rows}
+            keyExtractor={(item) => item.id}
+            contentContainerStyle={{ paddingBottom: 72 }}
+            ListHeaderComponent={<ReportedFixedRow projectId={projectId} />}
+            onEndReached={loadMore}
+            onEndReachedThreshold={2}
+            renderItem={({ item }) => (
+              <ItemListRow
+                {...links}
+                item={item}
+                kind={kind}
+                today={today}
+                standing={claimed?.get(item.id)}
+                isSelected={selection.picked?.has(item.id)}
+                onSelect={() => {
+                  if (!selection.isOn) feel('lift');
+                  selection.toggle(item.id);
+                }}
+                onStatus={(status) => tick(item, status)}
+              />
+            )}
           />
-        ))}
-        {trades.map((trade) => (
-          <Chip
-            key={trade}
-            label={trade}
-            selected={filter.trade === trade}
-            onPress={() => show({ ...filter, trade: filter.trade === trade ? undefined : trade })}
-          />
-        ))}
-      </ChipStrip>
-      {rows?.length === 0 ? (
-        <EmptyState
-          icon="list"
-          title={filtered ? 'No items match' : 'No items yet'}
-          detail={
-            filtered
-              ? 'Choose All to see every item.'
-              : 'Tap a spot on the plan, or add an item here and place it later.'
-          }
-        />
-      ) : (
-        <FlashList
-          ref={list}
-          data={rows}
-          keyExtractor={(item) => item.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: 72 }}
-          ListHeaderComponent={<ReportedFixedRow projectId={projectId} />}
-          onEndReached={loadMore}
-          onEndReachedThreshold={2}
-          renderItem={({ item }) => (
-            <ItemListRow
-              {...planLinks}
-              item={item}
-              standing={claimed?.get(item.id)}
-              onOpen={() => navigation.navigate('ItemEditor', { projectId, itemId: item.id })}
-              onStatus={(status) => tick(item, status)}
-            />
-          )}
-        />
-      )}
-      <UndoBar last={last} onDone={forgetLast} />
+        )}
+        <UndoBar last={last} stays={selection.isOn} onDone={forgetLast} />
+      </Stack>
+      {selection.isOn && <SelectionBar view={view} selection={selection} onEdit={editMany} />}
     </Stack>
   );
 }

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Standing } from '../../domain/claim';
-import { PRIORITY_LABELS, STATUS_LABELS, type ItemRow, type Status } from '../../domain/item';
+import { showDay, type CalendarDay } from '../../domain/dates';
+import { PRIORITY_LABELS, type ItemRow, type Status } from '../../domain/item';
+import type { ProjectKind } from '../../domain/project';
+import { isOverdue } from '../../domain/report-choice';
+import { shownAs, WORDS } from '../../domain/words';
 import { Checkbox } from '../../ui/checkbox';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
@@ -12,45 +16,63 @@ import { CORNER, useTheme } from '../../ui/theme';
 import { spokenStanding, StandingLines } from '../returned-report/standing-lines';
 import { StoredPicture } from '../stored-picture';
 
-export interface PlanLinks {
+export interface ItemLinks {
+  onOpen(itemId: string): void;
   onShow(itemId: string, planId: string): void;
   /** Left out while the project has no plan. */
   onPlace?(itemId: string): void;
 }
 
-interface Props extends PlanLinks {
+interface Props extends ItemLinks {
   item: ItemRow;
+  kind: ProjectKind;
+  today: CalendarDay;
   standing?: Standing;
-  onOpen(): void;
+  /** Left out unless the user is selecting. */
+  isSelected?: boolean;
+  onSelect(): void;
   onStatus(status: Status): void;
 }
 
-export function ItemListRow({
-  item,
-  standing,
-  onOpen,
-  onStatus,
-  onShow,
-  onPlace,
-}: Props): ReactElement {
+export function ItemListRow(props: Props): ReactElement {
+  const { kind, today, standing, isSelected, onOpen, onSelect, onStatus, onShow, onPlace } = props;
   const theme = useTheme();
-  const { id, number, title, status, priority, placement } = item;
+  const item = shownAs(kind, props.item);
+  const { id, number, title, status, priority, dueDate, placement } = item;
+  const isSelecting = isSelected !== undefined;
   const heading = `#${number} ${title}`;
+  const state = WORDS[kind].status[status];
   const urgency = `${PRIORITY_LABELS[priority]} priority`;
+  const isLate = isOverdue(item, today);
+  const due = dueDate && `${isLate ? 'Overdue since' : 'Due'} ${showDay(dueDate)}`;
   const context = [item.trade, item.locationNote, !placement && 'No plan'].filter(Boolean);
 
   return (
     <RowFrame
       label={heading}
-      hint={[STATUS_LABELS[status], urgency, ...context, ...spokenStanding(standing)].join('. ')}
-      onPress={onOpen}
+      hint={[state, urgency, ...context, due, ...spokenStanding(standing)]
+        .filter(Boolean)
+        .join('. ')}
+      isMarked={isSelected}
+      onPress={isSelecting ? onSelect : () => onOpen(id)}
+      onLongPress={onSelect}
       before={
-        <Checkbox
-          bare
-          label={`Mark item ${number} complete`}
-          checked={status === 'complete'}
-          onChange={(checked) => onStatus(checked ? 'complete' : 'open')}
-        />
+        isSelecting ? (
+          <Checkbox
+            bare
+            tone="tape"
+            label={`Select item ${number}`}
+            checked={isSelected}
+            onChange={onSelect}
+          />
+        ) : (
+          <Checkbox
+            bare
+            label={`Mark item ${number} complete`}
+            checked={status === 'complete'}
+            onChange={(checked) => onStatus(checked ? 'complete' : 'open')}
+          />
+        )
       }
       after={
         placement ? (
@@ -82,7 +104,7 @@ export function ItemListRow({
         </Text>
         <Text variant="note" colour="faint">
           <Text variant="label" colour={status === 'open' ? 'red' : 'green'}>
-            {STATUS_LABELS[status]}
+            {state}
           </Text>
           {' · '}
           {priority === 'high' ? <Text variant="label">{urgency}</Text> : urgency}
@@ -90,6 +112,11 @@ export function ItemListRow({
         {context.length > 0 && (
           <Text variant="note" colour="faint" numberOfLines={1}>
             {context.join(' · ')}
+          </Text>
+        )}
+        {!!due && (
+          <Text variant={isLate ? 'label' : 'note'} colour={isLate ? 'red' : 'faint'}>
+            {due}
           </Text>
         )}
         {standing && <StandingLines brief standing={standing} />}

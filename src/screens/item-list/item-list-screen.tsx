@@ -9,12 +9,23 @@ import { Absent } from '../absent';
 import { ImportListButton } from '../import-list/import-list-button';
 import type { ScreenProps } from '../routes';
 import { ItemListPane } from './item-list-pane';
+import { useListView } from './list-view';
+import { useSelection } from './selection';
 
 export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): ReactElement {
   const { projectId } = route.params;
   const project = useProject(projectId);
   const firstPlan = usePlans(projectId)?.[0];
   const { newId } = useItemActions();
+  const view = useListView(projectId);
+  const selection = useSelection();
+
+  function addItem(): void {
+    if (!navigation.isFocused()) return;
+    // The filter could hide the new item, which would then seem lost.
+    view?.setFilter({});
+    navigation.push('ItemEditor', { projectId, itemId: newId(), isNew: true });
+  }
 
   if (project === null) return <Absent what="project" found={project} />;
   return (
@@ -24,25 +35,22 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
       subtitle={project ? showCounts(project.counts) : ' '}
       actions={<ImportListButton projectId={projectId} />}
       footer={
-        <Button
-          label="Add item"
-          icon="add"
-          tone="main"
-          onPress={() =>
-            navigation.isFocused() &&
-            navigation.push('ItemEditor', { projectId, itemId: newId(), isNew: true })
-          }
-        />
+        !selection.isOn && <Button label="Add item" icon="add" tone="main" onPress={addItem} />
       }
     >
-      <ItemListPane
-        projectId={projectId}
-        onShow={(show, planId) => navigation.navigate('PlanEditor', { projectId, planId, show })}
-        onPlace={
-          firstPlan &&
-          ((place) => navigation.navigate('PlanEditor', { projectId, planId: firstPlan.id, place }))
-        }
-      />
+      {view && (
+        <ItemListPane
+          view={view}
+          selection={selection}
+          onOpen={(itemId) => navigation.navigate('ItemEditor', { projectId, itemId })}
+          onShow={(show, planId) => navigation.navigate('PlanEditor', { projectId, planId, show })}
+          onPlace={
+            firstPlan &&
+            ((place) =>
+              navigation.navigate('PlanEditor', { projectId, planId: firstPlan.id, place }))
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -2,13 +2,11 @@ import { useCallback } from 'react';
 import { useItemReader } from '../../queries/item-drafts';
 import { useDialogs } from '../../ui/dialogs';
 import { useAttempt } from '../attempt';
-import { useAppNavigation } from '../routes';
 
 const MAX_CHOICES = 30;
 
 /** Opens a pin's item. Of pins that overlap, it asks which. */
-export function useOpenPin(projectId: string): (itemIds: string[]) => void {
-  const navigation = useAppNavigation();
+export function useOpenPin(open: (itemId: string) => void): (itemIds: string[]) => void {
   const readItem = useItemReader();
   const { choose } = useDialogs();
   const attempt = useAttempt();
@@ -26,9 +24,9 @@ export function useOpenPin(projectId: string): (itemIds: string[]) => void {
       }
       void attempt(async () => {
         const itemId = itemIds.length === 1 ? itemIds[0] : await ask();
-        if (itemId) navigation.navigate('ItemEditor', { projectId, itemId });
+        if (itemId) open(itemId);
       });
     },
-    [navigation, projectId, readItem, choose, attempt],
+    [open, readItem, choose, attempt],
   );
 }

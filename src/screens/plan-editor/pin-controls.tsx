@@ -1,4 +1,4 @@
-import type { ReactElement, RefObject } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import type { PlanCanvasHandle } from '../../canvas/plan-canvas';
 import type { Fraction } from '../../domain/coordinates';
 import { Button } from '../../ui/button';
@@ -10,7 +10,8 @@ const ZOOM_STEP = 2;
 
 interface Props {
   canvas: RefObject<PlanCanvasHandle | null>;
-  hasPins: boolean;
+  hint?: string;
+  filter: ReactNode;
   onPin(at: Fraction): void;
   onList(): void;
   /** What waits for its spot: an item from the list, or a duplicate. */
@@ -22,7 +23,8 @@ interface Props {
 
 export function PinControls({
   canvas,
-  hasPins,
+  hint,
+  filter,
   onPin,
   onList,
   placing,
@@ -35,9 +37,9 @@ export function PinControls({
       {placing ? (
         <FloatingHint>{`Tap the plan where this ${placing} is`}</FloatingHint>
       ) : (
-        !hasPins && <FloatingHint>Tap the plan to pin a defect</FloatingHint>
+        !!hint && <FloatingHint>{hint}</FloatingHint>
       )}
-      <FloatingBar>
+      <FloatingBar wrap>
         <Floating across>
           <IconButton
             label="Zoom out"
@@ -56,6 +58,7 @@ export function PinControls({
             <Button label="Cancel" tone="plain" onPress={onCancelPlacing} />
           ) : (
             <>
+              {filter}
               <IconButton label="Item list" icon="list" onPress={onList} />
               <ToolButton
                 bare

@@ -14,6 +14,8 @@ type Drawn =
 interface Props extends Omit<PlanCanvasProps, Drawn> {
   /** As stored, with the sheet that `pins` are fractions of. */
   plan: Plan;
+  /** These pins are not drawn, but still move with their room and keep the sheet around them. */
+  hiddenIds: ReadonlySet<string>;
   editor: Editor;
   units: Units;
   isSketching: boolean;
@@ -28,6 +30,7 @@ export function PlanSurface({
   isSketching,
   onQuestion,
   pins,
+  hiddenIds,
   ...canvas
 }: Props): ReactElement {
   const state = useSyncExternalStore(editor.subscribe, editor.getState);
@@ -41,8 +44,11 @@ export function PlanSurface({
   useEffect(() => editor.surround({ pins: spots, units }), [editor, spots, units]);
   // The sheet grows on screen a moment before the stored pins have been rewritten for it.
   const shownPins = useMemo(
-    () => spots.map((pin) => ({ ...pin, at: fractionIn(sheet, pin.at) })),
-    [spots, sheet],
+    () =>
+      spots
+        .filter(({ itemId }) => !hiddenIds.has(itemId))
+        .map((pin) => ({ ...pin, at: fractionIn(sheet, pin.at) })),
+    [spots, sheet, hiddenIds],
   );
 
   function up(at: PlanPoint): void {

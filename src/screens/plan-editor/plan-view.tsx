@@ -6,6 +6,7 @@ import type { Fraction } from '../../domain/coordinates';
 import type { Pin } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
 import type { Units } from '../../domain/settings';
+import { WORDS } from '../../domain/words';
 import { useItemActions } from '../../queries/items';
 import { usePrepareRoomNames } from '../../queries/room-names';
 import { useDevice } from '../../queries/services';
@@ -14,11 +15,14 @@ import type { Editor } from '../../sketch/editor';
 import { Floating, FloatingBar } from '../../ui/floating';
 import { ToolButton } from '../../ui/tool-button';
 import { useAttempt } from '../attempt';
+import type { ListView } from '../item-list/list-view';
 import { useAppNavigation, type Routes } from '../routes';
 import { useOpenPin } from './open-pin';
 import { PinControls } from './pin-controls';
+import { PinFilterButton, PinFilterNotice } from './pin-filter';
 import { PlanSurface } from './plan-surface';
 import { PlanTitle } from './plan-title';
+import type { ShownPins } from './shown-pins';
 import { SketchControls } from './sketch-controls';
 import { useSketchQuestions } from './sketch-questions';
 
@@ -32,9 +36,13 @@ interface Props {
   editor: Editor;
   units: Units;
   params: Routes['PlanEditor'];
+  view: ListView;
+  shown: ShownPins;
+  onOpen(itemId: string): void;
 }
 
-export function PlanView({ plan, pins, editor, units, params }: Props): ReactElement {
+export function PlanView(props: Props): ReactElement {
+  const { plan, pins, editor, units, params, view, shown, onOpen } = props;
   const { projectId, planId, show, place, copyOf, mode } = params;
   const navigation = useAppNavigation();
   const safe = useSafeAreaInsets();
@@ -43,7 +51,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
   const questions = useSketchQuestions(editor, units);
   const { feel } = useDevice();
   const attempt = useAttempt();
-  const openPin = useOpenPin(projectId);
+  const openPin = useOpenPin(onOpen);
   const settings = useSettingsActions();
   const isCameraFirst = useSettings()?.afterPin === 'camera';
   usePrepareRoomNames(planId);
@@ -58,6 +66,8 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
     // A second tap can arrive while the first one's screen is still opening.
     if (!navigation.isFocused()) return;
     feel('tap');
+    const itemId = place ?? items.newId();
+    shown.keep(itemId);
     if (place) {
       void attempt(async () => {
         await items.place(place, { planId, at });
@@ -68,7 +78,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
       if (copyOf) navigation.setParams({ copyOf: undefined });
       navigation.push('ItemEditor', {
         projectId,
-        itemId: items.newId(),
+        itemId,
         isNew: true,
         planId,
         x,
@@ -92,6 +102,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
         ref={canvas}
         plan={plan}
         pins={pins}
+        hiddenIds={shown.hiddenIds}
         editor={editor}
         units={units}
         isSketching={isSketching}
@@ -134,6 +145,7 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
             />
           </Floating>
         </FloatingBar>
+        <PinFilterNotice view={view} shown={shown} />
         <View style={styles.between} />
         {isSketching ? (
           <SketchControls
@@ -145,7 +157,8 @@ export function PlanView({ plan, pins, editor, units, params }: Props): ReactEle
         ) : (
           <PinControls
             canvas={canvas}
-            hasPins={pins.length > 0}
+            hint={pins.length === 0 ? WORDS[view.kind].pinHint : undefined}
+            filter={pins.length > 0 && <PinFilterButton view={view} shown={shown} />}
             onPin={pinAt}
             onList={() => navigation.navigate('ItemList', { projectId })}
             placing={place ? 'item' : copyOf ? 'copy' : undefined}

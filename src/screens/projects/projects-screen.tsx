@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import type { ProjectSummary } from '../../domain/project';
 import { findProjects, type ProjectOrder } from '../../domain/project-list';
@@ -11,12 +10,14 @@ import { Chip, ChipStrip } from '../../ui/chip';
 import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
+import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { Stack } from '../../ui/stack';
 import { SwipeToDelete } from '../../ui/swipe-to-delete';
 import { useAttempt } from '../attempt';
 import { useBackups } from '../backup/backups';
+import { useForgetListView } from '../item-list/list-view';
 import { useAppNavigation } from '../routes';
 import { ProjectRow } from './project-row';
 import { UpdateNotice } from './update-notice';
@@ -32,6 +33,7 @@ export function ProjectsScreen(): ReactElement {
   const attempt = useAttempt();
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<ProjectOrder>('updated');
+  useForgetListView();
 
   const hasProjects = !!projects?.length;
   const restoring = {
@@ -97,12 +99,9 @@ export function ProjectsScreen(): ReactElement {
               <Chip label="By name" selected={order === 'name'} onPress={() => setOrder('name')} />
             </ChipStrip>
           </Stack>
-          <FlashList
+          <LongList
             data={findProjects(projects, search, order)}
             keyExtractor={(project) => project.id}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <EmptyState icon="search" title="No match" detail="Try another part of the name." />
             }

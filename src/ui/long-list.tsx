@@ -1,0 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { Activity, type ReactElement, type Ref } from 'react';
+import { Platform } from 'react-native';
+
+type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
+/**
+ * A list that renders only the rows in view. In a browser a covered screen has no size, so any
+ * number of rows would seem to fit: there the list rests until it is seen again.
+ */
+export function LongList<Item>(props: Props<Item>): ReactElement {
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </Activity>
+  );
+}
