@@ -29,8 +29,22 @@ export function ordersByTrade(
   }));
 }
 
-export function splitOrder({ options }: ReportOrder, parts: string[][]): ReportOrder[] {
-  if (parts.length < 2) return [{ options }];
+/** How a report that is over the email limit can be sent. Both are empty for one that is not. */
+export interface Fitting {
+  /** The ids in each part, in order. */
+  parts: string[][];
+  planPictures: NonNullable<ReportOptions['planPictures']>;
+}
+
+export function changesReport({ parts, planPictures }: Fitting): boolean {
+  return parts.length > 1 || Object.keys(planPictures).length > 0;
+}
+
+export function splitOrder(order: ReportOrder, fitting: Fitting): ReportOrder[] {
+  if (!changesReport(fitting)) return [order];
+  const { parts, planPictures } = fitting;
+  const options = { ...order.options, planPictures };
+  if (parts.length === 1) return [{ options }];
   const holders = new Map(parts.flatMap((ids, index) => ids.map((id) => [id, index + 1] as const)));
   return parts.map((_, index) => ({
     options,

@@ -24,6 +24,8 @@ export const reportOptionsSchema = reportChoiceSchema.extend({
   compare: z.boolean().optional(),
   /** Left out, a rental record's checklist is included. */
   includeChecklist: z.boolean().optional(),
+  /** By the plan's id, a smaller picture to print in place of a sheet that no email could hold. */
+  planPictures: z.record(z.string(), z.string()).optional(),
 });
 
 export type ReportOptions = z.infer<typeof reportOptionsSchema>;

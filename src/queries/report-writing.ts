@@ -72,11 +72,11 @@ async function offerParts(
   const split: ReportOrder[] = [];
   let largest = 0;
   for (const order of orders) {
-    const { sizeBytes, parts } = await estimate(order.options);
-    split.push(...splitOrder(order, parts));
-    largest = Math.max(largest, sizeBytes);
+    const estimated = await estimate(order.options);
+    split.push(...splitOrder(order, estimated));
+    largest = Math.max(largest, estimated.sizeBytes);
   }
-  if (split.length === orders.length) return orders;
+  if (split.every((order) => orders.includes(order))) return orders;
 
   const wanted = await acceptParts({ sizeBytes: largest, fileCount: split.length });
   if (wanted === null) throw cancelled();

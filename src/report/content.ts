@@ -1,6 +1,7 @@
 import type { CalendarDay } from '../domain/dates';
 import type { Item } from '../domain/item';
 import { photosOf } from '../domain/photo';
+import type { Plan } from '../domain/plan';
 import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
 import type { ReportPart } from '../domain/report-batch';
 import {
@@ -36,6 +37,11 @@ function withEarlierPhotos(item: Item, { compare }: ReportOptions): Item {
   return { ...item, photos: [...earlier.photos, ...photos] };
 }
 
+function withChosenPicture(plan: Plan, { planPictures }: ReportOptions): Plan {
+  const pictureKey = planPictures?.[plan.id];
+  return pictureKey ? { ...plan, pictureKey, fileKey: null } : plan;
+}
+
 /** Its items are in the order in which they print. */
 export function chooseContent(
   snapshot: ProjectSnapshot,
@@ -48,21 +54,24 @@ export function chooseContent(
   const isHere = ({ id }: { id: string }): boolean => !part || part.holders.get(id) === part.number;
   const items = chosen.filter(isHere).map((item) => withEarlierPhotos(item, options));
   const narrowing = describeChoice(options, snapshot.plans, snapshot.project.kind);
+  const removedItems = narrowing.length > 0 ? [] : snapshot.removedItems;
+  if (options.includeChecklist === false && snapshot.checklist)
+    narrowing.push('The checklist is left out');
 
   const keepsEveryPlan = keepsEveryPlace(options);
   const pinnedOn = new Set(items.map(({ placement }) => placement?.planId));
   return {
     ...snapshot,
-    plans: snapshot.plans.filter(
-      (plan) => pinnedOn.has(plan.id) || (keepsEveryPlan && isHere(plan)),
-    ),
+    plans: snapshot.plans
+      .filter((plan) => pinnedOn.has(plan.id) || (keepsEveryPlan && isHere(plan)))
+      .map((plan) => withChosenPicture(plan, options)),
     items,
     checklist: checklistWith(whole.checklist, isHere),
     whole,
     options,
     part,
     narrowing,
-    removedItems: narrowing.length > 0 ? [] : snapshot.removedItems,
+    removedItems,
     askedTrade: tradeToAsk({ ...snapshot, items }, options),
   };
 }

@@ -87,13 +87,14 @@ test('the estimate is within 15%, and each part fits', async () => {
       limitBytes,
       sheetSizes,
     };
-    const { sizeBytes, parts } = await estimateReport(snapshot, { ...REPORT_OPTIONS, order }, job);
+    const estimate = await estimateReport(snapshot, { ...REPORT_OPTIONS, order }, job);
+    const { sizeBytes, parts } = estimate;
     const whole = await reportOf(snapshot, stored, { order });
 
     expect(Math.abs(sizeBytes / whole.sizeBytes - 1)).toBeLessThan(0.15);
     if (whole.sizeBytes > limitBytes)
       expect(parts.flat().sort()).toEqual(items.map(({ id }) => id).sort());
-    const orders = splitOrder({}, parts);
+    const orders = splitOrder({}, estimate);
     for (const [index, itemIds] of parts.entries()) {
       const part = await reportOf(snapshot, stored, { order }, { part: orders[index].part });
       expect([part.itemCount, part.sizeBytes <= limitBytes]).toEqual([itemIds.length, true]);

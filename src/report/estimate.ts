@@ -4,6 +4,7 @@ import type { Item } from '../domain/item';
 import type { Photo } from '../domain/photo';
 import type { Plan } from '../domain/plan';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
+import type { Fitting } from '../domain/report-batch';
 import { hasEntries, NO_CHECKLIST } from '../domain/report-checklist';
 import { checklistPieces } from './checklist-pieces';
 import { chooseContent, tilesFor, type ReportContent } from './content';
@@ -18,13 +19,8 @@ export interface EstimateJob extends Pick<ReportJob, 'files' | 'fonts' | 'now' |
   sheetSizes: Map<string, number>;
 }
 
-export interface Estimate {
+export interface Estimate extends Fitting {
   sizeBytes: number;
-  /**
-   * If the report is over the limit, the ids in each part, in order. An item that is over the
-   * limit by itself, with its plan, gets a part of its own.
-   */
-  parts: string[][];
 }
 
 /** The text of this many items is really written, and stands for the rest. */
@@ -120,7 +116,7 @@ export async function estimateReport(
   }
 
   const pinnedOn = new Set(items.map(({ placement }) => placement?.planId));
-  const groups = [
+  const groups = (): Piece[][] => [
     ...checklistPieces(content.checklist, checklistBytes, needOf),
     ...plans
       .filter(({ id }) => !pinnedOn.has(id))
@@ -129,8 +125,45 @@ export async function estimateReport(
   ];
   const fixed = sampleBytes - perWeight * weights[1] + (await fileSize(company.logo?.fileKey));
   const thumbnails = [...planBytes.values()].map(({ thumbnail }) => thumbnail);
-  const sizeBytes = Math.round(fixed + (thumbnails[0] ?? 0) + bytesOf(groups.flat()));
+  const sizeBytes = Math.round(fixed + (thumbnails[0] ?? 0) + bytesOf(groups().flat()));
   const safeBytes = limitBytes * PART_SAFETY;
-  if (sizeBytes <= safeBytes) return { sizeBytes, parts: [] };
-  return { sizeBytes, parts: split(groups, safeBytes - fixed - Math.max(0, ...thumbnails)) };
+  if (sizeBytes <= safeBytes) return { sizeBytes, parts: [], planPictures: {} };
+
+  const partBytes = safeBytes - fixed - Math.max(0, ...thumbnails);
+  const planPictures: Fitting['planPictures'] = {};
+  for (const plan of plans) {
+    const { sheet, thumbnail } = planBytes.get(plan.id)!;
+    const others = items.reduce(
+      (most, item) =>
+        item.placement?.planId === plan.id
+          ? Math.max(most, bytesOf([pieceOf(item)]) - sheet)
+          : most,
+      0,
+    );
+    const lighter = lighterSheet(
+      sheet,
+      [plan.pictureKey, await fileSize(plan.pictureKey)],
+      [plan.thumbnailKey, thumbnail],
+      partBytes - others,
+    );
+    if (!lighter) continue;
+    planPictures[plan.id] = lighter[0]!;
+    planBytes.set(plan.id, { sheet: lighter[1], thumbnail });
+  }
+  return { sizeBytes, parts: split(groups(), partBytes), planPictures };
+}
+
+type Picture = [key: FileKey | null, bytes: number];
+
+/** Null if the sheet itself will do. The thumbnail is soft, so it is a last resort. */
+function lighterSheet(
+  sheetBytes: number,
+  picture: Picture,
+  thumbnail: Picture,
+  room: number,
+): Picture | null {
+  if (Math.min(sheetBytes, picture[1]) > room)
+    return thumbnail[0] && thumbnail[1] < sheetBytes ? thumbnail : null;
+  // Every part repeats it, so a sheet that only just fits would make a great many.
+  return sheetBytes > room / 2 && picture[1] < sheetBytes ? picture : null;
 }

@@ -24,7 +24,7 @@ export class Plans {
   async paint({ plan, x, y, width, height }: PlanMark): Promise<void> {
     const { doc } = this;
     if (!this.forms.has(plan.pictureKey)) {
-      const copy = plan.source === 'pdf' ? await this.copyOf(plan) : null;
+      const copy = plan.source === 'pdf' && plan.fileKey ? await this.copyOf(plan) : null;
       this.forms.set(plan.pictureKey, copy && (await writeCopy(doc, copy, this.breathe)));
     }
     const form = this.forms.get(plan.pictureKey);

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { showDay, calendarDayOf } from '../../domain/dates';
 import { reportOptionsSchema, type ProjectSnapshot, type ReportOptions } from '../../domain/report';
+import { changesReport } from '../../domain/report-batch';
 import { chooseChecklist, hasEntries } from '../../domain/report-checklist';
 import { chooseItems, describeChoice, EVERY_ITEM, groupItems } from '../../domain/report-choice';
 import { tradeToAsk } from '../../domain/report-form';
@@ -99,10 +100,14 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
     >
       <Stack padded>
         {isEmpty && <Notice warning message="Report has no items." />}
-        {estimate && estimate.parts.length > 1 && (
+        {estimate && changesReport(estimate) && (
           <Notice
             message={`Too large for your ${emailLimitMegabytes} MB email limit`}
-            detail={`Share offers it in ${estimate.parts.length} parts that each fit.`}
+            detail={
+              estimate.parts.length > 1
+                ? `Share offers it in ${estimate.parts.length} parts that each fit.`
+                : 'Share offers a smaller copy that fits.'
+            }
           />
         )}
         <FormTextField control={control} name="title" label="Cover page title" />

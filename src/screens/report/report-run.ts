@@ -54,10 +54,16 @@ export function useReportRun(
         title: 'Too large to email',
         detail:
           `A report of about ${showBytes(sizeBytes)} may not fit your limit of ${limitMegabytes} MB. ` +
-          'It can go in numbered parts, each with its own cover and plans.',
+          (fileCount > 1
+            ? 'It can go in numbered parts, each with its own cover and plans.'
+            : 'It fits if its largest plans are printed as pictures.'),
       },
       [
-        { label: `Split into ${fileCount} files`, value: true, tone: 'main' },
+        {
+          label: fileCount > 1 ? `Split into ${fileCount} files` : 'Make a smaller copy',
+          value: true,
+          tone: 'main',
+        },
         { label: 'Keep whole', value: false },
       ],
     );
