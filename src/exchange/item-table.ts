@@ -17,8 +17,7 @@ export function itemTable(
   now: Date,
   standings: ReadonlyMap<string, Standing> = new Map(),
 ): ExportTable {
-  const { status, closingNote, hasTrades } = WORDS[snapshot.project.kind];
-  const completed = hasTrades ? 'Completed' : status.complete;
+  const { status, completed, closingNote, hasTrades } = WORDS[snapshot.project.kind];
   const planNames = new Map(snapshot.plans.map(({ id, name }) => [id, name]));
   const columns: (ReadColumn<Item> | false)[] = [
     { heading: 'Number', width: 10, read: (item) => item.number },

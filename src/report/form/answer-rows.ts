@@ -2,14 +2,13 @@ import type { Box } from '../../domain/coordinates';
 import { widened } from '../../domain/geometry';
 import type { Item } from '../../domain/item';
 import { gap, keptWithNext, type Row } from '../layout/flow';
+import { INDENT } from '../layout/item-heading';
 import { FAINT, TYPE } from '../layout/look';
 import { frame, text, type FieldMark, type Mark } from '../layout/marks';
 import { calloutRows, type Setting } from '../layout/setting';
 
 export const FIELD_EDGE = { colour: FAINT, width: 0.75 };
 
-/** Level with an item's text. */
-const INDENT = 38;
 /** Large enough for a thumb once a phone has zoomed to the text. */
 const BOX = 22;
 const NOTE = { indent: 104, height: 38, padding: 2.5 };

@@ -86,7 +86,9 @@ export function layOutChanges(setting: Setting, flow: Flow): void {
   const lines = linesOf(whole.checklist);
   const labels = [...visitNames(content), 'Change'];
   const listOf = (title: string, chosen: Line[]): List => {
-    const table = new Table(setting, [['Where', 2], ...labels.map((label): Column => [label, 1])]);
+    const table = new Table(setting, [['Where', 2], ...labels.map((label): Column => [label, 1])], {
+      hasPages: true,
+    });
     const rows = chosen.map(({ cells, destination }) => table.row(cells, destination));
     return { title, head: () => table.head(), rows };
   };
@@ -109,14 +111,14 @@ export function layOutChanges(setting: Setting, flow: Flow): void {
       ['Where', 1],
       ['What', 3],
     ],
-    MOST_LINES,
+    { maxLines: MOST_LINES },
   );
   const lists = [
     ...worsened,
     listOf('Faults with no earlier record', unrecorded),
     {
       title: 'Not checked at this visit',
-      head: () => unchecked.head(false),
+      head: () => unchecked.head(),
       rows: uncheckedIn(whole).map((cells) => unchecked.row(cells)),
     },
   ];

@@ -12,15 +12,14 @@ import { datedVisitNames } from './comparison';
 import { labelled } from './facts';
 import { gap, stacked, type Flow, type Row } from './flow';
 import { destinationOf } from './item-table';
-import { RED, TYPE } from './look';
+import { RED, SECTION_GAP, TYPE } from './look';
 import { photoRows, sideBySideRows } from './photo-rows';
 import { continuedRow, sectionHeading, subheadingRows, type Setting } from './setting';
 import { boldCell, FAINT_CELL, startOfTable, Table, type Cell, type Column } from './table';
 
-const SECTION_GAP = 24;
 /** A usual room's table is never split between pages. */
 const ROWS_KEPT = 12;
-const PHOTO_SIZES = { small: { perRow: 4, maxHeight: 120 }, large: { perRow: 3, maxHeight: 170 } };
+const PHOTO_SIZES = { small: { span: 5.4, maxHeight: 110 }, large: { span: 4.5, maxHeight: 160 } };
 const VALUE_LABELS = { meter: 'Reading', key: 'How many', alarm: 'State' };
 
 export const roomAnchor = ({ id }: ReportedRoom): string => `room-${id}`;
@@ -76,11 +75,15 @@ export function layOutRoom(setting: Setting, flow: Flow, room: ReportedRoom): vo
   const questions = compare
     ? [...visitNames(content), 'Change']
     : FAULTS.map((fault) => FAULT_WORDS[fault].question);
-  const table = new Table(setting, [
-    ['Part', 22],
-    ...questions.map((label): Column => [label, compare ? 16 : 14]),
-    [hasItems ? 'Items' : '', 34],
-  ]);
+  const table = new Table(
+    setting,
+    [
+      ['Part', 22],
+      ...questions.map((label): Column => [label, compare ? 16 : 14]),
+      [hasItems ? 'Items' : '', 34],
+    ],
+    { hasPages: hasItems },
+  );
   const cellsOf = compare ? comparedPartCells : answerCells;
   const key = compare ? 'Fine means clean, undamaged and working' : '';
   const top = [
@@ -104,7 +107,7 @@ export function layOutRoom(setting: Setting, flow: Flow, room: ReportedRoom): vo
     ),
     ...(room.otherItems.length > 0 ? rowsWithItems(table, elsewhere, room.otherItems) : []),
   ];
-  const head = (): Row => table.head(hasItems);
+  const head = (): Row => table.head();
   flow.add(startOfTable([...top, head()], rows, ROWS_KEPT), () => stacked([continued(), head()]));
   flow.add(below, continued, true);
 }
@@ -130,7 +133,7 @@ export function layOutReadings(setting: Setting, flow: Flow): void {
             : [readingCell(kind, reading.values[1])]),
         ]),
       );
-    return rows.length ? startOfTable([gap(8), table.head(false)], rows, ROWS_KEPT) : [];
+    return rows.length ? startOfTable([gap(8), table.head()], rows, ROWS_KEPT) : [];
   });
   const heading = [gap(SECTION_GAP), sectionHeading(setting, READINGS_ANCHOR, READINGS_TITLE)];
   const photos = overviewRows(

@@ -2,6 +2,7 @@ import type { Box, PlanPoint } from '../../domain/coordinates';
 import { clamp, overlaps } from '../../domain/geometry';
 import type { Plan } from '../../domain/plan';
 import { tileBoxes, type Tiles } from '../../domain/tiles';
+import type { Row } from './flow';
 import { frame, link, pin, tagged, type Mark, type PictureMark } from './marks';
 import { drawnMarks, onPage, spotOf, type PinnedItem, type Window } from './plan-picture';
 import type { Setting } from './setting';
@@ -57,10 +58,13 @@ export function tilesUnder(plan: Plan, item: PinnedItem, tiles: Tiles, x = 0): P
   });
 }
 
+export function hasCloseUps({ tiles }: Setting, plan: Plan): boolean {
+  return plan.source === 'sketch' || tiles.has(plan.id);
+}
+
 /** The plan around an item's pin, linked to that pin on the plan's page. */
-export function closeUp(setting: Setting, plan: Plan, item: PinnedItem, x: number): Mark[] {
+export function closeUp(setting: Setting, plan: Plan, item: PinnedItem, x: number): Row {
   const tiles = setting.tiles.get(plan.id);
-  if (!tiles && plan.source !== 'sketch') return [];
   const window = windowOn(plan, item, x);
   const { box } = window;
   const tip = onPage(window, spotOf(plan, item));
@@ -73,8 +77,9 @@ export function closeUp(setting: Setting, plan: Plan, item: PinnedItem, x: numbe
     // Near the top edge it hangs from its spot, to stay inside the picture.
     ...pin(setting.type, item, { ...tip, scale: PIN_SCALE, isUpsideDown: tip.y < 20 }),
   ];
-  return [
+  const marks = [
     ...tagged({ type: 'Figure', alt: `Where item ${item.number} is on ${plan.name}` }, figure),
     link(box, `pin-${item.number}`, 'Show on plan'),
   ];
+  return { height: box.height, marks };
 }

@@ -12,6 +12,11 @@ import type { Setting } from './setting';
 const LARGEST_CROWD = { width: 198, height: 198 };
 /** How many times a detail may enlarge the plan's own page. */
 const MAX_ENLARGEMENT = 14;
+/**
+ * A small crowd gets a strip that fits under its plan. It is enlarged less, which keeps a picture
+ * sharp and shows enough of the plan to tell where it is.
+ */
+const STRIP = { mostPins: 20, aspect: 2.4, maxEnlargement: 9, minEnlargement: 3.5 };
 
 export interface Detail {
   name: string;
@@ -29,8 +34,13 @@ function letterOf(index: number): string {
 
 function detailOf({ plan, region: whole }: Window, items: PinnedItem[], index: number): Detail {
   const crowd = boxAround(items.map((item) => spotOf(plan, item)));
-  const side = Math.max(crowd.width * 1.3, crowd.height * 1.3, whole.width / MAX_ENLARGEMENT);
-  const [width, height] = [Math.min(side, whole.width), Math.min(side, whole.height)];
+  const widthAt = (aspect: number, enlargement: number): number =>
+    Math.max(crowd.width * 1.3, crowd.height * 1.3 * aspect, whole.width / enlargement);
+  const strip = widthAt(STRIP.aspect, STRIP.maxEnlargement);
+  const isStrip = items.length <= STRIP.mostPins && strip <= whole.width / STRIP.minEnlargement;
+  const side = isStrip ? strip : widthAt(1, MAX_ENLARGEMENT);
+  const width = Math.min(side, whole.width);
+  const height = Math.min(isStrip ? side / STRIP.aspect : side, whole.height);
   const x = clamp(crowd.x + (crowd.width - width) / 2, whole.x, whole.x + whole.width - width);
   const y = clamp(crowd.y + (crowd.height - height) / 2, whole.y, whole.y + whole.height - height);
   return {

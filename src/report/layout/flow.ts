@@ -104,6 +104,11 @@ export class Flow {
     });
   }
 
+  /** What is left of the page that is being filled. */
+  get room(): number {
+    return this.body.height - this.used;
+  }
+
   /** Takes out every page but the one that is being filled. */
   takeFullPages(): Page[] {
     return this.pages.splice(0, this.pages.length - 1);

@@ -1,129 +1,79 @@
 import { calendarDayOf, spellDay } from '../../domain/dates';
-import { PRIORITY_LABELS, type Item } from '../../domain/item';
-import { PIN_COLOURS, pinMark } from '../../domain/pin-mark';
+import type { Item } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
 import { isOverdue } from '../../domain/report-choice';
-import { earlierWording, FINDING_LABELS, findingOf } from '../../domain/visit';
+import { earlierWording } from '../../domain/visit';
 import { WORDS } from '../../domain/words';
-import { CLOSE_UP, closeUp } from './close-up';
-import { FINDING_COLOURS } from './comparison';
+import { CLOSE_UP, closeUp, hasCloseUps } from './close-up';
 import { labelled, factRows, type Fact } from './facts';
-import { beside, gap, keptWithNext, paragraph, totalHeight, type Row } from './flow';
+import { beside, gap, keptWithNext, level, paragraph, totalHeight, type Row } from './flow';
+import { headingRows, INDENT, PADDING } from './item-heading';
+import { itemPhotoRows, lonePhoto } from './item-photos';
 import { RED, TYPE } from './look';
-import { anchor, pin, rule, tagged, text, textEndingAt, type Mark } from './marks';
-import { itemPhotoRows } from './item-photos';
 import type { PinnedItem } from './plan-picture';
 import type { Setting } from './setting';
 
-const INDENT = 38;
-const BADGE_SCALE = 0.8;
-const STATUS_WIDTH = 134;
-const FACT_WIDTH = 92;
-const PADDING = 12;
+const FACT_WIDTH = 90;
+/** With more characters than this, text beside a photo would make a long thin column. */
+const MOST_BESIDE_PHOTO = 280;
 /** A block up to this share of a page moves whole to the next page. A taller one may break. */
 const KEEP_WHOLE_SHARE = 0.5;
 
 export function itemBlock(setting: Setting, item: Item, plan: Plan | undefined): Row[] {
-  const { type, body } = setting;
+  const { content, type, body } = setting;
   const x = body.x + INDENT;
   const width = body.width - INDENT;
-  const picture = plan
-    ? closeUp(setting, plan, item as PinnedItem, x + width - CLOSE_UP.width)
-    : [];
-  const textWidth = picture.length > 0 ? width - CLOSE_UP.width - PADDING : width;
+  const description = item.description.trim();
+  const notes = Object.entries({
+    'Described at the earlier visit as': content.options.compare ? earlierWording(item) : '',
+    [WORDS[content.project.kind].closingNote]: item.closingNote,
+  }).filter(([, value]) => value);
+
+  const length = notes.reduce((sum, [, value]) => sum + value.length, description.length);
+  const lone = item.photos.length === 1 && length <= MOST_BESIDE_PHOTO && lonePhoto(setting, item);
+  const wideText = lone ? width - lone.width - PADDING : width;
+  const hasCloseUp = !!plan && hasCloseUps(setting, plan);
+  // A large photo beside the text leaves room under it for the close-up.
+  const isCloseUpBeside = hasCloseUp && !(lone && content.options.photoSize === 'large');
+  const textWidth = isCloseUpBeside ? wideText - CLOSE_UP.width - PADDING : wideText;
+  const closeUpAt = (left: number): Row => closeUp(setting, plan!, item as PinnedItem, left);
 
   const head = [...headingRows(setting, item), gap(5)];
   const facts = factRows(type, factsOf(setting, item, plan, textWidth), x, textWidth);
-  const description = item.description.trim();
-  const words = description
-    ? [gap(6), ...paragraph(type.lines(description, TYPE.body, textWidth), x, textWidth)]
-    : [];
-  const details = beside(
-    [...facts, ...words, ...noteRows(setting, item, x, textWidth)],
-    picture,
-    CLOSE_UP.height,
-  );
+  const words = [
+    ...facts,
+    ...(description
+      ? [gap(6), ...paragraph(type.lines(description, TYPE.body, textWidth), x, textWidth)]
+      : []),
+    ...notes.flatMap(([label, value]) => [
+      gap(6),
+      ...labelled(type, { label, value, style: TYPE.body, width: textWidth }, x),
+    ]),
+    ...(hasCloseUp && !isCloseUpBeside ? [gap(6), closeUpAt(x)] : []),
+  ];
+  const aside = level([
+    isCloseUpBeside ? closeUpAt(x + textWidth + PADDING) : gap(0),
+    lone ? lone.at(x + wideText + PADDING) : gap(0),
+  ]);
+  const top = [...head, ...beside(words, aside.marks, aside.height)];
+  const rows = lone ? top : [...top, ...itemPhotoRows(setting, item, x, width)];
 
-  const rows = [...head, ...details, ...itemPhotoRows(setting, item, x, width)];
-  const keptCount =
-    totalHeight(rows) <= body.height * KEEP_WHOLE_SHARE
-      ? rows.length - 1
-      : Math.min(head.length + (picture.length > 0 ? 0 : facts.length + 1), rows.length - 1);
+  // Failing the whole, the text stays with the first row of photos, or the heading with the facts.
+  const fits = (count: number): boolean =>
+    totalHeight(rows.slice(0, count)) <= body.height * KEEP_WHOLE_SHARE;
+  const together =
+    [rows.length, top.length + 2].find(fits) ??
+    head.length + (aside.height > 0 ? 1 : facts.length + 2);
+  const keptCount = Math.min(together, rows.length) - 1;
   return [...keptWithNext(rows.slice(0, keptCount)), ...rows.slice(keptCount), gap(PADDING)];
 }
 
-function noteRows({ content, type }: Setting, item: Item, x: number, width: number): Row[] {
-  const notes = {
-    'Described at the earlier visit as': content.options.compare && earlierWording(item),
-    [WORDS[content.project.kind].closingNote]: item.closingNote,
-  };
-  return Object.entries(notes).flatMap(([label, value]) =>
-    value ? [gap(6), ...labelled(type, { label, value, style: TYPE.body, width }, x)] : [],
-  );
-}
-
-function headingRows({ content, type, body }: Setting, item: Item): Row[] {
-  const right = body.x + body.width;
-  const titleWidth = body.width - INDENT - STATUS_WIDTH - (content.options.compare ? 20 : 0);
-  const title = type.name(item.title, TYPE.title, titleWidth);
-  const [first, ...others] = paragraph(title, body.x + INDENT, titleWidth, 'H3');
-  const { tag } = first!.marks[0] ?? {};
-
-  const { width, labelY } = pinMark(item);
-  const scale = Math.min(BADGE_SCALE, (INDENT - 5) / width);
-  const y = TYPE.title.leading / 2 - labelY * scale;
-  const badge = pin(type, item, { x: body.x + (width * scale) / 2, y, scale });
-
-  const { leading } = TYPE.title;
-  const { kind } = content.project;
-  const finding = content.options.compare && findingOf(item);
-  const status = {
-    ...TYPE.tag,
-    leading,
-    colour: finding ? FINDING_COLOURS[finding] : PIN_COLOURS[item.status],
-  };
-  const priority =
-    item.priority === 'high' && item.status === 'open'
-      ? { ...TYPE.tag, leading, colour: RED }
-      : { ...TYPE.label, leading, size: TYPE.tag.size };
-  const statusLine = type.line(
-    finding ? FINDING_LABELS[kind][finding] : WORDS[kind].status[item.status],
-    status,
-  );
-  const pillWidth = Math.max(54, statusLine.width + 8);
-  const pill: Mark = {
-    kind: 'shape',
-    x: right - pillWidth,
-    y: 0.5,
-    path: `M0 0 H${pillWidth} V15 H0 Z`,
-    stroke: { colour: status.colour, width: 0.75 },
-  };
-  const showsPriority = kind !== 'rental' || item.priority !== 'normal';
-  const priorityLine = type.line(`${PRIORITY_LABELS[item.priority]} priority`, priority);
-
-  return [
-    {
-      height: PADDING,
-      marks: [
-        anchor(`item-${item.number}`, 0, { title: `${item.number}. ${item.title}`, level: 1 }),
-        rule(body.x, 0, body.width),
-      ],
-    },
-    {
-      height: leading,
-      marks: [
-        ...tagged(tag ?? null, badge),
-        ...first!.marks,
-        ...(showsPriority ? [textEndingAt(priorityLine, right - pillWidth - 8, 0)] : []),
-        pill,
-        text(statusLine, right - (pillWidth + statusLine.width) / 2, 0),
-      ],
-    },
-    ...others,
-  ];
-}
-
-function factsOf({ today }: Setting, item: Item, plan: Plan | undefined, width: number): Fact[] {
+function factsOf(
+  { content, today }: Setting,
+  item: Item,
+  plan: Plan | undefined,
+  width: number,
+): Fact[] {
   const completedOn = item.completedAt && calendarDayOf(new Date(item.completedAt));
   const isLate = isOverdue(item, today);
   const facts = [
@@ -135,7 +85,7 @@ function factsOf({ today }: Setting, item: Item, plan: Plan | undefined, width: 
       value: item.dueDate && spellDay(item.dueDate),
       isLate,
     },
-    { label: 'Completed', value: completedOn && spellDay(completedOn) },
+    { label: WORDS[content.project.kind].completed, value: completedOn && spellDay(completedOn) },
   ];
   const columnWidth = width / Math.floor(width / FACT_WIDTH);
   return facts.flatMap(({ label, value, isLate }) =>

@@ -2,10 +2,11 @@ import type { Item } from '../../domain/item';
 import type { Photo } from '../../domain/photo';
 import { datedVisitNames } from './comparison';
 import type { Row } from './flow';
-import { photoRows, sideBySideRows } from './photo-rows';
+import { cellAspect, lonePhotoRow, photoRows, sideBySideRows } from './photo-rows';
 import type { Setting } from './setting';
 
-const SIZES = { small: { perRow: 4, maxHeight: 120 }, large: { perRow: 2, maxHeight: 200 } };
+const SIZES = { small: { span: 5.4, maxHeight: 104 }, large: { span: 3, maxHeight: 174 } };
+const MAX_LONE_WIDTH = { small: 128, large: 232 };
 
 /** The two sides of a comparison, or before and after. Null for photos of one kind. */
 function sidesOf({ content }: Setting, { photos, earlier }: Item): [string, Photo[]][] | null {
@@ -26,4 +27,17 @@ export function itemPhotoRows(setting: Setting, item: Item, x: number, width: nu
   return sides
     ? sideBySideRows(setting, subject, sides, column)
     : photoRows(setting, { subject, photos: item.photos }, column);
+}
+
+/** An item's only photo, which goes beside its text. */
+export function lonePhoto(setting: Setting, item: Item): { width: number; at(x: number): Row } {
+  const { photoSize } = setting.content.options;
+  const { photos } = item;
+  const width = Math.min(
+    MAX_LONE_WIDTH[photoSize],
+    SIZES[photoSize].maxHeight * cellAspect(photos[0]!),
+  );
+  const side = sidesOf(setting, item)?.find(([, some]) => some.length > 0);
+  const album = { subject: `item ${item.number}`, photos };
+  return { width, at: (x) => lonePhotoRow(setting, album, x, width, side?.[0]) };
 }

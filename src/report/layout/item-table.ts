@@ -36,7 +36,7 @@ export function itemTable(setting: Setting): { head(): Row; row(item: Item): Row
   const table = new Table(
     setting,
     columns.map(([label, share]) => [label, share]),
-    1,
+    { hasPages: true, maxLines: 1 },
   );
   return {
     head: () => table.head(),

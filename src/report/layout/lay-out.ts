@@ -13,6 +13,7 @@ import { layOutCover } from './cover';
 import { Flow, gap } from './flow';
 import { itemBlock } from './item-block';
 import { itemTable } from './item-table';
+import { SECTION_GAP } from './look';
 import type { Page } from './marks';
 import { layOutPlanPages } from './plan-page';
 import type { PinnedItem } from './plan-picture';
@@ -61,7 +62,6 @@ export async function layOut(
     await handOver();
   }
   layOutReadings(setting, flow);
-  if (items.length > 0) flow.add([gap(24)]);
 
   const pinned = new Map<string | undefined, Item[]>(plans.map(({ id }) => [id, []]));
   for (const item of items) pinned.get(item.placement?.planId)?.push(item);
@@ -71,7 +71,8 @@ export async function layOut(
   }
   if (setting.hasSummary) await layOutSummary(setting, flow, handOver);
 
-  if (items.length > 0) flow.endPage();
+  if (setting.hasSummary) flow.add([gap(SECTION_GAP)]);
+  else if (items.length > 0) flow.endPage();
   flow.add(instructionRows(setting));
   const groups = itemGroups(setting.content);
   const plansById = new Map(plans.map((plan) => [plan.id, plan]));
@@ -109,9 +110,10 @@ async function layOutSummary(
   flow: Flow,
   handOver: () => Promise<void>,
 ): Promise<void> {
-  const { items } = setting.content;
+  const { items, plans } = setting.content;
   const { head, row } = itemTable(setting);
   const top = [
+    gap(plans.length > 0 ? 0 : SECTION_GAP),
     sectionHeading(setting, 'summary', 'Summary', countOf(items.length, 'item')),
     gap(4),
     head(),

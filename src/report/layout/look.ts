@@ -25,6 +25,8 @@ export const TYPE = {
   label: style('regular', 7.5, 11, FAINT),
 };
 
+export const SECTION_GAP = 24;
+
 export interface Paper extends Size {
   /** Where content goes. The footer is below it. */
   body: Box;

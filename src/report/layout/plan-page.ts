@@ -6,7 +6,7 @@ import { countItems } from '../../domain/report';
 import { shownPart } from '../../domain/sketch';
 import { WORDS } from '../../domain/words';
 import { detailKeys, detailsIn, type Detail } from './details';
-import { gap, totalHeight, type Flow, type Row } from './flow';
+import { gap, keptWithNext, totalHeight, type Flow, type Row } from './flow';
 import { itemTable } from './item-table';
 import { LabelRoom } from './label-room';
 import { TYPE } from './look';
@@ -32,7 +32,7 @@ interface Sheet {
   start: Mark;
   region: Box;
   items: readonly PinnedItem[];
-  /** Whether crowds of pins go on pages of their own. */
+  /** Whether crowds of pins get details of their own. */
   mayEnlarge?: boolean;
 }
 
@@ -43,7 +43,7 @@ function layOutSheet(
   { title, start, region, items, mayEnlarge }: Sheet,
 ): Detail[] {
   const { type, body } = setting;
-  const heading = pageHeading(setting, title, legend(setting, items));
+  const heading = pageHeading(setting, title, legend(setting, items), mayEnlarge ? undefined : 1);
   const barHeight = plan.metresPerUnit ? SCALE_BAR_HEIGHT : 0;
   const height = Math.floor(body.height - heading.height - HEADROOM) - barHeight;
   const box = { ...fitInside(region, { ...body, height }), y: 0 };
@@ -67,10 +67,8 @@ function layOutSheet(
     ...pins.figure,
   ];
 
-  flow.endPage();
   flow.add([
-    { ...heading, marks: [start, ...heading.marks] },
-    gap(HEADROOM),
+    ...keptWithNext([{ ...heading, marks: [start, ...heading.marks] }, gap(HEADROOM)]),
     {
       height: box.height + barHeight,
       marks: [
@@ -80,7 +78,6 @@ function layOutSheet(
       ],
     },
     gap(KEY_GAP),
-    ...keyRows(setting, items, height - box.height - KEY_GAP),
   ]);
   return details;
 }
@@ -93,7 +90,7 @@ function keyRows(setting: Setting, items: readonly Item[], room: number): Row[] 
   return totalHeight(rows) <= room ? rows : [];
 }
 
-/** The plan's page, and then an enlarged page for each crowd of pins on it. */
+/** The plan's page, and then an enlarged detail of each crowd of pins on it. */
 export function layOutPlanPages(
   setting: Setting,
   flow: Flow,
@@ -106,6 +103,7 @@ export function layOutPlanPages(
     items.map(({ placement }) => placement.at),
   );
   const start = anchor(`plan-${plan.id}`, 0, { title: plan.name, level: 0 });
+  flow.endPage();
   const details = layOutSheet(setting, flow, plan, {
     title: plan.name,
     start,
@@ -118,6 +116,7 @@ export function layOutPlanPages(
     const start = anchor(anchorName, 0, { title: `Detail ${name}`, level: 1 });
     layOutSheet(setting, flow, plan, { ...detail, title: `Detail ${name} of ${plan.name}`, start });
   }
+  flow.add(keyRows(setting, items, flow.room));
 }
 
 function legend(

@@ -23,8 +23,9 @@ export function pageHeading(
   { type, body }: Setting,
   title: string,
   aside: { marks: Mark[]; width: number },
+  maxLines = 5,
 ): Row {
-  const lines = type.name(title, TYPE.heading, body.width - aside.width - 16, 5);
+  const lines = type.name(title, TYPE.heading, body.width - aside.width - 16, maxLines);
   const height = heightOf(lines) + 7;
   return {
     height,

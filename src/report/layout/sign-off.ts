@@ -3,7 +3,7 @@ import { PARTIES, SIGNATURE_PAD, type Party, type Signature } from '../../domain
 import { PARTY_LABELS } from '../../domain/words';
 import type { ReportContent } from '../content';
 import { gap, level, paragraph, stacked, type Row } from './flow';
-import { FAINT, INK, TYPE } from './look';
+import { FAINT, INK, SECTION_GAP, TYPE } from './look';
 import { rule, type Mark } from './marks';
 import { sectionHeading, type Setting } from './setting';
 
@@ -70,10 +70,7 @@ export function signOffRows(setting: Setting): Row[] {
   const places = placesOf(content);
   if (places.length === 0) return [];
   const width = (body.width - (PER_ROW - 1) * GUTTER) / PER_ROW;
-  const rows = [
-    gap(content.items.length > 0 ? 12 : 24),
-    sectionHeading(setting, 'signed', 'Signatures'),
-  ];
+  const rows = [gap(SECTION_GAP), sectionHeading(setting, 'signed', 'Signatures')];
 
   for (let start = 0; start < places.length; start += PER_ROW) {
     const columns = places

@@ -27,7 +27,14 @@ export interface Destination {
   name: string;
 }
 
-/** Rows of cells across the page. A row that leads somewhere ends in that page's number. */
+interface TableOptions {
+  /** Adds a last column, with the page that each row leads to. */
+  hasPages?: boolean;
+  /** Longer text ends in "…". */
+  maxLines?: number;
+}
+
+/** Rows of cells across the page. */
 export class Table {
   private readonly tag: Tag = { type: 'Table' };
   private readonly widths: number[];
@@ -36,8 +43,7 @@ export class Table {
   constructor(
     private readonly setting: Setting,
     private readonly columns: readonly Column[],
-    /** Longer text ends in "…". */
-    private readonly maxLines = Infinity,
+    private readonly options: TableOptions = {},
   ) {
     const { body, content } = setting;
     const width = body.width - (content.part ? PART_WIDTH : PAGE_WIDTH);
@@ -46,12 +52,12 @@ export class Table {
     this.right = body.x + body.width;
   }
 
-  head(hasPages = true): Row {
+  head(): Row {
     const { type, body } = this.setting;
     const tag: Tag = { type: 'TR', parent: this.tag };
     const labels = this.columns.map(([label]): Cell => [label, HEAD]);
     const { height, marks } = this.cells(labels, 'TH', tag);
-    if (hasPages) {
+    if (this.options.hasPages) {
       const label = textEndingAt(type.line('Page', HEAD), this.right, PADDING);
       marks.push({ ...label, tag: { type: 'TH', parent: tag } });
     }
@@ -64,7 +70,8 @@ export class Table {
     const { body } = this.setting;
     const tag: Tag = { type: 'TR', parent: this.tag };
     const { height, marks } = this.cells(cells, 'TD', tag);
-    if (destination) marks.push(...this.pageCell(destination, height, { type: 'TD', parent: tag }));
+    if (this.options.hasPages)
+      marks.push(...this.pageCell(destination, height, { type: 'TD', parent: tag }));
     if (hasRule) marks.push(rule(body.x, height, body.width));
     return { height, marks };
   }
@@ -74,18 +81,22 @@ export class Table {
     const marks: Mark[] = [];
     let left = body.x;
     let lineCount = 1;
-    cells.forEach((cell, index) => {
+    // A screen reader counts cells to find their headings, so empty ones are there too.
+    this.widths.forEach((width, index) => {
+      const cell = cells[index] ?? '';
       const [words, style] = typeof cell === 'string' ? [cell, CELL] : cell;
-      const lines = type.name(words, style, this.widths[index]! - GUTTER, this.maxLines);
+      const lines = type.name(words, style, width - GUTTER, this.options.maxLines);
       marks.push(...tagged({ type: kind, parent }, stack(lines, left, PADDING)));
       lineCount = Math.max(lineCount, lines.length);
-      left += this.widths[index]!;
+      left += width;
     });
     return { height: lineCount * LEADING + 2 * PADDING, marks };
   }
 
-  private pageCell({ id, anchor, name }: Destination, height: number, tag: Tag): Mark[] {
+  private pageCell(destination: Destination | undefined, height: number, tag: Tag): Mark[] {
     const { type, body, content } = this.setting;
+    if (!destination) return [{ ...textEndingAt(type.line('', CELL), this.right, PADDING), tag }];
+    const { id, anchor, name } = destination;
     const holder = content.part?.holders.get(id);
     const isHere = holder === content.part?.number;
     const line = type.line(isHere ? '' : `Part ${holder}`, FAINT_CELL);

@@ -4,6 +4,8 @@ import type { Word, Words } from './words';
 /** What stays together on a line: one word, or several where the direction changes with no space. */
 export type Unit = Word[];
 
+/** Thai has no spaces, but a syllable surely starts at a leading vowel, and ends at a closing one. */
+const THAI_SYLLABLES = /[\u0e40-\u0e44]*[^\u0e30\u0e33\u0e40-\u0e44]*[\u0e30\u0e33\u0e46-\u0e4e]*/g;
 /** A Thai vowel that is written before or after its consonant stays with it. */
 const THAI_PAIR = /^([\u0e40-\u0e44][^]+|[^]+[\u0e30\u0e32\u0e45\u0e46])$/;
 
@@ -25,7 +27,7 @@ export function fill(units: readonly Unit[], room: number, words: Words): Word[]
   };
 
   const addCut = ({ text, level }: Word): void => {
-    const pieces = cuttable(text, level, room, words);
+    const pieces = piecesOf(text, level, room, words);
     const take = (count: number): Word => words.set(pieces.slice(0, count).join(''), level);
     while (pieces.length > 0) {
       // Shaping is slow, so guess from the pieces' own widths and then check the joined word.
@@ -56,6 +58,16 @@ export function fill(units: readonly Unit[], room: number, words: Words): Word[]
   }
   endLine();
   return lines;
+}
+
+/** Whole syllables of Thai where they can be told, and otherwise single characters. */
+function piecesOf(text: string, level: number, room: number, words: Words): string[] {
+  return text
+    .match(THAI_SYLLABLES)!
+    .filter(Boolean)
+    .flatMap((part) =>
+      words.set(part, level).width <= room / 2 ? part : cuttable(part, level, room, words),
+    );
 }
 
 /** The smallest pieces into which a word may be cut. */

@@ -68,6 +68,14 @@ test.each([
   expect(lines.filter((line) => /^[，。ะา]|[เแโใไ]$/.test(line))).toEqual([]);
 });
 
+test('wraps Thai between syllables', async () => {
+  const words = ['เพื่อ', 'เปลี่ยน', 'เครื่อง', 'ใหม่'];
+  const lines = await printed(words.join('').repeat(40));
+
+  expect(lines.length).toBeGreaterThan(4);
+  expect(lines.filter((line) => !words.some((word) => line.endsWith(word)))).toEqual([]);
+});
+
 test('sets right-to-left text from the right, with digits and Latin in their own order', async () => {
   const { pages } = await readReport(describing('אבג Room 12 דהו'));
   const xOf = (word) => pages[1].texts.find(({ text }) => text.includes(word)).x;
