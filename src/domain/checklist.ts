@@ -125,16 +125,19 @@ export function locationOf(room: Pick<Room, 'name'>, part: Pick<Part, 'name'>): 
 /** An item belongs to the checklist by its location note, so one that was pinned on a plan does too. */
 export type RoomItem = Pick<Item, 'id' | 'number' | 'title' | 'locationNote' | 'status'>;
 
+export function isInRoom(item: Pick<Item, 'locationNote'>, roomName: string): boolean {
+  return foldName(roomOf(item)) === foldName(roomName);
+}
+
 /** The room's items: those of each part, in the parts' order, and the others. */
 export function itemsIn<Member extends RoomItem>(
   room: Pick<Room, 'name' | 'parts'>,
   items: readonly Member[],
 ): { byPart: Member[][]; others: Member[] } {
-  const name = foldName(room.name);
   const locations = room.parts.map((part) => foldName(locationOf(room, part)));
   const byPart = room.parts.map((): Member[] => []);
   const others: Member[] = [];
-  for (const item of items.filter((item) => foldName(roomOf(item)) === name)) {
+  for (const item of items.filter((item) => isInRoom(item, room.name))) {
     const note = foldName(item.locationNote);
     const exact = locations.indexOf(note);
     const index = exact >= 0 ? exact : locations.findIndex((at) => note.startsWith(`${at},`));

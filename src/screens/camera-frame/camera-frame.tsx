@@ -49,7 +49,7 @@ export function CameraFrame(props: Props): ReactElement {
   const [hasOverlay, setHasOverlay] = useState(true);
   const isFull = photos.length + arriving >= maxPhotos;
   // Each shot is matched to the next earlier one.
-  const model = models[photos.length] ?? models.at(-1);
+  const model = models[photos.length + arriving] ?? models.at(-1);
   useSystemBack(onBack);
 
   // The sensor's shape, because iOS crops a shot to its viewfinder.

@@ -12,9 +12,10 @@ import { useCamera, useDeniedCamera } from '../camera';
 import { CameraFrame } from '../camera-frame/camera-frame';
 import type { ScreenProps } from '../routes';
 
-function hintFor(taken: number, earlier: number): string {
-  if (taken < earlier) return `Match earlier photo ${taken + 1} of ${earlier}`;
-  return taken === 0 ? 'Each photo is saved as you take it' : `${countOf(taken, 'photo')} saved`;
+function hintFor(saved: number, arriving: number, earlier: number): string {
+  const next = saved + arriving + 1;
+  if (next <= earlier) return `Match earlier photo ${next} of ${earlier}`;
+  return saved === 0 ? 'Each photo is saved as you take it' : `${countOf(saved, 'photo')} saved`;
 }
 
 export function OverviewCameraScreen({
@@ -61,7 +62,7 @@ export function OverviewCameraScreen({
       onBack={close}
       onFail={doWithout}
     >
-      <FloatingHint>{hintFor(photos.length, models.length)}</FloatingHint>
+      <FloatingHint>{hintFor(photos.length, arriving, models.length)}</FloatingHint>
     </CameraFrame>
   );
 }

@@ -46,15 +46,23 @@ function RoomView({ projectId, checklist, room }: Props): ReactElement {
   const earlier = roomIn(checklist.earlier, room.id);
   const { total, inspected } = progressOf([room]);
   const offered = last ? undefined : verdictToOffer(room, earlier, items);
+  const isUntouched =
+    inspected === 0 &&
+    items.every(({ finding }) => finding === 'unchecked' || finding === 'closed');
   const labels: Record<Verdict, string> = {
-    fine: inspected === 0 ? 'All fine' : 'The rest is fine',
-    same: `${inspected === 0 ? 'Same' : 'The rest'} as ${earlierName.toLowerCase()}`,
+    fine: isUntouched ? 'All fine' : 'The rest is fine',
+    same: `${isUntouched ? 'Same' : 'The rest'} as ${earlierName.toLowerCase()}`,
   };
   const forget = (): void => setLast(undefined);
 
   async function answerRest(verdict: Verdict): Promise<void> {
     setLast({ undo: await actions.answerRest(verdict) });
     feel('tap');
+  }
+
+  function edit(): void {
+    forget();
+    navigation.navigate('EditRoom', { projectId, roomId: room.id });
   }
 
   function goOn(): void {
@@ -66,13 +74,7 @@ function RoomView({ projectId, checklist, room }: Props): ReactElement {
     <Screen
       title={room.name}
       subtitle={`Room ${index + 1} of ${rooms.length} · ${inspected} of ${total} inspected`}
-      actions={
-        <IconButton
-          label="Edit room"
-          icon="edit"
-          onPress={() => navigation.navigate('EditRoom', { projectId, roomId: room.id })}
-        />
-      }
+      actions={<IconButton label="Edit room" icon="edit" onPress={edit} />}
       footer={
         <Stack across gap={8}>
           {offered && (

@@ -39,13 +39,8 @@ export function ClaimPanel({ item, onConfirm }: Props): ReactElement | null {
       <StandingLines standing={standing} />
       {standing.reportedAt ? (
         <Stack across wrap gap={8}>
-          <Button
-            grow
-            label="Not fixed"
-            icon="close"
-            onPress={() => clear('Not fixed. The item stays open.')}
-          />
-          <Button grow label="Confirm fixed" icon="check" onPress={onConfirm} />
+          <Button grow label="Not fixed" onPress={() => clear('Not fixed. The item stays open.')} />
+          <Button grow label="Confirm fixed" onPress={onConfirm} />
         </Stack>
       ) : (
         <Button label="Dismiss note" onPress={() => clear('The note is dismissed.')} />

@@ -5,6 +5,7 @@ import { calendarDayOf, showDay } from '../../domain/dates';
 import type { Project } from '../../domain/project';
 import { visitFieldsSchema } from '../../domain/visit';
 import { WORDS } from '../../domain/words';
+import { useRoomStates } from '../../queries/checklist';
 import { useProject } from '../../queries/projects';
 import { useVisitActions } from '../../queries/visits';
 import { Button } from '../../ui/button';
@@ -21,6 +22,7 @@ import { useAppNavigation, type ScreenProps } from '../routes';
 function NewVisitForm({ project }: { project: Project }): ReactElement {
   const navigation = useAppNavigation();
   const { start } = useVisitActions(project.id);
+  const unfinished = useRoomStates(project.id).filter(({ isDone }) => !isDone);
   const words = WORDS[project.kind];
   const attempt = useAttempt();
   const { control, handleSubmit } = useForm({
@@ -44,6 +46,13 @@ function NewVisitForm({ project }: { project: Project }): ReactElement {
           message={`This closes the record of ${showDay(project.inspectionDate)}.`}
           detail="It can then no longer be changed or signed. You can make its report again at any time."
         />
+        {project.kind === 'rental' && unfinished.length > 0 && (
+          <Notice
+            warning
+            message="Its checklist is not finished."
+            detail={`Still to do: ${unfinished.map(({ room }) => room.name).join(', ')}.`}
+          />
+        )}
         <DayField control={control} name="inspectionDate" label="Inspection date" />
         <FormTextField
           control={control}

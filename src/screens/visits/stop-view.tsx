@@ -33,11 +33,12 @@ function Spot({
   const shapes = useShapes(planId);
   const units = useSettings()?.units;
   const pictureUri = useFileUri(usePlanPictures(plan).pictureKey);
+  const height = clamp(useWindowDimensions().width / 3, 120, 200);
   return (
     <Touchable
       label="Show on plan"
       onPress={() => navigation.navigate('PlanEditor', { projectId, planId, show: id })}
-      style={[styles.spot, { borderColor: useTheme().rule }]}
+      style={[styles.spot, { height, borderColor: useTheme().rule }]}
     >
       {plan && shapes && units && (
         <PinCloseUp
@@ -103,7 +104,6 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row', gap: 12 },
   spot: {
     flex: 1,
-    height: 136,
     borderWidth: 1,
     borderRadius: CORNER,
     backgroundColor: 'white',

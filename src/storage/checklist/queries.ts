@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import {
-  itemsIn,
+  isInRoom,
   type Checklist,
   type Condition,
   type Fault,
@@ -94,7 +94,13 @@ export async function listCheckedItems(
   projectId: string,
   name: string,
 ): Promise<CheckedItem[]> {
-  const { others } = itemsIn({ name, parts: [] }, await listRoomItems(db, projectId));
+  const locations = await db
+    .selectFrom('itemRecords')
+    .select('locationNote')
+    .distinct()
+    .where('visitId', '=', currentVisitOf(projectId))
+    .execute();
+  const inRoom = locations.flatMap((row) => (isInRoom(row, name) ? row.locationNote : []));
   const { rows } = await sql<CheckedRow>`
     select now.itemId as id, now.number, now.title, now.locationNote, now.status, now.outcome,
       (select status from itemRecords join visits on visits.id = visitId
@@ -106,7 +112,7 @@ export async function listCheckedItems(
         order by visits.number desc, sortOrder limit 1) as earlierThumbnailKey
     from itemRecords as now join visits as visit on visit.id = now.visitId
     where visit.id = ${currentVisitOf(projectId)}
-      and now.itemId in (select value from json_each(${JSON.stringify(others.map(({ id }) => id))}))
+      and now.locationNote in (select value from json_each(${JSON.stringify(inRoom)}))
     order by now.number`.execute(db);
   return rows.map(({ outcome, was, ...item }) => ({
     ...item,
