@@ -1,5 +1,5 @@
 /** Packages that ship only ES modules, which Jest must compile to load. */
-const esModules = [
+const plainPackages = [
   'image-dimensions',
   'hucre',
   'kysely',
@@ -7,8 +7,6 @@ const esModules = [
   '@libpdf',
   '@noble',
   '@scure',
-  '@shopify',
-  'lucide-react-native',
   'pdfkit',
   'fontkit',
   'linebreak',
@@ -18,22 +16,37 @@ const esModules = [
   'dfa',
   'brotli',
   'png-js',
-];
+].join('|');
+const componentPackages = '@shopify|lucide-react-native';
+
+const compilePlainPackages = {
+  [`/node_modules/(${plainPackages}).*\\.m?js$`]: '<rootDir>/test/support/esbuild-transform.js',
+};
+
+const everywhere = {
+  testEnvironmentOptions: { globalsCleanup: 'off' },
+  // Jest's sandbox makes each use of a global slow, which tight loops feel.
+  sandboxInjectedGlobals: ['Math', 'Uint8Array', 'Number', 'String', 'Object', 'Array'],
+  // Its Node build finds its data through import.meta, which is lost in compiling.
+  moduleNameMapper: {
+    '^#binary-trie$': '<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js',
+  },
+};
 
 const phone = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const babel = preset.transform['\\.[jt]sx?$'];
+  const [uncompiled, ...alsoUncompiled] = preset.transformIgnorePatterns;
   return {
+    ...everywhere,
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/src/**/*.phone.test.ts?(x)'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['<rootDir>/test/phone/setup.ts'],
-    testEnvironmentOptions: { globalsCleanup: 'off' },
-    transform: { '\\.mjs$': babel },
+    transform: { ...compilePlainPackages, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      preset.transformIgnorePatterns[0].replace('(.pnpm|', `(${esModules.join('|')}|`),
-      ...preset.transformIgnorePatterns.slice(1),
+      uncompiled.replace('(.pnpm|', `(${plainPackages}|${componentPackages}|`),
+      ...alsoUncompiled,
     ],
   };
 };
@@ -42,16 +55,12 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...everywhere,
       displayName: 'node',
-      testEnvironmentOptions: { globalsCleanup: 'off' },
       testMatch: ['<rootDir>/{src,scripts,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.'],
-      // Its Node build finds its data through import.meta, which is lost in compiling.
-      moduleNameMapper: {
-        '^#binary-trie$': '<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js',
-      },
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-      transformIgnorePatterns: [`/node_modules/(?!${esModules.join('|')})`],
+      transform: { ...compilePlainPackages, '\\.m?[jt]sx?$': 'babel-jest' },
+      transformIgnorePatterns: [`/node_modules/(?!${plainPackages})`],
     },
     phone('ios'),
     phone('android'),
