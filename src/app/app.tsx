@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { openElsewhere } from '../domain/problem';
 import type { Device } from '../platform/types';
 import { StoppedScreen } from '../screens/stopped-screen';
 import { DialogHost } from '../ui/dialog-host';
+import { KeyboardProvider } from '../ui/keyboard';
 import { useTheme } from '../ui/theme';
 import { openDevice } from './device';
 import { RunningApp } from './running-app';

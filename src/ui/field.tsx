@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 import { Stack } from './stack';
 import { Text } from './text';
 import { CORNER, TARGET, TYPE, useTheme } from './theme';
+import { typeSize } from './type-size';
 
 export interface FieldProps {
   label: string;
@@ -37,7 +38,7 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
 export function useInputStyle(invalid = false): TextStyle {
   const theme = useTheme();
   return {
-    fontSize: TYPE.body.fontSize,
+    fontSize: typeSize(TYPE.body.fontSize),
     minHeight: TARGET,
     paddingLeft: 12,
     paddingRight: 12,

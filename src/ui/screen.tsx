@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { COLUMN_WIDTH, GUTTER, useTheme } from './theme';
 
 interface Props extends HeaderProps {

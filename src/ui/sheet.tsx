@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { KeyboardAvoidingView } from './keyboard';
 import { Stack } from './stack';
 import { Text } from './text';
 import { CORNER, GUTTER, SCRIM, useTheme } from './theme';

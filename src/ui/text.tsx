@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, useTheme, type Colour } from './theme';
+import { typeSize } from './type-size';
 
 interface Props extends Omit<TextProps, 'style'> {
   variant?: keyof typeof TYPE;
@@ -10,13 +11,18 @@ interface Props extends Omit<TextProps, 'style'> {
 
 export function Text({ variant = 'body', colour = 'ink', centred, ...rest }: Props): ReactElement {
   const theme = useTheme();
+  const { fontSize, lineHeight, ...face } = TYPE[variant];
   return (
     <NativeText
       {...rest}
-      style={[
-        TYPE[variant],
-        { color: theme[colour], flexShrink: 1, textAlign: centred ? 'center' : undefined },
-      ]}
+      style={{
+        ...face,
+        fontSize: typeSize(fontSize, rest.maxFontSizeMultiplier),
+        lineHeight: typeSize(lineHeight, rest.maxFontSizeMultiplier),
+        color: theme[colour],
+        flexShrink: 1,
+        textAlign: centred ? 'center' : undefined,
+      }}
     />
   );
 }

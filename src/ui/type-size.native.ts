@@ -1,0 +1,4 @@
+/** A phone applies the user's text size by itself. */
+export function typeSize(points: number, _maxScale?: number | null): number {
+  return points;
+}
