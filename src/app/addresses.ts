@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { ItemDraft } from '../domain/item';
-import type { Routes } from '../screens/routes';
+import type { Routes, StackedName } from '../screens/routes';
 
 const project = 'projects/:projectId';
 
@@ -45,6 +45,10 @@ const config = {
     ReportViewer: `${project}/report/:fileKey`,
   },
 } satisfies { screens: Record<keyof Routes, unknown> };
+
+export const STACKED_NAMES = Object.keys(config.screens).filter(
+  (name) => name !== 'Tabs',
+) as StackedName[];
 
 interface Place {
   name: string;

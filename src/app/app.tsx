@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { openElsewhere } from '../domain/problem';
 import type { Device } from '../platform/types';
@@ -62,7 +62,7 @@ function Launcher(): ReactElement | null {
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useTheme().ground }}>
+    <View style={{ flex: 1, backgroundColor: useTheme().ground }}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <DialogHost>
@@ -71,6 +71,6 @@ export function App(): ReactElement {
           </DialogHost>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

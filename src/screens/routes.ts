@@ -66,6 +66,9 @@ export type Routes = {
   ReportViewer: InProject & { fileKey: string; fileName: string };
 };
 
+/** A screen that opens above the tabs. */
+export type StackedName = Exclude<keyof Routes, 'Tabs'>;
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export function useAppNavigation(): NativeStackNavigationProp<Routes> {
