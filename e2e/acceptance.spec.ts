@@ -59,7 +59,7 @@ test('5. Draw a plan', async ({ app }) => {
   };
   const reopen = async () => {
     await app.backTo('Unit 3 Entry');
-    await app.page.reload();
+    await app.reload();
     await app.tap('Open plan', 'Sketch mode');
     await expect(app.text(/^[46]\.00 m$/)).toHaveCount(4);
   };
@@ -181,7 +181,7 @@ hostedTest('11. Works offline', async ({ page, context, host }) => {
   await app.tap('Made online', 'Add plan');
   await app.importPlan(drawingSet(1));
   await app.pinItem({ x: 0.5, y: 0.5 }, { title: 'Cracked tile', photos: [await photo()] });
-  await app.page.reload();
+  await app.reload();
   await expect(app.button('Pin 1, open')).toBeVisible();
   await app.backTo('Made online');
   await app.tap('Create report');

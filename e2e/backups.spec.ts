@@ -45,7 +45,7 @@ test('a dropped backup of everything comes back as a copy, and its zip outlasts 
   app,
 }) => {
   await app.page.clock.install();
-  await app.page.reload();
+  await app.reload();
   await makeProject(app);
   await app.backTo('Projects');
   await app.openTab('Settings');
@@ -81,7 +81,7 @@ test('a backup whose share sheet is dismissed does not count', async ({ app }) =
   await app.tap('Back up');
   await offered;
   await expect.poll(() => app.storedFiles()).toEqual({});
-  await app.page.reload();
+  await app.reload();
   await expect(app.button('Back up')).toContainText('Never backed up');
 });
 

@@ -1,10 +1,12 @@
 import { App, expect, test } from './support/app';
 import { photo, plan } from './support/uploads';
+import { writesDone } from './support/writes';
 
 const SPOT = { x: 0.3, y: 0.6 };
 
 /** Ends the page's process with no chance to tidy up, and launches the app again. */
 async function killAndRelaunch({ page }: App) {
+  await writesDone(page);
   const session = await page.context().newCDPSession(page);
   const crashed = page.waitForEvent('crash');
   session.send('Page.crash').catch(() => {});
@@ -14,19 +16,12 @@ async function killAndRelaunch({ page }: App) {
   return app;
 }
 
-/** Reads are queued behind writes, so a screen that shows the draft proves that it is on disk. */
-async function draftIsOnDisk(app: App) {
-  await app.tap('Photo 1');
-  await expect(app.heading(/^Photo 1 of/)).toBeVisible();
-}
-
 test('a new item comes back after a kill, with its pin, text and photo', async ({ app: first }) => {
   await first.startProject('Unit 1');
   await first.importPlan(plan());
   await first.tapPlan(SPOT);
   await first.addPhotos(await photo());
   await first.fill({ Title: 'Cracked ti', Trade: 'Tiler' });
-  await draftIsOnDisk(first);
 
   const app = await killAndRelaunch(first);
   await expect(app.field('Title')).toHaveValue('Cracked ti');
@@ -48,7 +43,6 @@ test('changes to a saved item come back into that item, and can still be discard
   await first.addItem({ title: 'Second' });
   await first.tap('#1 First');
   await first.fill({ Title: 'First, changed' });
-  await draftIsOnDisk(first);
 
   const app = await killAndRelaunch(first);
   await expect(app.heading('Item #1')).toBeVisible();
@@ -96,6 +90,6 @@ test('an unexpected error shows a way back, and keeps the draft', async ({ page 
   await expect(app.heading('Something went wrong')).toBeVisible();
   await app.tap('Back to projects');
   await expect(app.button('Unit 1')).toBeVisible();
-  await page.reload();
+  await app.reload();
   await expect(app.field('Title')).toHaveValue('Half writ');
 });

@@ -81,7 +81,7 @@ for (const [timezoneId, moment] of [
 
     test('a new project has the local day, in the form and on the cover', async ({ app }) => {
       await app.page.clock.setSystemTime(moment);
-      await app.page.reload();
+      await app.reload();
       await app.tap('New project');
       await expect(app.field('Inspection date')).toHaveValue('2027-03-09');
       await app.fill({ Name: 'Unit 1' });

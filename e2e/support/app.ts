@@ -1,6 +1,7 @@
 import { expect, test as base, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { sheetBox, sheetPoint, tapAt } from './touch';
+import { watchWrites, writesDone } from './writes';
 
 export type Upload = string | { name: string; buffer: Buffer };
 export type Spot = { x: number; y: number };
@@ -76,6 +77,11 @@ export class App {
   async backTo(heading: string | RegExp) {
     await this.tap('Back');
     await expect(this.heading(heading)).toBeVisible();
+  }
+
+  async reload() {
+    await writesDone(this.page);
+    await this.page.reload();
   }
 
   async fill(fields: Record<string, string>) {
@@ -199,6 +205,10 @@ export class App {
 
 /** Opens the app fresh, and fails the test if the page throws. */
 export const test = base.extend<{ app: App }>({
+  context: async ({ context }, provide) => {
+    await watchWrites(context);
+    await provide(context);
+  },
   app: async ({ page }, provide) => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
