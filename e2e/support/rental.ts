@@ -21,3 +21,16 @@ export async function tapAndFill(app: App, fields: Record<string, string>) {
     await app.field(name).fill(value);
   }
 }
+
+/** The shutter never moves, so it is found once. */
+export async function shoot({ page }: App, count: number) {
+  const finding = await page.waitForFunction(() =>
+    document
+      .querySelector('[aria-label=Shutter]:not([aria-disabled=true])')
+      ?.getBoundingClientRect()
+      .toJSON(),
+  );
+  const { x, y, width, height } = await finding.jsonValue();
+  for (let shot = 0; shot < count; shot++)
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+}
