@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { demoPlan } from '../../scripts/demo/plan';
+import { aReading, aRental, aRoom } from '../../test/support/rental-fixtures';
 import {
   anItem,
   aPhoto,
@@ -32,8 +33,19 @@ const TEXTS = [
   '<5 mm & "rising"',
 ];
 
-// eslint-disable-next-line no-empty-pattern -- Playwright reads a test's needs from it.
-test('a report with everything in it is clean to qpdf, and searchable in Poppler', async ({}, testInfo) => {
+function expectSound(report: Uint8Array, structure: RegExp) {
+  const path = test.info().outputPath('report.pdf');
+  writeFileSync(path, report);
+  const run = (program: string, ...words: string[]) => execFileSync(program, words).toString();
+
+  expect(run('qpdf', '--check', path)).toContain('No syntax or stream encoding errors');
+  expect(run('pdfinfo', path)).toMatch(/Tagged: +yes/);
+  expect(run('pdfinfo', '-struct', path)).toMatch(structure);
+  const text = run('pdftotext', path, '-');
+  expect(TEXTS.filter((typed) => !text.includes(typed))).toEqual([]);
+}
+
+test('a report with everything in it is clean to qpdf, and searchable in Poppler', async () => {
   const stored = {
     'plan.pdf': await demoPlan(),
     'plan.jpg': await plainJpeg(1191, 842),
@@ -59,13 +71,22 @@ test('a report with everything in it is clean to qpdf, and searchable in Poppler
       { id: '1', name: 'Site office', path: 'M0 0Q9 9 300 200L600 0', signedOn: '2027-01-06' },
     ],
   };
-  const path = testInfo.outputPath('report.pdf');
-  writeFileSync(path, (await reportOf(snapshot, stored)).bytes);
-  const run = (program: string, ...words: string[]) => execFileSync(program, words).toString();
+  expectSound(
+    (await reportOf(snapshot, stored)).bytes,
+    /H1[^]*Figure[^]*Link[^]*Table[^]*TD[^]*H3/,
+  );
+});
 
-  expect(run('qpdf', '--check', path)).toContain('No syntax or stream encoding errors');
-  expect(run('pdfinfo', path)).toMatch(/Tagged: +yes/);
-  expect(run('pdfinfo', '-struct', path)).toMatch(/H1[^]*Figure[^]*Link[^]*Table[^]*TD[^]*H3/);
-  const text = run('pdftotext', path, '-');
-  expect(TEXTS.filter((typed) => !text.includes(typed))).toEqual([]);
+test('so is a rental record’s comparison', async () => {
+  const condition = (faults) => ({
+    rooms: [
+      aRoom('(Hall) \\', Object.fromEntries(TEXTS.map((text) => [text, faults])), {
+        photos: [aPhoto('photo', 80, 60)],
+      }),
+    ],
+    readings: [aReading('key', 'Door keys', '2')],
+  });
+  const snapshot = aRental([], condition(['dirty']), condition([]));
+  const { bytes } = await reportOf(snapshot, { photo: await plainJpeg(80, 60) }, { compare: true });
+  expectSound(bytes, /H1[^]*H2[^]*H3[^]*Table[^]*TD[^]*Link[^]*Figure/);
 });

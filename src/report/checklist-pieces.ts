@@ -1,10 +1,7 @@
 import type { Photo } from '../domain/photo';
-import {
-  hasReadings,
-  itemsOf,
-  type ReportedChecklist,
-  type ReportedRoom,
-} from '../domain/report-checklist';
+import { hasReadings, itemsOf, type ReportedRoom } from '../domain/report-checklist';
+import type { ReportContent } from './content';
+import { changesIn } from './layout/changes';
 import { sum, type Need, type Piece } from './split';
 
 /** A line of a table weighs about as much as this many characters of a note. */
@@ -12,10 +9,11 @@ const LINE_CHARACTERS = 400;
 
 /** A group for each room and one for the readings, which share `textBytes` by their length. */
 export function checklistPieces(
-  checklist: ReportedChecklist,
+  { whole, options }: ReportContent,
   textBytes: number,
   needOf: (photo: Photo) => Need,
 ): Piece[][] {
+  const { checklist } = whole;
   const piece = (ids: string[], lineCount: number, photos: Photo[] = []): Piece => ({
     ids: [...ids, ...photos.map(({ id }) => id)],
     textBytes: lineCount,
@@ -36,6 +34,10 @@ export function checklistPieces(
     const ids = checklist.readings.map(({ id }) => id);
     groups.push([piece(ids, ids.length), ...pairs(checklist.readingPhotos)]);
   }
+  // A comparison's list of changes goes in the first part.
+  const first = groups[0]?.[0];
+  if (first && options.compare) first.textBytes += Object.values(changesIn(whole)).flat().length;
+
   const perLine = textBytes / sum(groups.flat().map((one) => one.textBytes));
   return groups.map((group) =>
     group.map((one) => ({ ...one, textBytes: one.textBytes * perLine })),

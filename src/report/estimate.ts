@@ -117,7 +117,7 @@ export async function estimateReport(
 
   const pinnedOn = new Set(items.map(({ placement }) => placement?.planId));
   const groups = (): Piece[][] => [
-    ...checklistPieces(content.checklist, checklistBytes, needOf),
+    ...checklistPieces(content, checklistBytes, needOf),
     ...plans
       .filter(({ id }) => !pinnedOn.has(id))
       .map((plan) => [{ ids: [plan.id], textBytes: 0, needs: [sheetOf(plan)] }]),

@@ -58,11 +58,11 @@ test('a rental record’s parts each fit, and hold every room, reading and photo
         stored[width] = padded(jpegs[width - 100], 20_000);
         return { ...aPhoto(`${width}`, width, 100), printBytes: stored[width].length };
       });
-    const visit = () => ({
+    const visit = (faults) => ({
       rooms: Array.from({ length: roomCount }, (_, at) =>
         aRoom(
           `Room ${at}`,
-          { Walls: ['dirty'], Floor: [], Doors: [], [`Shelf-${at}`]: [] },
+          { Walls: ['dirty'], Floor: faults, Doors: faults, [`Shelf-${at}`]: [] },
           { photos: photos(photosEach) },
         ),
       ),
@@ -72,7 +72,10 @@ test('a rental record’s parts each fit, and hold every room, reading and photo
     const items = Array.from({ length: itemCount }, (_, at) =>
       anItem(at + 1, { locationNote: `Room ${at % roomCount}, Walls`, photos: photos(1) }),
     );
-    const snapshot = { ...aRental(items, visit(), compare && visit()), plans: [aPlan()] };
+    const snapshot = {
+      ...aRental(items, visit(['dirty']), compare && visit([])),
+      plans: [aPlan()],
+    };
     const files = await filesToSend(snapshot, stored, { compare });
     const pages = files.flatMap((file) => file.pages);
     const text = files.map((file) => file.text).join('\n');
@@ -92,7 +95,7 @@ test('a rental record’s parts each fit, and hold every room, reading and photo
   await isWhole([10, 6, 14], true);
   await isWhole([2, 24, 0], false);
   await isWhole([1, 24, 3], true);
-  await isWhole([40, 0, 0], false);
+  await isWhole([50, 0, 0], true);
 });
 
 describe('a plan that is too large for an email', () => {

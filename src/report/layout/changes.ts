@@ -5,6 +5,7 @@ import {
   visitNames,
   type Change,
 } from '../../domain/checklist-changes';
+import type { Item } from '../../domain/item';
 import { READINGS_TITLE } from '../../domain/readings';
 import { hasEntries, type ReportedChecklist } from '../../domain/report-checklist';
 import { findingOf } from '../../domain/visit';
@@ -77,13 +78,27 @@ function uncheckedIn({
   return all.filter(([, what]) => what);
 }
 
+/** What is listed as new or worse, and the faults that cannot be called so. */
+export function changesIn({ checklist, items }: ReportContent['whole']): {
+  lines: Line[];
+  items: Item[];
+  unrecorded: Line[];
+} {
+  const lines = linesOf(checklist);
+  return {
+    lines: lines.filter(({ finding }) => isNewOrWorse(finding)),
+    items: items.filter((item) => isNewOrWorse(findingOf(item))),
+    unrecorded: lines.filter(({ finding, isFaulty }) => finding === 'unrecorded' && isFaulty),
+  };
+}
+
 /** What a rental record's comparison leads with. The first part of a split one speaks for all. */
 export function layOutChanges(setting: Setting, flow: Flow): void {
   const { content, type, body } = setting;
   const { whole, options, part } = content;
   if (!options.compare || !hasEntries(whole.checklist) || (part && part.number > 1)) return;
 
-  const lines = linesOf(whole.checklist);
+  const changes = changesIn(whole);
   const labels = [...visitNames(content), 'Change'];
   const listOf = (title: string, chosen: Line[]): List => {
     const table = new Table(setting, [['Where', 2], ...labels.map((label): Column => [label, 1])], {
@@ -94,17 +109,13 @@ export function layOutChanges(setting: Setting, flow: Flow): void {
   };
   const items = itemTable(setting);
   const worsened = [
-    listOf(
-      'New or worse on the checklist',
-      lines.filter(({ finding }) => isNewOrWorse(finding)),
-    ),
+    listOf('New or worse on the checklist', changes.lines),
     {
       title: 'New or worse items',
       head: items.head,
-      rows: whole.items.filter((item) => isNewOrWorse(findingOf(item))).map(items.row),
+      rows: changes.items.map(items.row),
     },
   ];
-  const unrecorded = lines.filter(({ finding, isFaulty }) => finding === 'unrecorded' && isFaulty);
   const unchecked = new Table(
     setting,
     [
@@ -115,7 +126,7 @@ export function layOutChanges(setting: Setting, flow: Flow): void {
   );
   const lists = [
     ...worsened,
-    listOf('Faults with no earlier record', unrecorded),
+    listOf('Faults with no earlier record', changes.unrecorded),
     {
       title: 'Not checked at this visit',
       head: () => unchecked.head(),

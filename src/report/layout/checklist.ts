@@ -60,7 +60,7 @@ function overviewRows(setting: Setting, subject: string, photos: ReportedRoom['p
 function noteRows({ content, type, body }: Setting, { notes }: ReportedRoom): Row[] {
   return notes.flatMap((value, side) => {
     const label = content.options.compare
-      ? `Note: ${visitNames(content)[side]!.toLowerCase()}`
+      ? `Note at ${visitNames(content)[side]!.toLowerCase()}`
       : 'Note';
     const note = { label, value, style: TYPE.body, width: body.width };
     return value ? [gap(6), ...labelled(type, note, body.x)] : [];

@@ -81,7 +81,11 @@ function letterheadRows({ content: { company }, type, body }: Setting): Row[] {
   );
 }
 
-function titleRows({ content: { options, project, part }, type, body }: Setting): Row[] {
+function titleRows({
+  content: { options, project, part, askedTrade },
+  type,
+  body,
+}: Setting): Row[] {
   const block = (value: string, style: TextStyle, tag?: 'H1'): Row[] =>
     value ? paragraph(type.name(value, style, body.width), body.x, body.width, tag) : [];
   const title = block(options.title, TYPE.coverTitle, 'H1');
@@ -105,6 +109,7 @@ function titleRows({ content: { options, project, part }, type, body }: Setting)
     },
     ...(title.length > 2 ? block(options.title, longTitle, 'H1') : title),
     gap(12),
+    ...block(askedTrade ? `For ${askedTrade}` : '', TYPE.heading),
     ...(project.name === options.title ? [] : block(project.name, TYPE.heading)),
     ...(project.address
       ? paragraph(

@@ -10,7 +10,7 @@ import { layOutChanges } from './changes';
 import { layOutReadings, layOutRoom } from './checklist';
 import { comparisonGroups } from './comparison';
 import { layOutCover } from './cover';
-import { Flow, gap } from './flow';
+import { Flow, gap, stacked, type Row } from './flow';
 import { itemBlock } from './item-block';
 import { itemTable } from './item-table';
 import { SECTION_GAP } from './look';
@@ -118,10 +118,11 @@ async function layOutSummary(
     gap(4),
     head(),
   ];
+  const continued = (): Row => stacked([continuedRow(setting, 'Summary'), head()]);
   const first = items.slice(0, 6).map(row);
-  flow.add(startOfTable(top, first, first.length), head);
+  flow.add(startOfTable(top, first, first.length), continued);
   for (const item of items.slice(first.length)) {
-    flow.add([row(item)], head, true);
+    flow.add([row(item)], continued, true);
     await handOver();
   }
 }

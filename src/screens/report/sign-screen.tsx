@@ -18,9 +18,6 @@ import { useAttempt } from '../attempt';
 import { useLeaveGuard } from '../leave-guard';
 import { useAppNavigation, type ScreenProps } from '../routes';
 
-export const asParty = (party?: Party | null): string =>
-  party ? ` as ${PARTY_LABELS[party].toLowerCase()}` : '';
-
 function SignForm({ project, party }: { project: Project; party?: Party }): ReactElement {
   const navigation = useAppNavigation();
   const { add } = useSignatureActions(project.id);
@@ -43,7 +40,8 @@ function SignForm({ project, party }: { project: Project; party?: Party }): Reac
 
   return (
     <Screen
-      title={`Sign${asParty(party)}`}
+      title="Sign"
+      subtitle={party && PARTY_LABELS[party]}
       actions={<Button label="Clear" tone="plain" disabled={!path} onPress={() => setPath('')} />}
       footer={<Button label="Save" tone="main" onPress={save} />}
     >

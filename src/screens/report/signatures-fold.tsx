@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { SignaturePicture } from '../../canvas/signature-pad';
 import { showDay } from '../../domain/dates';
 import type { ProjectKind } from '../../domain/project';
-import { PARTIES, type Signature } from '../../domain/signature';
+import { PARTIES, type Party, type Signature } from '../../domain/signature';
+import { PARTY_LABELS } from '../../domain/words';
 import { useSignatureActions, useSignatures } from '../../queries/signatures';
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
@@ -13,7 +14,9 @@ import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../attempt';
 import { useAppNavigation } from '../routes';
-import { asParty } from './sign-screen';
+
+const asParty = (party?: Party | null): string =>
+  party ? ` as ${PARTY_LABELS[party].toLowerCase()}` : '';
 
 interface Props {
   projectId: string;
