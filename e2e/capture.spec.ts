@@ -1,3 +1,4 @@
+import { twoRoomsPdf } from '../test/support/plan-fixtures';
 import { readPdf } from '../test/support/read-pdf';
 import { expect, test, type App } from './support/app';
 import { stroke, touch, typeInto } from './support/five-room-home';
@@ -125,6 +126,19 @@ test('a duplicate takes its own room, and outside any room the last one is offer
   await expect(app.field('Title')).toHaveValue('');
   await app.tap('Last room: Bathroom');
   await expect(app.field('Location note')).toHaveValue('Bathroom');
+});
+
+test('a pin on a PDF plan takes the room that it is in, though another label is nearer', async ({
+  app,
+}) => {
+  await app.startProject('Unit 1');
+  await app.importPlan({ name: 'Flat.pdf', buffer: twoRoomsPdf() });
+  await app.tapPlan({ x: 0.62, y: 0.3 });
+  await expect(app.field('Location note')).toHaveValue('Kitchen 100');
+  await app.saveItem({ title: 'Gap' });
+
+  await app.tapPlan({ x: 0.5, y: 0.04 });
+  await expect(app.button('Last room: Kitchen 100')).toBeVisible();
 });
 
 test('crowded pins cluster until zoomed in, and a tap on overlapping pins asks which', async ({

@@ -15,14 +15,19 @@ const set = (pageCount: number) => ({
 const countStored = async (app: App, ending: string) =>
   Object.keys(await app.storedFiles()).filter((name) => name.endsWith(ending)).length;
 
-/** Keeps the workers that start from now on waiting, until the result is called. */
-async function holdPdfWorkers({ page }: App) {
-  let letGo: () => void;
-  const held = new Promise<void>((resolve) => (letGo = resolve));
-  await page.route('**/workers/pdf.js', (route) =>
-    held.then(() => route.continue()).catch(() => {}),
-  );
-  return letGo;
+/** Keeps requests for a page's stored pictures from their worker, until the result is called. */
+async function holdPictures({ page }: App) {
+  const letGo = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message, transfer) {
+      const post = () => postMessage.call(this, message, transfer);
+      if (message.path?.[0] === 'toJpegs') void promise.then(post);
+      else post();
+    };
+    return resolve;
+  });
+  return () => letGo.evaluate((resolve) => resolve());
 }
 
 test('a 40-page set becomes 40 plans in at most 6 taps, and the first is usable at once', async ({
@@ -39,7 +44,7 @@ test('a 40-page set becomes 40 plans in at most 6 taps, and the first is usable 
   await app.tap('Add plan');
   await app.pick('Import PDF or JPG', set(40));
   await app.radio('All pages').tap();
-  const letGo = await holdPdfWorkers(app);
+  const letGo = await holdPictures(app);
   await app.tap('Import');
   await expect(app.heading('A101 Unit 1')).toBeVisible();
   // Choosing the file in the system's picker is one more.
@@ -47,9 +52,10 @@ test('a 40-page set becomes 40 plans in at most 6 taps, and the first is usable 
 
   await app.pinItem({ x: 0.3, y: 0.4 }, { title: 'Cracked tile' });
   await expect(app.button('Pin 1, open')).toBeVisible();
-  expect(await countStored(app, '.jpg')).toBe(2);
+  await expect(app.page.getByTestId('plan-preview').locator('img')).toBeVisible();
+  expect(await countStored(app, '.jpg')).toBe(0);
 
-  letGo();
+  await letGo();
   await expect.poll(() => countStored(app, '.jpg'), { timeout: 200_000 }).toBe(2 * 40);
   expect(await countStored(app, '.pdf')).toBe(1);
   await app.tap('Switch plan');
@@ -67,17 +73,16 @@ test('plans that a kill left without pictures can be pinned, backed up and repor
   await app.radio('Some pages').tap();
   await expect(app.button('Import')).toBeDisabled();
   for (const page of [4, 1, 3]) await app.checkbox(`Page ${page}`).tap();
-  await holdPdfWorkers(app);
+  await holdPictures(app);
   await app.tap('Import');
   await expect(app.heading('A101 Unit 1')).toBeVisible();
   await app.backTo('Tower');
-  await expect(app.text('Preparing…')).toHaveCount(2);
+  await expect(app.text('Preparing…')).toHaveCount(3);
   await app.tap('A103 Unit 3');
   await app.pinItem({ x: 0.3, y: 0.4 }, { title: 'Cracked tile' });
   await app.backTo('Tower');
   const backup = await app.download(() => app.tap('Back up'));
 
-  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
   await app.page.goto('./');
   await expect.poll(() => countStored(app, '.jpg')).toBe(2 * 3);
 

@@ -35,7 +35,9 @@ function bodiesIn(page: Page) {
     const { uri, sizePx, pageCount } = await handle.evaluate((value) => ({ ...value }));
     return {
       ...{ handle, uri, sizePx, pageCount },
+      contents: () => call(handle, 'contents'),
       pageSize: (...rest) => call(handle, 'pageSize', ...rest),
+      findRooms: (...rest) => call(handle, 'findRooms', ...rest),
       toJpeg: (...rest) => call(handle, 'toJpeg', ...rest),
       toJpegs: (...rest) => call(handle, 'toJpegs', ...rest),
       draw: (...rest) => held(handle, 'draw', ...rest),

@@ -131,7 +131,7 @@ export class App {
       await this.radio(`Page ${page}`).tap();
       await this.tap('Import');
     }
-    await expect(this.button('Fit')).toBeVisible({ timeout: 60_000 });
+    await this.page.getByTestId('plan-picture').filter({ visible: true }).waitFor();
   }
 
   async tapPlan(at: Spot) {

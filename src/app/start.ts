@@ -6,6 +6,7 @@ import type { TabOptions } from '../platform/database/types';
 import type { Device } from '../platform/types';
 import { Darkroom } from '../queries/darkroom';
 import { PagePreparer } from '../queries/page-preparer';
+import { PlanSheets } from '../queries/plan-sheets';
 import type { Services } from '../queries/services';
 import { openStore } from '../storage/store';
 import { HEADING_FONT } from '../ui/theme';
@@ -30,12 +31,16 @@ export async function start(device: Device, tab: TabOptions): Promise<Started> {
   });
   const media = { files, images, pdf, newId: store.newId, newFileKey: store.newFileKey };
   const preparer = new PagePreparer(store, media);
+  const sheets = new PlanSheets(media);
   await device.sharing.forget().catch(() => {});
   const draft = await store.latestDraft();
   // With a draft, one of the copies may be a photo that Android is about to hand back.
   if (!draft) await device.pickers.forget().catch(() => {});
   const darkroom = new Darkroom(store, media);
-  return { services: { device, store: darkroom.patientStore(), media, darkroom, preparer }, draft };
+  return {
+    services: { device, store: darkroom.patientStore(), media, darkroom, preparer, sheets },
+    draft,
+  };
 }
 
 /**

@@ -4,8 +4,8 @@ import type { Fraction, PlanPoint, Sheet } from '../domain/coordinates';
 import type { Pin } from '../domain/item';
 import { MAX_ZOOM, FIT, zoomed, type Insets } from '../domain/viewport';
 import { DetailLayer, type DrawDetail } from './detail-layer';
-import { FullPicture } from './full-picture';
 import { Magnifier } from './magnifier';
+import { PictureLayer } from './picture-layer';
 import { clusterPins, type Cluster } from './pin-clusters';
 import { PinLayer } from './pin-layer';
 import { SceneLayer, type DrawScene } from './scene-layer';
@@ -33,6 +33,8 @@ export interface PlanCanvasProps {
   sheet: Sheet;
   /** The whole sheet. Without it the sheet is white paper. */
   pictureUri: string | null;
+  /** Stands in for the picture until that is on screen. */
+  previewUri?: string;
   drawDetail?: DrawDetail;
   /** What is drawn on the plan, and over that what is in hand. */
   drawShapes: DrawScene;
@@ -57,6 +59,7 @@ export function PlanCanvas({
   ref,
   sheet,
   pictureUri,
+  previewUri,
   drawDetail,
   drawShapes,
   drawAids,
@@ -112,13 +115,9 @@ export function PlanCanvas({
   return (
     <Surface camera={camera} tool={penTool ?? tool}>
       <SheetLayer camera={camera} testID="plan-sheet" style={styles.paper} />
-      {pictureUri !== null && (
-        <SheetLayer camera={camera}>
-          <FullPicture uri={pictureUri} />
-        </SheetLayer>
-      )}
+      <PictureLayer camera={camera} uri={pictureUri} previewUri={previewUri} />
       {drawDetail && camera.isMeasured && (
-        <DetailLayer key={pictureUri} camera={camera} sheet={sheet} drawDetail={drawDetail} />
+        <DetailLayer camera={camera} sheet={sheet} drawDetail={drawDetail} />
       )}
       <SceneLayer camera={camera} sheet={sheet} draw={drawShapes} spare={SPARE_SHAPES} />
       <PinLayer

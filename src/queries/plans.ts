@@ -1,8 +1,8 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { undrawnPageOf, type NewPlan, type Plan } from '../domain/plan';
 import { BLANK_PLAN } from '../domain/sketch';
-import { openPlanDetail, type PlanDetail } from '../media/plan-detail';
-import type { PlanFile } from '../media/plan-file';
+import type { PlanDetail } from '../media/plan-detail';
+import type { PlanFile } from '../media/plan-types';
 import type { PickedFile } from '../platform/pickers/types';
 import { useHeld } from './held';
 import { useServices } from './services';
@@ -35,23 +35,45 @@ export function usePlanPictures(plan: NewPlan | undefined): PlanPictures {
   return { pictureKey, thumbnailKey, isPreparing: !!fileKey && !value && !error, error };
 }
 
-/** Undefined while the plan's file is opening, and where nothing is sharper than its picture. */
+/** Undefined where nothing is sharper than the plan's picture. */
 export function usePlanDetail({
   fileKey,
   pictureKey,
   pdfPage,
 }: NewPlan): PlanDetail['draw'] | undefined {
-  const { media } = useServices();
+  const { sheets } = useServices();
+  const hasDetail = fileKey !== null && fileKey !== pictureKey;
   const open = useCallback(async () => {
-    const detail = await openPlanDetail({ fileKey, pictureKey, pdfPage }, media);
-    return detail ? { draw: detail.draw, release: detail.close } : undefined;
-  }, [fileKey, pictureKey, pdfPage, media]);
+    if (!hasDetail) return undefined;
+    const { value: detail, release } = sheets.hold({ fileKey, pdfPage });
+    const draw: PlanDetail['draw'] = async (...part) => (await detail).draw(...part);
+    return { draw, release };
+  }, [hasDetail, fileKey, pdfPage, sheets]);
   return useHeld(open).value?.draw;
+}
+
+/** What was drawn of a plan that has just been imported, to show until it has its picture. */
+export function usePlanPreview({ fileKey, pdfPage }: NewPlan): string | undefined {
+  const { sheets } = useServices();
+  const take = useCallback(
+    async () => sheets.takePreview({ fileKey, pdfPage }),
+    [sheets, fileKey, pdfPage],
+  );
+  return useHeld(take).value?.uri;
+}
+
+/** Loads what an import needs while the user is still looking for the file. */
+export function usePrepareImport(): void {
+  const { pdf } = useServices().media;
+  useEffect(() => {
+    import('../media/plan-file').catch(() => {});
+    return pdf.warmUp();
+  }, [pdf]);
 }
 
 interface PlanActions {
   openFile(file: PickedFile): Promise<PlanFile>;
-  /** Resolves with the first plan. The others get their pictures in the background. */
+  /** Resolves with the first plan. A PDF's pages get their pictures in the background. */
   importPages(file: PlanFile, pages: readonly number[]): Promise<Plan>;
   addBlank(): Promise<Plan>;
   countPins(id: string): Promise<number>;
@@ -72,10 +94,14 @@ export function usePlanActions(projectId: string): PlanActions {
       return openPlanFile(file, services.media, pdfs);
     },
     async importPages(file, pages) {
-      const plans = await file.importPages(pages);
-      const [first] = await change((store) => store.addPlans(projectId, plans));
-      void services.preparer.prepareAll();
-      return first!;
+      const { sheets, preparer } = services;
+      const { plans, preview } = await file.importUndrawn(pages);
+      if (preview) sheets.leavePreview(plans[0]!, preview);
+      try {
+        return (await change((store) => store.addPlans(projectId, plans)))[0]!;
+      } finally {
+        void preparer.prepareAll().then(() => sheets.takePreview(plans[0]!)?.release());
+      }
     },
     addBlank: () => change((store) => store.addPlan(projectId, BLANK_PLAN)),
     countPins: async (id) => (await services.store.listPins(id)).length,

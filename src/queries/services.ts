@@ -4,6 +4,7 @@ import type { Device } from '../platform/types';
 import type { Store } from '../storage/store';
 import type { Darkroom } from './darkroom';
 import type { PagePreparer } from './page-preparer';
+import type { PlanSheets } from './plan-sheets';
 
 export interface Services {
   device: Device;
@@ -11,6 +12,7 @@ export interface Services {
   media: MediaTools;
   darkroom: Darkroom;
   preparer: PagePreparer;
+  sheets: PlanSheets;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

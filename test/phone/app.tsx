@@ -85,7 +85,7 @@ export const app = {
   async importPlan(name: string, bytes: Uint8Array) {
     phonePickers.files.push({ name, bytes });
     await app.tap('Import PDF or JPG');
-    await app.find('button', 'Fit');
+    await screen.findByTestId('plan-picture', {}, PATIENCE);
   },
 
   async shoot() {

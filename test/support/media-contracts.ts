@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import sharp from 'sharp';
+import { point } from '../../src/domain/coordinates';
+import { roomAt } from '../../src/domain/rooms/room-map';
 import type { HeldUri, OpenFile } from '../../src/platform/files/types';
 import type { Images } from '../../src/platform/images/types';
 import type { PdfEngine } from '../../src/platform/pdf/types';
@@ -93,6 +96,42 @@ export const pdfContract: Contract<{ pdf: PdfEngine }> = {
         { title: 'Étage 一', page: 2, depth: 1 },
       ],
     });
+    await document.close();
+  },
+
+  async 'finds rooms a little at a time, and draws the page unchanged meanwhile'(body) {
+    const document = await body.pdf.open(await body.fileOf(plans.twoRoomsPdf()));
+    const draw = async () =>
+      Buffer.from(
+        (await document.toJpegs(1, [{ sizePx: { width: 300, height: 200 }, quality: 0.9 }]))[0],
+      );
+    const before = await draw();
+    let rooms;
+    while (!rooms) {
+      rooms = await document.findRooms(1);
+      assert.ok(before.equals(await draw()));
+    }
+    same(
+      [380, 420, 570].map((x) => roomAt(rooms, point(x, 200))),
+      ['Kitchen 100', 'Bath 101', null],
+    );
+    await document.close();
+  },
+
+  async 'draws a large scan with every row in its place'({ pdf, fileOf, bytesOf }) {
+    const document = await pdf.open(await fileOf(plans.scanPdf()));
+    const page = { x: 0, y: 0, width: 600, height: 600 };
+    const drawn = await document.draw(1, page, { width: 50, height: 50 });
+    const column = await sharp(await bytesOf(drawn))
+      .extract({ left: 10, top: 0, width: 1, height: 50 })
+      .extractChannel(0)
+      .raw()
+      .toBuffer();
+    same(
+      [...column].map((light) => light > 128),
+      [...Array(25).fill(false), ...Array(25).fill(true)],
+    );
+    drawn.release();
     await document.close();
   },
 

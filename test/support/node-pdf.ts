@@ -30,6 +30,7 @@ export function compilePdfium() {
 export function nodePdf(): PdfEngine {
   let wasm: WebAssembly.Module | undefined;
   return {
+    warmUp: () => () => {},
     async open(source) {
       wasm ??= await compilePdfium();
       const document = await openWithPdfium(wasm, source, sharpEncoder, nodeFonts.read).catch(
@@ -41,6 +42,7 @@ export function nodePdf(): PdfEngine {
         pageSize: (page) => Promise.resolve(page).then(document.pageSize).catch(explainRefusal),
         draw: (...request) => document.draw(...request).then(holdTemporary, explainRefusal),
         toJpegs: (...request) => document.toJpegs(...request).catch(explainRefusal),
+        findRooms: (page) => document.findRooms(page).catch(explainRefusal),
         close: async () => {},
       };
     },

@@ -1,5 +1,5 @@
 import { PDF } from '@libpdf/core';
-import { crc32 } from 'node:zlib';
+import { crc32, deflateSync } from 'node:zlib';
 import sharp from 'sharp';
 
 export type Rotation = 0 | 90 | 180 | 270;
@@ -71,6 +71,49 @@ export function pagesPdf(pageCount: number): Buffer {
           /Resources << /Font << /F 3 0 R >> >> /Contents ${3 + 2 * page} 0 R >>`,
       streamOf(`4 w 40 40 720 520 re S BT /F 96 Tf 220 270 Td (Sheet ${page}) Tj ET`),
     ]),
+  ]);
+}
+
+export const textAt = (x: number, y: number, text: string, size = 10) =>
+  `BT /F ${size} Tf ${x} ${y} Td (${text}) Tj ET`;
+
+const TWO_LABELS = [
+  textAt(100, 200, 'KITCHEN'),
+  textAt(113, 187, '100'),
+  textAt(430, 200, 'BATH'),
+  textAt(435, 187, '101'),
+].join(' ');
+
+/**
+ * A page of 600 x 400 with a room from x = 50 to 400 and one from there to 540, and a doorway between.
+ * `more` is drawn over it, and can use a hidden layer named /Layer.
+ */
+export function twoRoomsPdf({ labels = TWO_LABELS, more = '', entries = '' } = {}): Buffer {
+  return pdfOf([
+    '<< /Type /Catalog /Pages 2 0 R /OCProperties << /OCGs [6 0 R] /D << /OFF [6 0 R] >> >> >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 600 400] /Contents 4 0 R ${entries}
+        /Resources << /Font << /F 5 0 R >> /Properties << /Layer 6 0 R >> >> >>`,
+    streamOf(`4 w 50 50 490 300 re 400 50 m 400 180 l 400 220 m 400 350 l S ${labels} ${more}`),
+    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>',
+    '<< /Type /OCG /Name (Before) >>',
+  ]);
+}
+
+/** A page that is one picture of 36 megapixels, black in its top left and bottom right quarters. */
+export function scanPdf(): Buffer {
+  const half = (left: number) =>
+    Array(3000).fill(Buffer.concat([Buffer.alloc(375, left), Buffer.alloc(375, 255 - left)]));
+  return pdfOf([
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 600 600] /Contents 4 0 R
+        /Resources << /XObject << /Scan 5 0 R >> >> >>`,
+    streamOf('600 0 0 600 0 0 cm /Scan Do'),
+    streamOf(
+      deflateSync(Buffer.concat([...half(0), ...half(255)])).toString('latin1'),
+      '/Subtype /Image /Width 6000 /Height 6000 /BitsPerComponent 1 /ColorSpace /DeviceGray /Filter /FlateDecode',
+    ),
   ]);
 }
 

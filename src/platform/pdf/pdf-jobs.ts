@@ -1,12 +1,13 @@
 import { joinBytes } from '../../domain/bytes';
 import type { Box, Size } from '../../domain/coordinates';
+import type { RoomMap } from '../../domain/rooms/room-map';
 import type { ByteSource } from '../files/types';
 import { toBase64 } from '../hidden-page/base64';
 import type { SharedSource } from '../hidden-page/bridge';
 import type { PullSource } from '../hidden-page/serve-jobs';
 import type { JpegRequest } from '../images/types';
 import type { CjkFont } from './cjk-fonts';
-import { openWithPdfium, type PdfiumDocument, type PixelEncoder } from './pdfium';
+import { openWithPdfium, practise, type PdfiumDocument, type PixelEncoder } from './pdfium';
 import type { PdfContents } from './types';
 
 /** With the fonts that it may need. Their sizes are not known until they are read. */
@@ -23,11 +24,13 @@ async function readToEnd(source: ByteSource): Promise<Uint8Array> {
 
 /** Every job names its file, so a page that has restarted can open it again. Pictures are base64. */
 export type PdfJobs = {
+  practise(): Promise<void>;
   pageCount(file: SharedPdf): Promise<number>;
   contents(file: SharedPdf): Promise<PdfContents>;
   pageSize(file: SharedPdf, page: number): Promise<Size>;
   drawPng(file: SharedPdf, page: number, region: Box, sizePx: Size): Promise<string>;
   toJpegs(file: SharedPdf, page: number, requests: readonly JpegRequest[]): Promise<string[]>;
+  findRooms(file: SharedPdf, page: number): Promise<RoomMap | null>;
   close(file: SharedPdf): Promise<void>;
 };
 
@@ -49,6 +52,7 @@ export function createPdfJobs(
   }
 
   return {
+    practise: async () => practise(await wasm, encoder),
     pageCount: async (file) => (await open(file)).pageCount,
     contents: async (file) => (await open(file)).contents(),
     pageSize: async (file, page) => (await open(file)).pageSize(page),
@@ -57,6 +61,7 @@ export function createPdfJobs(
       const jpegs = await (await open(file)).toJpegs(...request);
       return jpegs.map(toBase64);
     },
+    findRooms: async (file, page) => (await open(file)).findRooms(page),
     async close(file) {
       documents.delete(file.id);
     },

@@ -26,6 +26,12 @@ export function createPdfEngine(fonts: Fonts): { engine: PdfEngine; Host: Compon
     queue.run(name, ...args).catch(explainRefusal);
 
   const engine: PdfEngine = {
+    warmUp() {
+      // If this fails, so will `open`, which can say why.
+      if (!queue.currentPage()) run('practise').catch(() => {});
+      return () => {};
+    },
+
     async open(source) {
       const shareFont = (name: CjkFont): SharedSource =>
         queue.share(lazySource(() => fonts.read(name)));
@@ -41,6 +47,7 @@ export function createPdfEngine(fonts: Fonts): { engine: PdfEngine; Host: Compon
           pageSize: (page) => run('pageSize', file, page),
           draw: async (...request) => cachePng(await run('drawPng', file, ...request)),
           toJpegs: async (...request) => (await run('toJpegs', file, ...request)).map(fromBase64),
+          findRooms: (page) => run('findRooms', file, page),
           close: () => run('close', file).finally(unshare),
         };
       } catch (error) {

@@ -1,22 +1,12 @@
-import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import type { Box, Size } from '../../domain/coordinates';
-import { readChunks } from '../../domain/read-chunks';
+import type { RoomMap } from '../../domain/rooms/room-map';
 import type { ByteSource } from '../files/types';
 import type { Pixels } from '../images/canvas-pictures';
 import type { JpegRequest } from '../images/types';
-import { offerFonts, type CjkFont, type ReadFont } from './cjk-fonts';
-import { readContents } from './contents';
-import { isCutShort } from './cut-short';
-import { refusal } from './refusals';
+import type { CjkFont, ReadFont } from './cjk-fonts';
+import { openDocument, type OpenDocument } from './pdfium-document';
+import { practicePdf } from './practice-page';
 import type { PdfContents } from './types';
-
-// Values from PDFium's fpdfview.h.
-const ERROR_PASSWORD = 4;
-const ERROR_SECURITY = 5;
-const FORMAT_WITH_ALPHA = 4;
-const DRAW_ANNOTATIONS = 0x01;
-const RED_FIRST = 0x10;
-const WHITE = 0xffffffff;
 
 /** Each host encodes with what it has. `Picture` is what it hands on for the screen. */
 export interface PixelEncoder<Picture> {
@@ -30,123 +20,9 @@ export interface PdfiumDocument<Picture> {
   pageSize(page: number): Size;
   draw(page: number, region: Box, sizePx: Size): Promise<Picture>;
   toJpegs(page: number, requests: readonly JpegRequest[]): Promise<Uint8Array[]>;
-}
-
-async function startPdfium(wasm: WebAssembly.Module): Promise<WrappedPdfiumModule> {
-  const library = await new Promise<WrappedPdfiumModule>((resolve, reject) => {
-    init({
-      instantiateWasm(imports, receive) {
-        WebAssembly.instantiate(wasm, imports).then(receive, reject);
-        return {};
-      },
-    }).then(resolve, reject);
-  });
-  library.PDFiumExt_Init();
-  return library;
-}
-
-function allocate(library: WrappedPdfiumModule, sizeBytes: number): number {
-  const address = library.pdfium.wasmExports.malloc(sizeBytes);
-  if (!address) throw new Error(`PDFium could not get ${sizeBytes} bytes of memory.`);
-  return address;
-}
-
-async function loadDocument(library: WrappedPdfiumModule, source: ByteSource): Promise<number> {
-  const { sizeBytes } = source;
-  const address = allocate(library, sizeBytes);
-  await readChunks(source, (chunk, offset) => library.pdfium.HEAPU8.set(chunk, address + offset));
-  if (isCutShort(library.pdfium.HEAPU8.subarray(address, address + sizeBytes))) {
-    throw refusal('pdf-damaged');
-  }
-
-  const document = library.FPDF_LoadMemDocument(address, sizeBytes, '');
-  if (document && library.FPDF_GetPageCount(document) > 0) return document;
-  const error = library.FPDF_GetLastError();
-  if (error === ERROR_PASSWORD) throw refusal('pdf-password');
-  throw refusal(error === ERROR_SECURITY ? 'pdf-protected' : 'pdf-damaged');
-}
-
-/**
- * WebAssembly memory never shrinks, so each document has a PDFium of its own. There is nothing to
- * close: letting go of the result frees it all.
- */
-async function openDocument(
-  wasm: WebAssembly.Module,
-  source: ByteSource,
-  fonts: ReadonlyMap<CjkFont, Uint8Array>,
-) {
-  const library = await startPdfium(wasm);
-  const wantedFonts = new Set<CjkFont>();
-  offerFonts(library, fonts, wantedFonts);
-  const document = await loadDocument(library, source);
-  const form = library.FPDF_GetFormType(document)
-    ? library.PDFiumExt_InitFormFillEnvironment(document, library.PDFiumExt_OpenFormFillInfo())
-    : 0;
-  const sizeAddress = allocate(library, 8);
-
-  // Parsing a dense drawing takes longer than drawing a part of it, so the last page stays loaded.
-  let loaded: { page: number; handle: number } | undefined;
-
-  function loadPage(page: number): number {
-    if (loaded?.page === page) return loaded.handle;
-    const handle = library.FPDF_LoadPage(document, page - 1);
-    if (!handle) throw refusal('pdf-damaged');
-    if (form) library.FORM_OnAfterLoadPage(handle, form);
-    if (form && loaded) library.FORM_OnBeforeClosePage(loaded.handle, form);
-    if (loaded) library.FPDF_ClosePage(loaded.handle);
-    loaded = { page, handle };
-    return handle;
-  }
-
-  function pageSize(page: number): Size {
-    if (!library.FPDF_GetPageSizeByIndexF(document, page - 1, sizeAddress)) {
-      throw refusal('pdf-damaged');
-    }
-    return {
-      width: library.pdfium.getValue(sizeAddress, 'float'),
-      height: library.pdfium.getValue(sizeAddress + 4, 'float'),
-    };
-  }
-
-  function render(page: number, region: Box, { width, height }: Size): Pixels {
-    const handle = loadPage(page);
-    const size = pageSize(page);
-    const scaleX = width / region.width;
-    const scaleY = height / region.height;
-    const placement = [
-      Math.round(-region.x * scaleX),
-      Math.round(-region.y * scaleY),
-      Math.round(size.width * scaleX),
-      Math.round(size.height * scaleY),
-      0,
-      DRAW_ANNOTATIONS | RED_FIRST,
-    ] as const;
-
-    const sizeBytes = width * height * 4;
-    const address = allocate(library, sizeBytes);
-    const bitmap = library.FPDFBitmap_CreateEx(
-      width,
-      height,
-      FORMAT_WITH_ALPHA,
-      address,
-      width * 4,
-    );
-    library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-    library.FPDF_RenderPageBitmap(bitmap, handle, ...placement);
-    if (form) library.FPDF_FFLDraw(form, bitmap, handle, ...placement);
-    const { buffer } = library.pdfium.HEAPU8.slice(address, address + sizeBytes);
-    library.FPDFBitmap_Destroy(bitmap);
-    library.pdfium.wasmExports.free(address);
-    return { width, height, data: new Uint8ClampedArray(buffer) };
-  }
-
-  return {
-    contents: () => readContents(library, document),
-    pageCount: library.FPDF_GetPageCount(document),
-    pageSize,
-    render,
-    wantedFonts,
-  };
+  findRooms(page: number): Promise<RoomMap | null>;
+  render(...request: Parameters<OpenDocument['render']>): Promise<Pixels>;
+  picturePixels(page: number): Promise<number>;
 }
 
 export async function openWithPdfium<Picture>(
@@ -159,23 +35,29 @@ export async function openWithPdfium<Picture>(
   let opening = openDocument(wasm, source, fonts);
   const { contents, pageCount, pageSize } = await opening;
 
-  async function reopenWith(names: CjkFont[]): ReturnType<typeof openDocument> {
+  async function reopenWith(names: CjkFont[]): Promise<OpenDocument> {
     for (const name of names) fonts.set(name, await readFont(name));
     return openDocument(wasm, source, fonts);
   }
 
   /** PDFium remembers a font that it did not get, so the document is opened again once it is here. */
-  async function render(page: number, region: Box, sizePx: Size): Promise<Pixels> {
+  async function withFonts<Result>(work: (document: OpenDocument) => Result): Promise<Result> {
     for (;;) {
       const attempt = opening;
       const document = await attempt;
-      const pixels = document.render(page, region, sizePx);
-      if (document.wantedFonts.size === 0) return pixels;
+      const result = work(document);
+      if (document.wantedFonts.size === 0) return result;
       if (opening === attempt) opening = reopenWith([...document.wantedFonts]);
     }
   }
 
+  const render: PdfiumDocument<Picture>['render'] = (...request) =>
+    withFonts((document) => document.render(...request));
+
   return {
+    findRooms: (page) => withFonts((document) => document.findRooms(page)),
+    picturePixels: (page) => withFonts((document) => document.picturePixels(page)),
+    render,
     contents,
     pageCount,
     pageSize,
@@ -186,4 +68,15 @@ export async function openWithPdfium<Picture>(
       return encoder.toJpegs(pixels, requests);
     },
   };
+}
+
+export async function practise(
+  wasm: WebAssembly.Module,
+  encoder: PixelEncoder<unknown>,
+): Promise<void> {
+  const bytes = practicePdf();
+  const source = { sizeBytes: bytes.length, read: async () => bytes };
+  const document = await openDocument(wasm, source, new Map());
+  const size = document.pageSize(1);
+  await encoder.forScreen(document.render(1, { x: 0, y: 0, ...size }, size));
 }

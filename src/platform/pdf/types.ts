@@ -1,4 +1,5 @@
 import type { Box, Size } from '../../domain/coordinates';
+import type { RoomMap } from '../../domain/rooms/room-map';
 import type { ByteSource, HeldUri } from '../files/types';
 import type { JpegRequest } from '../images/types';
 
@@ -31,11 +32,18 @@ export interface PdfDocument {
   draw(page: number, region: Box, sizePx: Size): Promise<HeldUri>;
   /** The whole page, drawn once at the first and largest size, and shrunk for the others. */
   toJpegs(page: number, requests: readonly JpegRequest[]): Promise<Uint8Array[]>;
+  /**
+   * Searches for a moment, so that drawing is not held up, and gives null until it has finished.
+   * Using another page in between starts the search again.
+   */
+  findRooms(page: number): Promise<RoomMap | null>;
   /** Gives the memory back. Work that is under way may reject with the `cancelled` problem. */
   close(): Promise<void>;
 }
 
 export interface PdfEngine {
+  /** Gets ready for the next `open`. Call the result once that is no longer expected. */
+  warmUp(): () => void;
   /**
    * Rejects with the `bad-input` problem if the file is damaged or needs a password. Keep the source
    * open until the document is closed: a phone reads it again if its web view restarts.

@@ -37,6 +37,16 @@ test('a change that is typed back to what was saved is nothing to lose', async (
   expect(session.unsaved).toBe(false);
 });
 
+test('saving waits for a room that is still being named', async () => {
+  const { session, actions } = start();
+  const fields = { ...BLANK_ITEM, locationNote: 'Kitchen 100' };
+  session.holdSaveFor(
+    new Promise((found) => setTimeout(found)).then(() => session.change({ fields })),
+  );
+  await session.save();
+  expect(actions.save).toHaveBeenCalledWith(expect.objectContaining({ fields }));
+});
+
 test('saving waits for photos that are still being made, and keeps their order', async () => {
   const { session, actions } = start();
   const [first, second] = [slowFile('first'), slowFile('second')];

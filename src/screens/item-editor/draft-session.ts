@@ -21,6 +21,7 @@ export class DraftSession {
   private state: DraftState;
   private readonly listeners = new Listeners();
   private imports: Promise<unknown> = Promise.resolve();
+  private filling: Promise<void> | undefined;
   /** Once true, nothing may write the draft again, or it would reopen at the next launch. */
   private ended = false;
 
@@ -94,6 +95,11 @@ export class DraftSession {
     this.saved = { ...this.saved, fields: { ...this.saved.fields, ...fields } };
   }
 
+  /** A quick Save waits for what the app is still filling in. That must never reject. */
+  holdSaveFor(filling: Promise<void>): void {
+    this.filling = filling;
+  }
+
   /** Resolves once every photo that is on its way has arrived or failed. */
   async arrived(): Promise<void> {
     await this.imports;
@@ -101,7 +107,7 @@ export class DraftSession {
 
   async save(): Promise<void> {
     const { arriving, draft } = this.state;
-    await this.imports;
+    await Promise.all([this.imports, this.filling]);
     // A photo failed, and `addPhotos` has said why. Leaving now would lose it unnoticed.
     if (this.state.draft.photos.length < draft.photos.length + arriving.length) {
       throw cancelled();

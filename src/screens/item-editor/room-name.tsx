@@ -16,11 +16,12 @@ export function useRoomName(
   useEffect(() => {
     const { placement } = session.getState().draft;
     if (!isNewPin || !placement) return;
-    void findRoom(placement).then((locationNote) => {
+    const naming = findRoom(placement).then((locationNote) => {
       if (!locationNote) return;
       session.assume({ locationNote });
       if (getValues('locationNote') === '') setValue('locationNote', locationNote);
     });
+    session.holdSaveFor(naming);
   }, [session, isNewPin, findRoom, getValues, setValue]);
 }
 

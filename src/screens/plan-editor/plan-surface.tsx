@@ -4,12 +4,19 @@ import { fractionIn, pointIn, type PlanPoint } from '../../domain/coordinates';
 import type { Plan } from '../../domain/plan';
 import type { Units } from '../../domain/settings';
 import { useFileUri } from '../../queries/held';
-import { usePlanDetail, usePlanPictures } from '../../queries/plans';
+import { usePlanDetail, usePlanPictures, usePlanPreview } from '../../queries/plans';
 import type { Editor, Question } from '../../sketch/editor';
 import { useSketchScenes } from './sketch-scenes';
 
 type Drawn =
-  'sheet' | 'pictureUri' | 'drawDetail' | 'drawShapes' | 'drawAids' | 'pen' | 'magnified';
+  | 'sheet'
+  | 'pictureUri'
+  | 'previewUri'
+  | 'drawDetail'
+  | 'drawShapes'
+  | 'drawAids'
+  | 'pen'
+  | 'magnified';
 
 interface Props extends Omit<PlanCanvasProps, Drawn> {
   /** As stored, with the sheet that `pins` are fractions of. */
@@ -63,6 +70,7 @@ export function PlanSurface({
       sheet={sheet}
       pins={shownPins}
       pictureUri={useFileUri(usePlanPictures(plan).pictureKey)}
+      previewUri={usePlanPreview(plan)}
       drawDetail={usePlanDetail(plan)}
       magnified={hand.state === 'dragging' ? hand.edit?.at : undefined}
       pen={

@@ -12,7 +12,6 @@ import { GUTTER } from '../../ui/theme';
 import { useHardwareBack } from './hardware-back';
 import { PageTile } from './page-tile';
 
-const THUMBNAIL_PX = 560;
 const AMOUNTS = { one: 'One page', some: 'Some pages', all: 'All pages' };
 
 interface Props {
@@ -39,7 +38,7 @@ export function PageChooser({ file, onlyOne, onBack, onImport }: Props): ReactEl
   const isAllowed = chosen.length > 0 && chosen.length <= MAX_PAGES_AT_ONCE;
   const amount = !isSeveral ? 'one' : ticked.length === pages.length ? 'all' : 'some';
   const draw = useCallback(
-    (page: number, unwanted: AbortSignal) => file.drawThumbnail(page, THUMBNAIL_PX, unwanted),
+    (page: number, unwanted: AbortSignal) => file.drawThumbnail(page, unwanted),
     [file],
   );
   useHardwareBack(onBack);

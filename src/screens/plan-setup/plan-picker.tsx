@@ -5,7 +5,7 @@ import { showBytes } from '../../domain/text';
 import type { PickedFile } from '../../platform/pickers/types';
 import { useArrivals } from '../../queries/arrivals';
 import { useInbox } from '../../queries/inbox';
-import { usePlanActions, type PlanFile } from '../../queries/plans';
+import { usePlanActions, usePrepareImport, type PlanFile } from '../../queries/plans';
 import { useDevice } from '../../queries/services';
 import { Button } from '../../ui/button';
 import { Waiting } from '../../ui/progress';
@@ -44,6 +44,7 @@ export function PlanPicker(props: Props): ReactElement {
   const navigation = useAppNavigation();
   const { pickers } = useDevice();
   const plans = usePlanActions(projectId);
+  usePrepareImport();
   const inbox = useInbox();
   const takePhoto = useCamera();
   const attempt = useAttempt();
