@@ -11,6 +11,7 @@ import {
   sheetBox,
   sheetPoint,
   tapAt,
+  withHand,
   zoomTo,
 } from './support/touch';
 import { plan } from './support/uploads';
@@ -111,6 +112,24 @@ test('pinching stops at 0.5x and 8x, keeps the spot under the fingers and drops 
   await app.tap('Fit');
   await drag(page, { x: 150, y: 400 }, { x: 210, y: 450 });
   await expect(app.text('Tap the plan to pin a defect')).toBeVisible();
+});
+
+test('a flick glides on at the finger’s speed', async ({ app }) => {
+  const { page } = app;
+  await app.startProject('Gestures');
+  await app.importPlan(plan());
+  await app.tap('Zoom in', 'Zoom in', 'Zoom in');
+  const { x: before } = await sheetBox(page);
+
+  // The finger's speed is set by the clock, however slowly its moves arrive.
+  await withHand(page, async (hand) => {
+    await hand.press({ x: 300, y: 400 });
+    for (const [time, x] of [[0, 291], [50, 191]]) {
+      await page.evaluate((time) => (Date.now = () => time), time);
+      await hand.slide({ x, y: 400 });
+    }
+  });
+  await expect.poll(async () => before - (await sheetBox(page)).x).toBeCloseTo(109 + 300, 0);
 });
 
 test('a long press drags a pin, which stops at the edge and stays there', async ({ app }) => {

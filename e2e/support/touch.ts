@@ -22,6 +22,8 @@ export interface Hand {
 
 const STEPS = 8;
 const LONG_PRESS_MS = 700;
+/** Without a rest before the finger lifts, a quick drag would be a fling. */
+const REST_MS = 40;
 const PINCH_REACH = 80;
 
 /** Waits until the page has dealt with the last touch and painted the result. */
@@ -74,6 +76,7 @@ export async function drag(page: Page, from: Spot, to: Spot): Promise<void> {
   await withHand(page, async (hand) => {
     await hand.press(from);
     await hand.slide(to);
+    await page.waitForTimeout(REST_MS);
   });
 }
 

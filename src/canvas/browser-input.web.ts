@@ -9,6 +9,9 @@ const CLICK_FOLLOWS_POINTER_MS = 50;
 /** Lets the browser move a layer without painting it again. */
 export const MOVING_LAYER: object = { willChange: 'transform' };
 
+/** Likewise for a mark inside a layer: one that is turned at all is not snapped to pixels. */
+export const MOVING_MARK: object = { transform: 'rotate(0.01deg)' };
+
 function keepFromBrowser(event: Event): void {
   if (event.cancelable) event.preventDefault();
 }

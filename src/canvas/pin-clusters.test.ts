@@ -20,7 +20,7 @@ test('a crowd opens up as the sheet grows, and the pin being shown is never in i
 
 test('every pin is shown or counted once, and no two clusters overlap', () => {
   const fraction = fc.double({ min: 0, max: 1, noNaN: true });
-  const spots = fc.array(fc.tuple(fraction, fraction), { maxLength: 300, size: 'max' });
+  const spots = fc.array(fc.tuple(fraction, fraction), { maxLength: 500, size: 'max' });
   fc.assert(
     fc.property(spots, fc.integer({ min: 100, max: 2000 }), (spots, width) => {
       const { pins, clusters } = clusterPins(pinsAt(spots), { width, height: width });

@@ -1,24 +1,27 @@
 import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { pointIn, type Fraction, type ScreenPoint } from '../domain/coordinates';
 import type { Pin } from '../domain/item';
 import { pinName } from '../domain/pin-mark';
 import { isInView, sheetBox } from '../domain/viewport';
-import { MOVING_LAYER } from './browser-input';
+import { MOVING_LAYER, MOVING_MARK } from './browser-input';
 import { ClusterFigure } from './cluster-figure';
 import { type Cluster, type Markers } from './pin-clusters';
 import { PinFigure } from './pin-figure';
-import { layoutSize, SheetLayer, stretchOver } from './sheet-layer';
+import { stretchOver } from './sheet-layer';
 import type { Camera } from './use-camera';
 import type { LiftedPin } from './use-pin-tool';
 
 /** Up to this many pins are each moved in every frame. More than that move as one layer. */
 const MAX_FOLLOWERS = 40;
+/** Keeps the pins of that layer within about a quarter of their size during a pinch. */
+const CROWD_STEP = 1.6;
 
 const spotInCrowd = ({ x, y }: Fraction): ViewStyle => ({
   left: `${x * 100}%`,
   top: `${y * 100}%`,
+  ...MOVING_MARK,
 });
 
 interface PinLayerProps {
@@ -43,7 +46,7 @@ export function PinLayer({
   const near = useMemo(() => {
     const all = [...markers.pins, ...markers.clusters];
     if (all.length <= MAX_FOLLOWERS) return all;
-    const margin = Math.min(stage.width, stage.height);
+    const margin = Math.min(stage.width, stage.height) / 2;
     return all.filter(({ at }) => isInView(stage, settled, at, margin));
   }, [markers, stage, settled]);
 
@@ -156,15 +159,18 @@ function Follower({ camera: { stage, live }, at, children }: FollowerProps): Rea
   return <Animated.View style={[styles.layer, following]}>{children}</Animated.View>;
 }
 
-/** Its pins grow with the sheet during a pinch, and return to their size when it ends. */
-function Crowd({ camera, children }: { camera: Camera; children: ReactNode }): ReactElement {
-  const outer = { x: 0, y: 0, ...layoutSize(camera.stage.fit) };
-  const inner = layoutSize(sheetBox(camera.stage, camera.settled));
-  return (
-    <SheetLayer camera={camera} style={styles.layer}>
-      <View style={[styles.layer, inner, stretchOver(outer, inner)]}>{children}</View>
-    </SheetLayer>
-  );
+/** Laying its pins out in every frame of a pinch would be too slow, so it is scaled between steps. */
+function Crowd({ camera, children }: Omit<FollowerProps, 'at'>): ReactElement {
+  const { stage, live } = camera;
+  const settledZoom = camera.settled.zoom;
+  const following = useAnimatedStyle(() => {
+    const viewport = live.get();
+    const steps = Math.round(Math.log(viewport.zoom / settledZoom) / Math.log(CROWD_STEP));
+    const laidOut = sheetBox(stage, { ...viewport, zoom: settledZoom * CROWD_STEP ** steps });
+    const size = { width: Math.round(laidOut.width), height: Math.round(laidOut.height) };
+    return { ...size, ...stretchOver(sheetBox(stage, viewport), size) };
+  });
+  return <Animated.View style={[styles.layer, following]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({

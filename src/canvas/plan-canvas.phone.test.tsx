@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import {
   layOutCanvas,
   nextFrames,
@@ -76,6 +77,27 @@ test('pinches about the fingers and pans on with one, without dropping a pin', a
   expect(onTap).not.toHaveBeenCalled();
 });
 
+test('a flick glides on, and the touch that stops it drops no pin', async () => {
+  const { onTap } = await openCanvas({ initialFocus: PIN.at, pins: [] });
+  const now = jest.spyOn(Date, 'now');
+  await touch('down', [{ x: 300, y: 400 }]);
+  for (const x of [280, 260]) {
+    now.mockReturnValue(Date.now() + 10);
+    await touch('move', [{ x, y: 400 }]);
+  }
+  const lifted = sheetPoint(PIN.at);
+  await touch('up', [{ x: 260, y: 400 }]);
+  now.mockRestore();
+  await nextFrames();
+  await tapAt({ x: 200, y: 400 });
+  const stopped = sheetPoint(PIN.at);
+  await nextFrames();
+
+  expect(stopped.x).toBeLessThan(lifted.x);
+  expect(sheetPoint(PIN.at)).toEqual(stopped);
+  expect(onTap).not.toHaveBeenCalled();
+});
+
 test('drops no pin when the system takes the touch', async () => {
   const { onTap } = await openCanvas();
   await touch('down', [{ x: 50, y: 400 }]);
@@ -126,7 +148,7 @@ test('keeps the same spot in the middle when the phone is turned', async () => {
   expect(sheetPoint({ x: 0.9, y: 0.1 })).toEqual(near({ x: 422, y: 195 }));
 });
 
-test('names every pin of a crowded plan', async () => {
+test('names every pin of a crowded plan, and keeps them near their size in a pinch', async () => {
   const pins = Array.from({ length: 60 }, (_, n) => ({
     ...PIN,
     itemId: `${n}`,
@@ -135,6 +157,14 @@ test('names every pin of a crowded plan', async () => {
   }));
   await openCanvas({ pins });
   expect(screen.getAllByRole('button', { name: /^Pin \d+, open$/ })).toHaveLength(60);
+
+  const apart = (reach) => [-reach, reach].map((x) => ({ x: 195 + x, y: 100 }));
+  await touch('down', apart(20));
+  await touch('move', apart(120));
+  const crowd = getAnimatedStyle(screen.getByRole('button', { name: 'Pin 1, open' }).parent);
+  const { scaleX } = Object.assign({}, ...crowd.transform);
+  expect(crowd.width * scaleX).toBeCloseTo(6 * 390);
+  expect(Math.abs(scaleX - 1)).toBeLessThan(0.27);
 });
 
 test('draws one detail at a time, skips views already left, and releases every picture', async () => {

@@ -21,17 +21,18 @@ export function Surface({ camera, tool, children }: SurfaceProps): ReactElement 
   const theme = useTheme();
   const gesture = useTouchGesture(camera, tool);
   const view = useRef<HostInstance>(null);
-  const { stage, live, settle } = camera;
+  const { stage, live, glide, settle } = camera;
 
   useEffect(() => {
     if (!view.current) return;
     let resting: ReturnType<typeof setTimeout>;
     return takeBrowserInput(view.current, (at, factor) => {
+      glide.set(null);
       live.set(zoomedAbout(stage, live.get(), at, factor));
       clearTimeout(resting);
       resting = setTimeout(() => settle(live.get()), WHEEL_REST_MS);
     });
-  }, [stage, live, settle]);
+  }, [stage, live, glide, settle]);
 
   return (
     <GestureDetector gesture={gesture} enableContextMenu={false}>

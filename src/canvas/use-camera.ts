@@ -1,8 +1,13 @@
 import { startTransition, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { Sheet, Size } from '../domain/coordinates';
+import type { ScreenPoint, Sheet, Size } from '../domain/coordinates';
 import { stageFor, regrown, type Insets, type Stage, type Viewport } from '../domain/viewport';
+
+interface Glide {
+  from: Viewport;
+  by: ScreenPoint;
+}
 
 /** A viewport at two speeds, so that nothing renders while fingers move. */
 export interface Camera {
@@ -11,6 +16,8 @@ export interface Camera {
   isMeasured: boolean;
   /** Follows the fingers, on the UI thread. */
   live: SharedValue<Viewport>;
+  /** The throw that `live` is following. Null stops it. */
+  glide: SharedValue<Glide | null>;
   /** Where the last gesture ended. */
   settled: Viewport;
   settle(viewport: Viewport): void;
@@ -23,6 +30,7 @@ export function useCamera(sheet: Sheet, insets: Insets, initial: Viewport): Came
   const [measured, setMeasured] = useState<Size>();
   const [settled, setSettled] = useState(initial);
   const live = useSharedValue(initial);
+  const glide = useSharedValue<Glide | null>(null);
 
   const { width, height } = measured ?? window;
   const { top, bottom, left, right } = insets;
@@ -43,10 +51,11 @@ export function useCamera(sheet: Sheet, insets: Insets, initial: Viewport): Came
 
   const jumpTo = useCallback(
     (viewport: Viewport) => {
+      glide.set(null);
       live.set(viewport);
       setSettled(viewport);
     },
-    [live],
+    [live, glide],
   );
 
   // A sketch's sheet grows and shrinks, and the drawing must stay still on screen when it does.
@@ -63,5 +72,5 @@ export function useCamera(sheet: Sheet, insets: Insets, initial: Viewport): Came
     if (layout.width > 0 && layout.height > 0) setMeasured(layout);
   }
 
-  return { stage, isMeasured: measured !== undefined, live, settled, settle, jumpTo, onLayout };
+  return { stage, isMeasured: measured !== undefined, live, glide, settled, settle, jumpTo, onLayout };
 }

@@ -11,7 +11,9 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { point, type ScreenPoint } from '../domain/coordinates';
 import { dragged, gripOf, type Grip, type Viewport } from '../domain/viewport';
+import { extended, type Trail } from './fling';
 import type { Camera } from './use-camera';
+import { useFling } from './use-fling';
 
 /** How far a finger may wander and still be tapping. */
 const TAP_SLOP = 8;
@@ -42,9 +44,12 @@ function gripFrom(touches: GestureTouchEvent['allTouches']): Grip {
  * they start, and report a jump when a finger lands or lifts.
  */
 export function useTouchGesture(
-  { stage, live, settle }: Camera,
+  camera: Camera,
   { onPointer, holdsPointer }: Tool,
 ): ManualGesture {
+  const { stage, live, glide, settle } = camera;
+  const fling = useFling(camera);
+  const trail = useSharedValue<Trail>([]);
   const hand = useSharedValue<Hand>({ state: 'idle' });
 
   function cancelPointer(): void {
@@ -68,10 +73,13 @@ export function useTouchGesture(
       if (pointerType === PointerType.KEY) return;
 
       const grip = gripFrom(allTouches);
-      const isAlone = allTouches.length === 1;
+      // A finger that stops a glide is not tapping.
+      const isPointing = allTouches.length === 1 && !glide.get();
+      glide.set(null);
+      trail.set([]);
       cancelPointer();
-      hand.set({ state: isAlone ? 'pointing' : 'moving', grip, viewport: live.get() });
-      if (isAlone) scheduleOnRN(onPointer, 'down', grip.at);
+      hand.set({ state: isPointing ? 'pointing' : 'moving', grip, viewport: live.get() });
+      if (isPointing) scheduleOnRN(onPointer, 'down', grip.at);
     },
 
     onTouchesMove: ({ allTouches, handlerTag, state }) => {
@@ -90,6 +98,7 @@ export function useTouchGesture(
         cancelPointer();
         hand.set({ ...held, state: 'moving' });
       }
+      if (allTouches.length === 1) trail.set(extended(trail.get(), grip.at, Date.now()));
       live.set(dragged(stage, held.viewport, held.grip, grip));
     },
 
@@ -104,7 +113,8 @@ export function useTouchGesture(
       if (hand.get().state === 'pointing') {
         scheduleOnRN(onPointer, 'up', gripFrom(changedTouches).at);
       }
-      letGo();
+      if (fling(trail.get())) hand.set({ state: 'idle' });
+ else letGo();
       GestureStateManager.deactivate(handlerTag);
     },
 
