@@ -114,3 +114,26 @@ test('the plan shares the list’s filter, and never hides the pin in hand', asy
   await expectPins(app, [1, 2, 3]);
   await expectFirst(app, [1, 2, 3]);
 });
+
+test('a rental record’s list has a tenant’s words, and no trades or due dates', async ({ app }) => {
+  await app.tap('New project');
+  await app.fill({ Name: 'Flat 2' });
+  await app.radio('Rental record').tap();
+  await app.tap('Save');
+  await expect(app.heading('Add rooms')).toBeVisible();
+  await app.backTo('Flat 2');
+  await app.button('Add plan').first().tap();
+  await app.importPlan(plan());
+  await expect(app.text('Tap the plan to pin a mark')).toBeVisible();
+  await app.tap('Item list');
+  const buffer = Buffer.from('Title,Trade,Due\nScuff,Painter,2020-01-31');
+  await app.pick('Import a list', { name: 'List.csv', buffer });
+  await expect(app.button('Trade: Line in description')).toBeVisible();
+  await app.tap('Import', 'Select items', 'Select all');
+
+  await expect(app.text('1 noted / 1')).toBeVisible();
+  await expect(app.text(/Trade|Painter|due/i)).toHaveCount(0);
+  await app.tap('Status');
+  await app.answer('Repaired');
+  await expect(app.text('1 item marked repaired')).toBeVisible();
+});

@@ -40,6 +40,6 @@ export interface ProjectSummary extends Project {
   backedUpAt: Instant | null;
 }
 
-export function showCounts({ open, total }: ItemCounts): string {
-  return `${open} open / ${total}`;
+export function showCounts({ open, total }: ItemCounts, openWord = 'open'): string {
+  return `${open} ${openWord} / ${total}`;
 }

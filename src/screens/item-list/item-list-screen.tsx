@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { showCounts } from '../../domain/project';
+import { statusWord } from '../../domain/words';
 import { useItemActions } from '../../queries/items';
 import { usePlans } from '../../queries/plans';
 import { useProject } from '../../queries/projects';
@@ -32,7 +33,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
     <Screen
       fixed
       title="Item list"
-      subtitle={project ? showCounts(project.counts) : ' '}
+      subtitle={project ? showCounts(project.counts, statusWord(project.kind, 'open')) : ' '}
       actions={<ImportListButton projectId={projectId} />}
       footer={
         !selection.isOn && <Button label="Add item" icon="add" tone="main" onPress={addItem} />

@@ -36,7 +36,7 @@ export function ListTools({ view, selection }: Props): ReactElement {
         <Stack grow>
           <ItemSearch view={view} />
         </Stack>
-        <Stack across gap={0}>
+        <Stack across gap={4}>
           <ToolButton
             label="Sort"
             icon="sort"
@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: 8,
     paddingLeft: GUTTER,
-    paddingRight: 4,
+    paddingRight: 8,
   },
 });
