@@ -122,7 +122,7 @@ test('a rental record’s list has a tenant’s words, and no trades or due date
   await app.tap('Save');
   await expect(app.heading('Add rooms')).toBeVisible();
   await app.backTo('Flat 2');
-  await app.button('Add plan').first().tap();
+  await app.tap('Add plan');
   await app.importPlan(plan());
   await expect(app.text('Tap the plan to pin a mark')).toBeVisible();
   await app.tap('Item list');

@@ -124,7 +124,10 @@ test('a flick glides on at the finger’s speed', async ({ app }) => {
   // The finger's speed is set by the clock, however slowly its moves arrive.
   await withHand(page, async (hand) => {
     await hand.press({ x: 300, y: 400 });
-    for (const [time, x] of [[0, 291], [50, 191]]) {
+    for (const [time, x] of [
+      [0, 291],
+      [50, 191],
+    ]) {
       await page.evaluate((time) => (Date.now = () => time), time);
       await hand.slide({ x, y: 400 });
     }

@@ -1,7 +1,8 @@
 import { extended, throwOf } from './fling';
 
 /** A step every 20 ms. */
-const trailOf = (...xs) => xs.reduce((trail, x, step) => extended(trail, { x, y: 0 }, step * 20), []);
+const trailOf = (...xs) =>
+  xs.reduce((trail, x, step) => extended(trail, { x, y: 0 }, step * 20), []);
 
 test('a flick throws the sheet the way that the finger last went', () => {
   expect(throwOf(trailOf(0, 150, 300, 260, 220, 180, 140, 100), 140)).toEqual({ x: -300, y: 0 });

@@ -21,7 +21,8 @@ export function throwOf(trail: Trail, timeMs: number): ScreenPoint | null {
   'worklet';
   const first = trail[0];
   const last = trail[trail.length - 1];
-  if (!first || !last || first.timeMs === last.timeMs || timeMs - last.timeMs > REST_MS) return null;
+  if (!first || !last || first.timeMs === last.timeMs || timeMs - last.timeMs > REST_MS)
+    return null;
   const x = (last.at.x - first.at.x) / (timeMs - first.timeMs);
   const y = (last.at.y - first.at.y) / (timeMs - first.timeMs);
   if (Math.hypot(x, y) < MIN_POINTS_PER_MS) return null;

@@ -155,7 +155,7 @@ test('names every pin of a crowded plan, and keeps them near their size in a pin
     number: n + 1,
     at: { x: (n % 10) / 10, y: Math.floor(n / 10) / 5 },
   }));
-  await openCanvas({ pins });
+  await openCanvas({ pins, sheet: { x: 0, y: 0, width: 1000, height: 1000 } });
   expect(screen.getAllByRole('button', { name: /^Pin \d+, open$/ })).toHaveLength(60);
 
   const apart = (reach) => [-reach, reach].map((x) => ({ x: 195 + x, y: 100 }));

@@ -72,5 +72,14 @@ export function useCamera(sheet: Sheet, insets: Insets, initial: Viewport): Came
     if (layout.width > 0 && layout.height > 0) setMeasured(layout);
   }
 
-  return { stage, isMeasured: measured !== undefined, live, glide, settled, settle, jumpTo, onLayout };
+  return {
+    stage,
+    isMeasured: measured !== undefined,
+    live,
+    glide,
+    settled,
+    settle,
+    jumpTo,
+    onLayout,
+  };
 }

@@ -1,4 +1,10 @@
-import { Easing, useAnimatedReaction, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  Easing,
+  useAnimatedReaction,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { point, type ScreenPoint } from '../domain/coordinates';
 import { dragged, FIT, gripOf } from '../domain/viewport';

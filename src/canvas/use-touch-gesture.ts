@@ -43,10 +43,7 @@ function gripFrom(touches: GestureTouchEvent['allTouches']): Grip {
  * Reads raw touches, because separate pan and pinch recognisers each swallow some movement before
  * they start, and report a jump when a finger lands or lifts.
  */
-export function useTouchGesture(
-  camera: Camera,
-  { onPointer, holdsPointer }: Tool,
-): ManualGesture {
+export function useTouchGesture(camera: Camera, { onPointer, holdsPointer }: Tool): ManualGesture {
   const { stage, live, glide, settle } = camera;
   const fling = useFling(camera);
   const trail = useSharedValue<Trail>([]);
@@ -114,7 +111,7 @@ export function useTouchGesture(
         scheduleOnRN(onPointer, 'up', gripFrom(changedTouches).at);
       }
       if (fling(trail.get())) hand.set({ state: 'idle' });
- else letGo();
+      else letGo();
       GestureStateManager.deactivate(handlerTag);
     },
 

@@ -38,7 +38,10 @@ test.each([
 ])('sets %j on the chosen items alone, and undo leaves every row as it was', async (fields) => {
   const kit = await project();
   const { store, projectId, ids, edit, items } = kit;
-  const rows = async () => ({ ...(await allRows(kit)), projects: null });
+  async function rows() {
+    const { projects, itemIndex, ...others } = await allRows(kit);
+    return { ...others, itemIndex: new Set(itemIndex) };
+  }
   const [{ id: closedId }] = await store.listVisits(projectId);
   const closed = ({ itemRecords }) => itemRecords.filter(({ visitId }) => visitId === closedId);
   const [before, other] = [await rows(), (await items())[3]];

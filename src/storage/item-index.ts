@@ -6,7 +6,7 @@ import { isOneOf } from './item-queries';
 import type { Db } from './tables';
 import { isVisit } from './visits';
 
-const PARTS = 6;
+const PARTS = 8;
 const BITS_PER_PART = 31;
 
 /**
@@ -55,5 +55,5 @@ export async function indexItems(db: Db): Promise<void> {
     const text = searchTextOf(item);
     return { projectId, number, text, ...Object.fromEntries(pairsOf(text)), ...ranksOf(item) };
   });
-  await insertMany(db, 'itemIndex', rows, 'replace');
+  await insertMany(db, 'itemIndex', rows);
 }

@@ -1,3 +1,4 @@
+const PAIRS = Array.from({ length: 8 }, (_, part) => `pairs${part}`);
 const RANKS = ['priorityRank', 'dueDateRank', 'tradeRank', 'roomRank'];
 
 export const itemIndex = [
@@ -5,12 +6,13 @@ export const itemIndex = [
   `create table itemIndex (
     projectId text not null,
     number integer not null,
-    ${[0, 1, 2, 3, 4, 5].map((part) => `pairs${part} integer not null`).join(', ')},
+    ${PAIRS.map((pairs) => `${pairs} integer not null`).join(', ')},
     ${RANKS.map((rank) => `${rank} text not null`).join(', ')},
     text text not null,
-    primary key (projectId, number),
     foreign key (projectId, number) references items (projectId, number) on delete cascade
-  ) strict, without rowid`,
+  ) strict`,
+  // The only one in number order, so that a search walks this and not the much larger table.
+  `create index itemPairs on itemIndex (projectId, number, ${PAIRS.join(', ')})`,
   ...RANKS.map((rank) => `create index ${rank}s on itemIndex (projectId, ${rank}, number)`),
   `create index itemRecordsByDueDate on itemRecords (visitId, status, dueDate)
     where dueDate is not null`,
@@ -21,6 +23,10 @@ export const itemIndex = [
   ) strict, without rowid`,
   `insert into unindexedItems select id from items`,
 
+  `create trigger unindexItem after insert on unindexedItems begin
+    delete from itemIndex
+    where (projectId, number) = (select projectId, number from items where id = new.itemId);
+  end`,
   `create trigger indexNewItem after insert on items begin
     insert into unindexedItems values (new.id);
   end`,
