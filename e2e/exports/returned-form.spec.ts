@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { sourceOf } from '../../src/domain/bytes';
 import { readReturned } from '../../src/exchange/returned-report/read-returned';
 import { glanceAt } from '../../src/exchange/returned-report/recognise';
-import { readFields } from '../../src/report/pdf-readers';
+import { readFields } from '../../src/report/form/read-fields';
 import { fillWithPdfium, type Widget } from '../../test/support/fill-with-pdfium';
 import { nodePdf } from '../../test/support/node-pdf';
 import { anItem, aPhoto, aSnapshot, plainJpeg, reportOf } from '../../test/support/report-fixtures';
