@@ -19,7 +19,7 @@ import { boldCell, FAINT_CELL, startOfTable, Table, type Cell, type Column } fro
 
 /** A usual room's table is never split between pages. */
 const ROWS_KEPT = 12;
-const PHOTO_SIZES = { small: { span: 5.4, maxHeight: 110 }, large: { span: 4.5, maxHeight: 160 } };
+const PHOTO_SIZES = { small: { span: 5.4, maxHeight: 110 }, large: { span: 4, maxHeight: 160 } };
 const VALUE_LABELS = { meter: 'Reading', key: 'How many', alarm: 'State' };
 
 export const roomAnchor = ({ id }: ReportedRoom): string => `room-${id}`;

@@ -128,6 +128,23 @@ export function photoRows(setting: Setting, album: Album, column: Column): Row[]
   return spaced(rowsOf(setting, album, album.photos, column));
 }
 
+/** Each column's next row, side by side. Short rows share the height of a tall one beside them. */
+function abreast(columns: Row[][]): Row[] {
+  const joined: Row[] = [];
+  while (columns.some((rows) => rows.length > 0)) {
+    const room = 1.3 * Math.max(...columns.map((rows) => rows[0]?.height ?? 0));
+    const sides = columns.map((rows) => {
+      let side = rows.shift() ?? gap(0);
+      while (rows[0] && side.height + GAP + rows[0].height <= room) {
+        side = stacked([side, gap(GAP), rows.shift()!]);
+      }
+      return side;
+    });
+    joined.push(level(sides));
+  }
+  return joined;
+}
+
 /** Two named columns, such as before and after, with a line between them. */
 export function sideBySideRows(
   setting: Setting,
@@ -147,10 +164,7 @@ export function sideBySideRows(
     const [first = none, ...rest] = rowsOf(setting, album, photos, column);
     return [stacked([nameRow(setting, name, left, half), first]), ...rest];
   });
-  const length = Math.max(...columns.map((rows) => rows.length));
-  const joined = Array.from({ length }, (_, at) =>
-    level(columns.flatMap((rows) => rows[at] ?? [])),
-  );
+  const joined = abreast(columns);
   for (const { marks, height } of joined) {
     const stroke = { colour: FAINT, width: 0.75 };
     marks.push({ kind: 'shape', x: x + width / 2, y: 0, path: `M0 0 V${height}`, stroke });
