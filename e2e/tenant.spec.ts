@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readPdf, type ReadPdf } from '../test/support/read-pdf';
 import { expect, test, type App } from './support/app';
 import { expectAccessible } from './support/axe';
-import { shoot, startRental, tapAndFill } from './support/rental';
+import { closeCamera, shoot, startRental, tapAndFill } from './support/rental';
 import { drag } from './support/touch';
 
 const ROOMS = [
@@ -32,7 +32,7 @@ async function mark(app: App, answer: string, title?: string) {
   await app.tap(answer);
   await shoot(app, 1);
   if (title) await app.checkbox(title).tap();
-  await app.tap('Save');
+  await closeCamera(app, 'Save');
 }
 
 /** Takes six overview photos in each room, does the rest of it, and ends on the checklist. */
@@ -42,7 +42,7 @@ async function inspect(app: App, electricity: string, doRoom: (name: string) => 
     await expect(app.heading(name)).toBeVisible();
     await app.tap('Take photo');
     await shoot(app, 6);
-    await app.tap('Done');
+    await closeCamera(app, 'Done');
     await doRoom(name);
     await expect(app.button('Undo')).toBeVisible();
     await app.tap(name === ROOMS.at(-1) ? 'Meters' : 'Next room');

@@ -34,3 +34,9 @@ export async function shoot({ page }: App, count: number) {
   for (let shot = 0; shot < count; shot++)
     await page.touchscreen.tap(x + width / 2, y + height / 2);
 }
+
+/** Watches for the camera to close, which the next tap would only retry twice a second. */
+export async function closeCamera(app: App, button: 'Done' | 'Save') {
+  await app.tap(button);
+  await app.page.waitForFunction(() => !document.querySelector('[aria-label=Shutter]'));
+}

@@ -3,14 +3,21 @@ import { app, eventually, picturesOnDisk } from '../../test/phone/app';
 import { phonePickers } from '../../test/phone/phone-pickers';
 import { photoJpeg } from '../../test/support/photo-fixtures';
 
-test('a room’s shot survives a kill, a fault becomes an item, and the exit shows both', async () => {
+const smallJpeg = () => photoJpeg({ width: 400, height: 300 });
+
+async function openHall() {
   await app.install();
-  const shot = await photoJpeg({ width: 400, height: 300 });
-  phonePickers.camera.push(shot, shot);
   await app.tap('New project');
   await app.fill({ Name: 'Flat 4' });
   await app.press('radio', 'Rental record');
-  await app.tap('Save', 'Add 5 rooms', 'Start with Hall', 'Take photo');
+  await app.tap('Save', 'Add 5 rooms', 'Start with Hall');
+}
+
+test('a room’s shot survives a kill, a fault becomes an item, and the exit shows both', async () => {
+  await openHall();
+  const shot = await smallJpeg();
+  phonePickers.camera.push(shot, shot);
+  await app.tap('Take photo');
   await app.shoot();
   await app.text('1 photo saved');
   expect(picturesOnDisk()).toHaveLength(1);
@@ -31,4 +38,13 @@ test('a room’s shot survives a kill, a fault becomes an item, and the exit sho
   await eventually(() => expect(screen.getByLabelText('Item 1: Same')).toBeSelected());
   await app.tap('Take photo');
   await app.text('Match earlier photo 1 of 1');
+});
+
+test('with the camera denied, a room takes its photos from the library', async () => {
+  await openHall();
+  phonePickers.isCameraAllowed = false;
+  phonePickers.library.push([{ name: 'a.jpg', bytes: await smallJpeg() }]);
+  await app.tap('Take photo');
+  await app.answer('Choose from library');
+  expect(await app.find('button', 'Photo 1')).toBeOnTheScreen();
 });

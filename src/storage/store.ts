@@ -12,7 +12,7 @@ import {
   deleteOverviewPhoto,
   markOverviewPhoto,
 } from './checklist/overview-photos';
-import { getChecklist, listCheckedItems, listRoomItems } from './checklist/queries';
+import { getChecklist, listCheckedItems } from './checklist/queries';
 import { addReading, deleteReading, setReading } from './checklist/readings';
 import {
   addRooms,
@@ -186,7 +186,6 @@ function storeOn(connection: SqlConnection, queue: ActionQueue, { files, now, ne
     restoreClaims: writes(restoreClaims),
 
     getChecklist: reads(getChecklist),
-    listRoomItems: reads(listRoomItems),
     listCheckedItems: reads(listCheckedItems),
     addRooms: writes(addRooms),
     editRoom: writes(editRoom),

@@ -15,11 +15,8 @@ interface Props {
 export function ProjectRow({ project, after, onPress }: Props): ReactElement {
   const { name, kind, address, counts, updatedAt } = project;
   const updated = `Updated ${showDayOf(updatedAt)}`;
-  const hint = [
-    address,
-    `${counts.open} ${statusWord(kind, 'open')} of ${counts.total}`,
-    updated,
-  ].join('. ');
+  const openWord = statusWord(kind, 'open');
+  const hint = [address, `${counts.open} ${openWord} of ${counts.total}`, updated].join('. ');
   const countColour = counts.open > 0 ? 'red' : counts.total > 0 ? 'green' : 'faint';
 
   return (
@@ -35,7 +32,7 @@ export function ProjectRow({ project, after, onPress }: Props): ReactElement {
         )}
         <Stack across wrap gap={8}>
           <Text variant="label" colour={countColour}>
-            {showCounts(counts)}
+            {showCounts(counts, openWord)}
           </Text>
           <Text variant="note" colour="faint">
             {updated}

@@ -42,7 +42,7 @@ test('an edited room keeps the answers of its remaining parts, and takes its ite
     { name: 'FLOOR', faults: ['dirty', 'damaged'] },
     { name: 'Cot', faults: null },
   ]);
-  expect((await store.listRoomItems(id)).map((item) => item.locationNote)).toEqual([
+  expect((await store.snapshot(id)).items.map((item) => item.locationNote)).toEqual([
     'Nursery $&, Floor',
     'Bedroom 10',
   ]);
