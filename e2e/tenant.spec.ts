@@ -26,13 +26,13 @@ const MARKS = [
   ['Lights and sockets: Not working'],
 ];
 
-test.use({ permissions: ['camera'], deviceScaleFactor: 1 });
+test.use({ permissions: ['camera'], viewport: { width: 360, height: 640 }, deviceScaleFactor: 1 });
 
 async function mark(app: App, answer: string, title?: string) {
   await app.tap(answer);
   await shoot(app, 1);
   if (title) await app.checkbox(title).tap();
-  await closeCamera(app, 'Save');
+  await closeCamera(app, 'Save', title ?? 'not working');
 }
 
 /** Takes six overview photos in each room, does the rest of it, and ends on the checklist. */
@@ -42,7 +42,7 @@ async function inspect(app: App, electricity: string, doRoom: (name: string) => 
     await expect(app.heading(name)).toBeVisible();
     await app.tap('Take photo');
     await shoot(app, 6);
-    await closeCamera(app, 'Done');
+    await closeCamera(app, 'Done', 'Photo 6');
     await doRoom(name);
     await expect(app.button('Undo')).toBeVisible();
     await app.tap(name === ROOMS.at(-1) ? 'Meters' : 'Next room');

@@ -35,8 +35,11 @@ export async function shoot({ page }: App, count: number) {
     await page.touchscreen.tap(x + width / 2, y + height / 2);
 }
 
-/** Watches for the camera to close, which the next tap would only retry twice a second. */
-export async function closeCamera(app: App, button: 'Done' | 'Save') {
+/** Waits until the room shows what was taken, because that moves the buttons under it. */
+export async function closeCamera(app: App, button: 'Done' | 'Save', nameEnding: string) {
   await app.tap(button);
-  await app.page.waitForFunction(() => !document.querySelector('[aria-label=Shutter]'));
+  await app.page.waitForFunction(
+    (ending) => document.querySelector(`button[aria-label$="${ending}"]`)?.checkVisibility(),
+    nameEnding,
+  );
 }
