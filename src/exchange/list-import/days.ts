@@ -67,7 +67,8 @@ export function orderOf(
   for (const [example, reading] of readings) {
     if (!reading || typeof reading === 'string') continue;
     const { dmy, mdy } = reading;
-    if (!dmy || !mdy) shown.add(dmy ? 'dmy' : mdy ? 'mdy' : 'ymd');
+    // A date that can only start with its year, such as 31/09/20, is more likely a slip.
+    if (!dmy !== !mdy) shown.add(dmy ? 'dmy' : 'mdy');
     const goesBothWays = !!dmy && !!mdy && dmy !== mdy;
     if (!days || (goesBothWays && !isAmbiguous)) days = { example, readings: reading };
     isAmbiguous ||= goesBothWays;

@@ -108,6 +108,13 @@ test('it asks about day and month only where the list does not settle them', asy
   expect(answered.items[3].description).toBe('Due: ASAP');
 });
 
+test('an impossible date says nothing of the order of the others', async () => {
+  expect((await previewOf(due('31/09/20', '02/09/20'))).days.order).toBeNull();
+  const preview = await previewOf(due('31/09/20', '15/09/20'));
+  expect(dueDates(preview)).toEqual([null, '2020-09-15']);
+  expect(remarksOf(preview)).toEqual({ 'unreadable-day': [2] });
+});
+
 test('dates in figures are read rightly or asked about, never swapped', async () => {
   const date = fc.date({
     min: new Date('2000-01-01'),
@@ -140,14 +147,30 @@ test.each([
   [
     'open',
     STATUS_WORDS,
-    'Open / Ongoing Works|NOT COMPLETE|Incomplete|Fixed, awaiting sign-off|Reopened|50% done|in_progress|No',
+    'Open / Ongoing Works|NOT COMPLETE|Incomplete|Fixed, awaiting sign-off|Reopened|50% done|Done 50%|Closed, then reopened|in_progress|No',
   ],
-  ['complete', STATUS_WORDS, 'Signed off / Closed|Works Complete / Resolved|DONE|100%|Yes|✓'],
+  [
+    'complete',
+    STATUS_WORDS,
+    'Signed off / Closed|Works Complete / Resolved|DONE|3 - Closed out|Fixed & verified.|100% complete|100%|Yes|✓',
+  ],
   ['high', PRIORITY_WORDS, 'HIGH|1 - Critical|Urgent|H'],
   ['low', PRIORITY_WORDS, 'low|Not urgent|Cosmetic'],
 ])('words for %s are recognised', (value, vocabulary, words) => {
   for (const text of words.split('|')) {
     expect([text, meaningOf(text, vocabulary)]).toMatchObject([text, { value, isGuess: false }]);
+  }
+});
+
+test.each([
+  [
+    'open',
+    'Being fixed|Will be fixed Monday|Can’t be fixed|Never fixed|Isn’t done|Fixed?|Done badly',
+  ],
+  ['complete', 'Closed - no action required|Closed (not a defect)|Completed after review|Done 3/4'],
+])('a word for complete among other words is only a guess at %s', (value, words) => {
+  for (const text of words.split('|')) {
+    expect([text, meaningOf(text, STATUS_WORDS)]).toMatchObject([text, { value, isGuess: true }]);
   }
 });
 

@@ -92,6 +92,14 @@ test.each([
   );
 });
 
+test('a trade’s reply does not join the description', async () => {
+  const sent = anItem(1, { description: 'By the door' });
+  const standings = new Map([[sent.id, { reportedAt: '2027-01-06T09:00:00Z', note: 'Done it' }]]);
+  const table = itemTable(aSnapshot([sent]), REPORT_OPTIONS, new Date(), standings);
+  const [file] = await writeSpreadsheets([table], 'csv');
+  expect(await itemsOf(file)).toMatchObject([{ description: 'By the door', status: 'open' }]);
+});
+
 test('the checklist of a record with no items is not taken for a list', async () => {
   const [file] = await exported(aRental([], CHECKLIST), 'xlsx');
   await expect(itemsOf(file)).rejects.toThrow('This list has no rows');

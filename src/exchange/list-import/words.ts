@@ -8,21 +8,30 @@ export interface Vocabulary<Value> {
   otherwise: Value;
 }
 
+const DONE =
+  'completed?|closed?|done|fixed|resolved|rectified|repaired|corrected|finished|signed.?off|verified|accepted|approved|passed|erledigt|behoben|termine|ferme|cerrad[oa]';
+const BESIDE_DONE = 'and|all|fully|out|works?|item|defect|snag|yes|100 ?%';
+
 export const STATUS_WORDS: Vocabulary<Status> = {
   meanings: [
-    // Before the words for complete, which "Not fixed" and "Fixed, awaiting sign-off" also hold.
+    // Any other word could turn it round, as in "Being fixed" or "Can't be fixed".
+    {
+      value: 'complete',
+      pattern: new RegExp(`^(?=.*(${DONE}))(\\d[ .-]+)?((${DONE}|${BESIDE_DONE})[ /&,.()!-]*)+$`),
+    },
+    { value: 'complete', pattern: /^(y|yes|true|100 ?%|[✓✔☑✅]\ufe0f?)$/ },
+    { value: 'open', pattern: /\bre-?open/ },
+    {
+      value: 'complete',
+      pattern: new RegExp(`^(closed\\b|(${DONE}) (by|on|after|\\d+[/.-]\\d+)\\b|(x|c|1|ok)$)`),
+      isGuess: true,
+    },
     {
       value: 'open',
       pattern:
-        /\b(not|nicht|non|no|incomplete|un(resolved|fixed|finished)|part(ly|ial|ially)?|almost|nearly|awaiting|waiting|pending|ready|needs?|requires?|to (be|do)|re-?open(ed)?|open(ed)?|ongoing|(in.?)?progress|outstanding|new|todo|started|assigned|initiated|required|review|hold|overdue|active|disputed?|rejected|failed|draft|wip|offen|ouverte?|abiert[oa])\b|^(n|o|noted|false|0|\d\d? ?%|☐)$/,
+        /\b(not|nicht|non|no|incomplete|un(resolved|fixed|finished)|part(ly|ial|ially)?|almost|nearly|awaiting|waiting|pending|ready|needs?|requires?|to (be|do)|open(ed)?|ongoing|(in.?)?progress|outstanding|new|todo|started|assigned|initiated|required|review|hold|overdue|active|disputed?|rejected|failed|draft|wip|offen|ouverte?|abiert[oa])\b|^(n|o|noted|false|0|☐)$/,
     },
     { value: 'open', pattern: /\b\d\d? ?%/ },
-    {
-      value: 'complete',
-      pattern:
-        /\b(completed?|closed?|done|fixed|resolved|rectified|repaired|corrected|finished|signed.?off|verified|accepted|approved|passed|erledigt|behoben|termine|ferme|cerrad[oa])\b|^(y|yes|true|100 ?%|[✓✔☑✅]\ufe0f?)$/,
-    },
-    { value: 'complete', pattern: /^(x|c|1|ok)$/, isGuess: true },
   ],
   otherwise: 'open',
 };
