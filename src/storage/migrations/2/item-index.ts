@@ -1,4 +1,4 @@
-const PAIRS = Array.from({ length: 8 }, (_, part) => `pairs${part}`);
+const GRAMS = Array.from({ length: 10 }, (_, part) => `grams${part}`);
 const RANKS = ['priorityRank', 'dueDateRank', 'tradeRank', 'roomRank'];
 
 export const itemIndex = [
@@ -6,13 +6,13 @@ export const itemIndex = [
   `create table itemIndex (
     projectId text not null,
     number integer not null,
-    ${PAIRS.map((pairs) => `${pairs} integer not null`).join(', ')},
+    ${GRAMS.map((grams) => `${grams} integer not null`).join(', ')},
     ${RANKS.map((rank) => `${rank} text not null`).join(', ')},
     text text not null,
     foreign key (projectId, number) references items (projectId, number) on delete cascade
   ) strict`,
   // The only one in number order, so that a search walks this and not the much larger table.
-  `create index itemPairs on itemIndex (projectId, number, ${PAIRS.join(', ')})`,
+  `create index itemGrams on itemIndex (projectId, number, ${GRAMS.join(', ')})`,
   ...RANKS.map((rank) => `create index ${rank}s on itemIndex (projectId, ${rank}, number)`),
   `create index itemRecordsByDueDate on itemRecords (visitId, status, dueDate)
     where dueDate is not null`,
