@@ -9,6 +9,7 @@ import type { PdfDocument } from '../platform/pdf/types';
 import type { PickedFile } from '../platform/pickers/types';
 import { findCopy } from './plan-copy';
 import { pageTitles, planNameFor } from './plan-name';
+import { whilePlanOpens } from './plan-opening';
 import { pixelsFor, writePagePictures } from './plan-pictures';
 import { PLAN_THUMBNAIL_PX } from './plan-sizes';
 import type { PlanFile } from './plan-types';
@@ -16,8 +17,6 @@ import type { MediaTools } from './tools';
 import { writeTogether, type NewFiles } from './write-together';
 
 const MAX_PAGES = 2000;
-/** After an import, thumbnails wait while the plan opens. By then they are seldom wanted. */
-const OPENING_MS = 500;
 
 async function titlesOf(document: PdfDocument): Promise<PlanFile['titles']> {
   if (document.pageCount > MAX_PAGES) {
@@ -86,10 +85,7 @@ export async function openPdf(
     titles,
     drawThumbnail: (page, unwanted) =>
       thumbnails.take(async () => {
-        await importing?.then(
-          () => new Promise((resume) => setTimeout(resume, OPENING_MS)),
-          () => {},
-        );
+        await importing?.then(whilePlanOpens, () => {});
         stopIfCancelled(unwanted);
         return drawPage(page);
       }),

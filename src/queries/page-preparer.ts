@@ -42,6 +42,10 @@ export class PagePreparer {
     }).catch(() => {});
   }
 
+  pauseFor(other: Promise<void>): void {
+    void this.turns.take(() => other);
+  }
+
   private async keepingOpen<Result>(work: () => Promise<Result>): Promise<Result> {
     this.waiting++;
     try {

@@ -15,12 +15,13 @@ export class PlanSheets {
   /** A stored file never changes, so these are never out of date. */
   private readonly rooms = new Map<string, RoomMap>();
   private readonly previews = new Map<string, HeldUri>();
+  private showing = Promise.resolve();
 
   constructor(private readonly media: MediaTools) {}
 
   hold(file: SheetFile): Share<PlanDetail> {
     return this.details.hold(idOf(file), () =>
-      openPlanDetail(file.fileKey!, file.pdfPage, this.media),
+      this.showing.then(() => openPlanDetail(file.fileKey!, file.pdfPage, this.media)),
     );
   }
 
@@ -41,8 +42,9 @@ export class PlanSheets {
     return this.rooms.get(id) ?? NO_ROOMS;
   }
 
-  /** Passes what an import drew to the screen that opens next. */
-  leavePreview(file: SheetFile, preview: HeldUri): void {
+  /** Passes what an import drew to the screen that opens next. No file is opened until it shows. */
+  leavePreview(file: SheetFile, preview: HeldUri, showing: Promise<void>): void {
+    this.showing = showing;
     this.takePreview(file)?.release();
     this.previews.set(idOf(file), preview);
   }

@@ -2,6 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { undrawnPageOf, type NewPlan, type Plan } from '../domain/plan';
 import { BLANK_PLAN } from '../domain/sketch';
 import type { PlanDetail } from '../media/plan-detail';
+import { whilePlanOpens } from '../media/plan-opening';
 import type { PlanFile } from '../media/plan-types';
 import type { PickedFile } from '../platform/pickers/types';
 import { useHeld } from './held';
@@ -96,10 +97,12 @@ export function usePlanActions(projectId: string): PlanActions {
     async importPages(file, pages) {
       const { sheets, preparer } = services;
       const { plans, preview } = await file.importUndrawn(pages);
-      if (preview) sheets.leavePreview(plans[0]!, preview);
       try {
         return (await change((store) => store.addPlans(projectId, plans)))[0]!;
       } finally {
+        const opening = whilePlanOpens();
+        if (preview) sheets.leavePreview(plans[0]!, preview, opening);
+        preparer.pauseFor(opening);
         void preparer.prepareAll().then(() => sheets.takePreview(plans[0]!)?.release());
       }
     },
