@@ -32,6 +32,13 @@ export function hasChanges(draft: ItemDraft, saved: ItemDraft): boolean {
   );
 }
 
+/** Whether saving it would leave the item as it is. */
+export function isAsSaved(draft: ItemDraft, item: Item): boolean {
+  const pinOf = ({ placement }: Pick<Item, 'placement'>): string =>
+    [placement?.planId, placement?.at.x, placement?.at.y].join();
+  return !hasChanges(draft, draftOf(item)) && pinOf(draft) === pinOf(item);
+}
+
 /** The same defect somewhere else: open, without the photos, and in its own pin's room. */
 export function copiedFields(item: Item): ItemFields {
   return {

@@ -23,7 +23,11 @@ export type SignatureFields = z.infer<typeof signatureFieldsSchema>;
 export interface Signature extends SignatureFields {
   id: string;
   signedOn: CalendarDay;
+  /** The record has been changed since. */
+  isOutdated?: true;
 }
+
+export const OUTDATED_SIGNATURE = 'The record was changed after this was signed.';
 
 /** The points that a finger passed through, in the pad's units. */
 export type Stroke = readonly { x: number; y: number }[];

@@ -131,3 +131,19 @@ test('whatever is done, a complete item is never flagged', async () => {
     expect([status, !!(await standing())]).not.toEqual(['complete', true]);
   }
 });
+
+test('a changed outcome takes back its own rejection, whatever was saved since, and no other', async () => {
+  const { store, projectId, id, draft, accept, standing } = await scene();
+  await store.startVisit(projectId, { inspectionDate: '2027-02-01', preparedBy: '' });
+  await accept({ note: 'First try' });
+  const rejectedAt = await store.rejectClaims(projectId, id);
+  await accept();
+
+  for (const status of ['open', 'complete']) {
+    await store.setOutcome(id, 'same');
+    expect(await standing()).toBeUndefined();
+    await store.saveItem({ ...draft, fields: { ...draft.fields, status } });
+    await store.setOutcome(id, null);
+    expect(await store.listClaims(id)).toMatchObject([{ rejectedAt }, { rejectedAt: null }]);
+  }
+});

@@ -11,7 +11,7 @@ import {
 import type { Instant } from '../domain/dates';
 import { valid } from './refusals';
 import type { Change, Db, Tables } from './tables';
-import { changeProject, currentVisitOf } from './visits';
+import { currentVisitOf, dateProject } from './visits';
 
 function claimOf({ sequence, isFixed, ...row }: Selectable<Tables['claims']>): Claim {
   return { ...row, isFixed: isFixed === 1 };
@@ -42,7 +42,7 @@ export async function acceptClaims(
   offered: readonly ClaimFields[],
 ): Promise<ClaimFields[]> {
   const { db, now } = change;
-  const visitId = await changeProject(change, projectId);
+  const visitId = await dateProject(change, projectId);
   const open = await db
     .selectFrom('itemRecords')
     .select('itemId')
@@ -70,7 +70,7 @@ export async function rejectClaims(
   projectId: string,
   itemId: string,
 ): Promise<Instant> {
-  await changeProject(change, projectId);
+  await dateProject(change, projectId);
   await change.db
     .updateTable('claims')
     .set({ rejectedAt: change.now })
@@ -88,7 +88,7 @@ export async function restoreClaims(
   itemId: string,
   rejectedAt: Instant,
 ): Promise<void> {
-  const visitId = await changeProject(change, projectId);
+  const visitId = await dateProject(change, projectId);
   const ifOpen = change.db
     .selectFrom('itemRecords')
     .select('itemId')

@@ -5,7 +5,7 @@ import { foldName } from '../domain/text';
 import { isOneOf } from './item-queries';
 import { valid } from './refusals';
 import type { Change, Db, Tables } from './tables';
-import { changeProject } from './visits';
+import { changeProject, dateProject, outdateSignatures } from './visits';
 
 type Columns = Partial<Tables['itemRecords']>;
 type RecordChange = Columns & { itemId: string };
@@ -70,7 +70,7 @@ export async function editItems(
 ): Promise<EditedItems> {
   const { db, now } = change;
   const fields = valid(itemEditSchema, edit);
-  const visitId = await changeProject(change, projectId);
+  const visitId = await dateProject(change, projectId);
   const asked: Columns = {
     ...fields,
     ...(fields.trade !== undefined && (await spellTrade(db, visitId, itemIds, fields.trade))),
@@ -93,6 +93,7 @@ export async function editItems(
     .execute();
   const after = before.map(({ itemId }) => ({ ...columns, itemId }));
   await writeRecords(db, visitId, after);
+  if (after.length > 0) await outdateSignatures(db, visitId);
   return { editedAt: now, before };
 }
 

@@ -6,6 +6,7 @@ import {
   type Placement,
   type Status,
 } from '../domain/item';
+import { isAsSaved } from '../domain/item-draft';
 import type { Outcome } from '../domain/visit';
 import { rejectClaims, restoreClaims } from './claims';
 import { discardDraft } from './drafts';
@@ -44,7 +45,8 @@ export async function saveItem(change: Change, draft: ItemDraft): Promise<Item> 
   const { db, now } = change;
   const fields = valid(itemFieldsSchema, draft.fields);
   const before = await getItem(db, draft.itemId);
-  const visitId = await changeProject(change, before?.projectId ?? draft.projectId);
+  const isSame = !!before && isAsSaved({ ...draft, fields }, before);
+  const visitId = await changeProject(change, before?.projectId ?? draft.projectId, { isSame });
   const key = { itemId: draft.itemId, visitId };
   const photos = photoRows(key, draft.photos);
 
@@ -106,15 +108,25 @@ export async function setOutcome(
   id: string,
   outcome: Outcome | null,
 ): Promise<void> {
-  const item = found(await getItem(change.db, id), 'item');
-  // An outcome that is changed takes its rejection back with it.
-  if (item.outcome) await restoreClaims(change, item.projectId, id, item.updatedAt);
-  await setItemStatus(change, id, outcome === 'repaired' ? 'complete' : 'open');
-  if (outcome && outcome !== 'repaired') await rejectClaims(change, item.projectId, id);
+  const { db, now } = change;
+  const item = found(await getItem(db, id), 'item');
   const key = await changeItem(change, item);
-  await change.db
+  const { outcomeAt } = await db
+    .selectFrom('itemRecords')
+    .select('outcomeAt')
+    .where((row) => row.and(key))
+    .executeTakeFirstOrThrow();
+  const isRepaired = outcome === 'repaired';
+  const kept = isRepaired ? null : outcome;
+
+  // An outcome that is changed takes its rejection back with it, which needs the item open.
+  if (!isRepaired) await setItemStatus(change, id, 'open');
+  if (outcomeAt) await restoreClaims(change, item.projectId, id, outcomeAt);
+  if (isRepaired) await setItemStatus(change, id, 'complete');
+  if (kept) await rejectClaims(change, item.projectId, id);
+  await db
     .updateTable('itemRecords')
-    .set({ outcome: outcome === 'repaired' ? null : outcome })
+    .set({ outcome: kept, outcomeAt: kept && now })
     .where((row) => row.and(key))
     .execute();
 }

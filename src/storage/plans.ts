@@ -108,8 +108,8 @@ export async function setTiles(
 }
 
 export async function renamePlan(change: Change, planId: string, name: string): Promise<void> {
-  const { projectId } = found(await getPlan(change.db, planId), 'plan');
-  const visitId = await changeProject(change, projectId);
+  const plan = found(await getPlan(change.db, planId), 'plan');
+  const visitId = await changeProject(change, plan.projectId, { isSame: name === plan.name });
   await change.db
     .updateTable('planRevisions')
     .set({ name: valid(planNameSchema, name) })

@@ -53,9 +53,12 @@ export async function updateProject(
   id: string,
   fields: ProjectFields,
 ): Promise<void> {
-  const { inspectionDate, preparedBy, ...project } = valid(projectFieldsSchema, fields);
-  const visitId = await changeProject(change, id);
-  const { kind } = found(await getProject(change.db, id), 'project');
+  const given = valid(projectFieldsSchema, fields);
+  const { inspectionDate, preparedBy, ...project } = given;
+  const before = found(await getProject(change.db, id), 'project');
+  const { kind } = before;
+  const isSame = JSON.stringify({ ...before, ...given }) === JSON.stringify(before);
+  const visitId = await changeProject(change, id, { isSame });
   // The kind decides what a closed visit's report says.
   if ((project.kind ?? kind) !== kind && (await listVisits(change.db, id)).length > 1) {
     throw new Problem('bad-input', 'A project keeps its kind once a visit has been closed.');

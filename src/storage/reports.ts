@@ -13,7 +13,7 @@ import { getSettings } from './settings';
 import { listShapes } from './sketches';
 import { listSignatures } from './signatures';
 import type { Change, Db } from './tables';
-import { listVisits, changeProject } from './visits';
+import { listVisits, dateProject } from './visits';
 
 export type NewExport = Omit<ReportExport, 'id' | 'createdAt'>;
 
@@ -75,7 +75,7 @@ export async function snapshot(
 
 export async function addExport(change: Change, report: NewExport): Promise<ReportExport> {
   const { projectId, fileKey, fileName, label, sizeBytes, itemCount, includedComplete } = report;
-  await changeProject(change, projectId);
+  await dateProject(change, projectId);
   const id = change.newId();
   const row = {
     id,
@@ -120,5 +120,5 @@ export async function deleteExport(change: Change, id: string): Promise<void> {
     .where('id', '=', id)
     .returning('projectId')
     .executeTakeFirst();
-  if (deleted) await changeProject(change, deleted.projectId);
+  if (deleted) await dateProject(change, deleted.projectId);
 }

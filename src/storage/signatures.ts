@@ -2,15 +2,23 @@ import { calendarDayOf } from '../domain/dates';
 import { signatureFieldsSchema, type Signature, type SignatureFields } from '../domain/signature';
 import { valid } from './refusals';
 import type { Change, Db } from './tables';
-import { changeProject, currentVisitOf } from './visits';
+import { currentVisitOf, dateProject } from './visits';
 
-export function listSignatures(db: Db, projectId: string, visitId?: string): Promise<Signature[]> {
-  return db
+export async function listSignatures(
+  db: Db,
+  projectId: string,
+  visitId?: string,
+): Promise<Signature[]> {
+  const rows = await db
     .selectFrom('signatures')
-    .select(['id', 'name', 'path', 'signedOn', 'party'])
+    .select(['id', 'name', 'path', 'signedOn', 'party', 'isOutdated'])
     .where('visitId', '=', visitId ?? currentVisitOf(projectId))
     .orderBy('sequence')
     .execute();
+  return rows.map(({ isOutdated, ...row }) => ({
+    ...row,
+    ...(isOutdated === 1 && { isOutdated: true }),
+  }));
 }
 
 export async function addSignature(
@@ -23,7 +31,7 @@ export async function addSignature(
     .values({
       ...valid(signatureFieldsSchema, fields),
       id: change.newId(),
-      visitId: await changeProject(change, projectId),
+      visitId: await dateProject(change, projectId),
       signedOn: calendarDayOf(new Date(change.now)),
     })
     .execute();
@@ -34,7 +42,7 @@ export async function deleteSignature(
   projectId: string,
   id: string,
 ): Promise<void> {
-  const visitId = await changeProject(change, projectId);
+  const visitId = await dateProject(change, projectId);
   await change.db
     .deleteFrom('signatures')
     .where((row) => row.and({ id, visitId }))

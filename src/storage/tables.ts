@@ -37,7 +37,11 @@ export interface Tables {
   };
   suggestionEdits: { id: string; title: string; trade: string; isHidden: 0 | 1 };
   logos: Logo & { id: 1 };
-  signatures: Signature & { sequence: Generated<number>; visitId: string };
+  signatures: Omit<Signature, 'isOutdated'> & {
+    sequence: Generated<number>;
+    visitId: string;
+    isOutdated: Generated<0 | 1>;
+  };
   visits: {
     id: string;
     projectId: string;
@@ -73,6 +77,8 @@ export interface Tables {
       number: number;
       foldedTrade: string;
       outcome: Item['outcome'];
+      /** Also the `rejectedAt` of the claims that the outcome rejected. */
+      outcomeAt: Instant | null;
       completedAt: Instant | null;
       updatedAt: Instant;
     };

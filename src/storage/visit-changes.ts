@@ -4,7 +4,7 @@ import type { SqlValue } from '../platform/database/types';
 import { getProject } from './projects';
 import { found, valid } from './refusals';
 import type { Change, Db, Tables } from './tables';
-import { changeProject } from './visits';
+import { dateProject } from './visits';
 
 /** Copies a visit's rows, with some of their columns set anew. */
 async function copyRows(
@@ -30,7 +30,7 @@ export async function startVisit(
 ): Promise<void> {
   const { db, now, newId } = change;
   const next = valid(visitFieldsSchema, fields);
-  const closingId = await changeProject(change, projectId);
+  const closingId = await dateProject(change, projectId);
   const { name, address, client, notes } = found(await getProject(db, projectId), 'project');
   const { number } = await db
     .updateTable('visits')
@@ -52,7 +52,7 @@ export async function startVisit(
     .execute();
   await copyRows(db, 'planRevisions', closingId, { visitId });
   await copyRows(db, 'shapes', closingId, { visitId });
-  await copyRows(db, 'itemRecords', closingId, { visitId, outcome: null });
+  await copyRows(db, 'itemRecords', closingId, { visitId, outcome: null, outcomeAt: null });
   await copyRows(db, 'checklistRooms', closingId, { visitId, note: '' });
   await copyRows(db, 'checklistParts', closingId, { visitId, faults: null });
   await copyRows(db, 'readings', closingId, { visitId, value: '' });

@@ -33,8 +33,30 @@ export async function currentVisitId(db: Db, projectId: string): Promise<string>
   return found(visit, 'project').id;
 }
 
-/** Every change inside a project starts here: it dates the project and gives the visit to write to. */
-export async function changeProject({ db, now }: Change, projectId: string): Promise<string> {
+/** For a write that leaves the record as it was signed. Gives the visit to write to. */
+export async function dateProject({ db, now }: Change, projectId: string): Promise<string> {
   await db.updateTable('projects').set({ updatedAt: now }).where('id', '=', projectId).execute();
   return currentVisitId(db, projectId);
+}
+
+/**
+ * Every change to a record starts here: it dates the project, outdates its signatures and gives
+ * the visit to write to. `isSame` is for a form that is saved as it was.
+ */
+export async function changeProject(
+  change: Change,
+  projectId: string,
+  { isSame = false } = {},
+): Promise<string> {
+  const visitId = await dateProject(change, projectId);
+  if (!isSame) await outdateSignatures(change.db, visitId);
+  return visitId;
+}
+
+export async function outdateSignatures(db: Db, visitId: string): Promise<void> {
+  await db
+    .updateTable('signatures')
+    .set({ isOutdated: 1 })
+    .where((row) => row.and({ visitId, isOutdated: 0 }))
+    .execute();
 }

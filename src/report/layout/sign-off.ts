@@ -1,9 +1,15 @@
 import { spellDay } from '../../domain/dates';
-import { PARTIES, SIGNATURE_PAD, type Party, type Signature } from '../../domain/signature';
+import {
+  OUTDATED_SIGNATURE,
+  PARTIES,
+  SIGNATURE_PAD,
+  type Party,
+  type Signature,
+} from '../../domain/signature';
 import { PARTY_LABELS } from '../../domain/words';
 import type { ReportContent } from '../content';
 import { gap, level, paragraph, stacked, type Row } from './flow';
-import { FAINT, INK, SECTION_GAP, TYPE } from './look';
+import { FAINT, INK, RED, SECTION_GAP, TYPE } from './look';
 import { rule, type Mark } from './marks';
 import { sectionHeading, type Setting } from './setting';
 
@@ -61,6 +67,7 @@ function placeRows(
     line(padHeight, ink),
     ...words(signature.name, TYPE.body),
     ...words(spellDay(signature.signedOn)),
+    ...(signature.isOutdated ? words(OUTDATED_SIGNATURE, { ...TYPE.body, colour: RED }) : []),
   ];
 }
 

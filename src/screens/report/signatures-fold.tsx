@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SignaturePicture } from '../../canvas/signature-pad';
 import { showDay } from '../../domain/dates';
 import type { ProjectKind } from '../../domain/project';
-import { PARTIES, type Party, type Signature } from '../../domain/signature';
+import { OUTDATED_SIGNATURE, PARTIES, type Party, type Signature } from '../../domain/signature';
 import { PARTY_LABELS } from '../../domain/words';
 import { useSignatureActions, useSignatures } from '../../queries/signatures';
 import { Button } from '../../ui/button';
@@ -29,6 +29,7 @@ export function SignaturesFold({ projectId, kind }: Props): ReactElement {
   const { remove } = useSignatureActions(projectId);
   const { confirm } = useDialogs();
   const attempt = useAttempt();
+  const names = signatures.map(({ name }) => name).join(', ');
 
   async function askToRemove({ id, name }: Signature): Promise<void> {
     const sure = await confirm({
@@ -43,7 +44,11 @@ export function SignaturesFold({ projectId, kind }: Props): ReactElement {
     <Fold
       label="Signatures"
       icon="sign"
-      detail={signatures.map(({ name }) => name).join(', ') || 'None'}
+      detail={
+        signatures.some(({ isOutdated }) => isOutdated)
+          ? 'Record changed after signing'
+          : names || 'None'
+      }
     >
       <Stack padded gap={12}>
         {signatures.map((signature) => (
@@ -57,6 +62,11 @@ export function SignaturesFold({ projectId, kind }: Props): ReactElement {
                 variant="note"
                 colour="faint"
               >{`Signed ${showDay(signature.signedOn)}${asParty(signature.party)}`}</Text>
+              {signature.isOutdated && (
+                <Text variant="note" colour="red">
+                  {`${OUTDATED_SIGNATURE} Have it signed again.`}
+                </Text>
+              )}
             </Stack>
             <IconButton
               label={`Remove the signature of ${signature.name}`}

@@ -6,6 +6,7 @@ import {
   MAX_ROOMS,
   named,
   numberedNames,
+  roomIn,
   roomNoteSchema,
   roomOutlineSchema,
   type Faults,
@@ -20,7 +21,7 @@ import { USUAL_READINGS } from '../../domain/readings';
 import { roomOf } from '../../domain/report-choice';
 import { found, valid } from '../refusals';
 import type { Change, Db } from '../tables';
-import { changeProject } from '../visits';
+import { changeProject, currentVisitId } from '../visits';
 import { conditionAt, listRoomItems } from './queries';
 import { addReading } from './readings';
 
@@ -32,11 +33,12 @@ async function changeRoom(
   change: Change,
   projectId: string,
   roomId: string,
+  isSame?: (room: Room) => boolean,
 ): Promise<{ visitId: string; room: Room; rooms: Room[] }> {
-  const visitId = await changeProject(change, projectId);
-  const { rooms } = await conditionAt(change.db, visitId);
-  const room = rooms.find(({ id }) => id === roomId);
-  return { visitId, rooms, room: found(room, 'room') };
+  const condition = await conditionAt(change.db, await currentVisitId(change.db, projectId));
+  const room = found(roomIn(condition, roomId), 'room');
+  const visitId = await changeProject(change, projectId, { isSame: isSame?.(room) });
+  return { visitId, room, rooms: condition.rooms };
 }
 
 async function insertParts(db: Db, visitId: string, roomId: string, parts: Part[]): Promise<void> {
@@ -89,7 +91,12 @@ export async function editRoom(
 ): Promise<void> {
   const { db, now } = change;
   const { name, parts } = valid(roomOutlineSchema, outline);
-  const { visitId, room, rooms } = await changeRoom(change, projectId, roomId);
+  const { visitId, room, rooms } = await changeRoom(
+    change,
+    projectId,
+    roomId,
+    (was) => was.name === name && was.parts.map((part) => part.name).join('\n') === parts,
+  );
   if ((named(rooms, name) ?? room) !== room) {
     throw new Problem('bad-input', `There is already a room called “${name}”.`);
   }

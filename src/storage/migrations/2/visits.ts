@@ -7,7 +7,11 @@ export const visits = [
   ),
 
   `alter table itemRecords add column outcome text check (outcome in ('same', 'worse'))`,
+  `alter table itemRecords add column outcomeAt text`,
   `alter table itemRecords add column closingNote text not null default ''`,
+
+  `alter table signatures
+    add column isOutdated integer not null default 0 check (isOutdated in (0, 1))`,
 
   `create table reopenings (
     itemId text not null,
