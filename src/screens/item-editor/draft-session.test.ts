@@ -25,7 +25,8 @@ function slowFile(id) {
 function start() {
   const done = () => jest.fn(async () => {});
   const actions = { keep: done(), discard: done(), save: done(), dropPhoto: done() };
-  const session = new DraftSession({ ...actions, makePhoto: (file) => file.photo }, saved, saved);
+  const makers = { makePhoto: (file) => file.photo, keepShot: (shoot) => shoot() };
+  const session = new DraftSession({ ...actions, ...makers }, saved, saved);
   return { session, actions };
 }
 
@@ -57,6 +58,32 @@ test('saving waits for photos that are still being made, and keeps their order',
   await Promise.all([adding, saving]);
 
   expect(actions.save.mock.calls[0][0].photos).toEqual([{ id: 'first' }, { id: 'second' }]);
+});
+
+test('shots fire one at a time without waiting for a library photo, and follow it', async () => {
+  const { session } = start();
+  const [picked, ...shots] = ['picked', 'first', 'second'].map(slowFile);
+  const shutters = shots.map(({ photo }) => jest.fn(() => photo));
+  const fired = async () => {
+    await new Promise((later) => setTimeout(later));
+    return shutters.map(({ mock }) => mock.calls.length);
+  };
+  const adding = [
+    session.addPhotos([picked]),
+    ...shutters.map((one) => session.addShot(one, false)),
+  ];
+
+  expect(await fired()).toEqual([1, 0]);
+  for (const shot of shots) shot.finish();
+  expect(await fired()).toEqual([1, 1]);
+  picked.finish();
+  await Promise.all(adding);
+  expect(
+    session
+      .getState()
+      .draft.photos.map(({ id }) => id)
+      .join(),
+  ).toBe('picked,first,second');
 });
 
 test('a photo that fails while Save waits for it keeps the form open', async () => {

@@ -4,6 +4,7 @@ import { Listeners } from '../../domain/listeners';
 import type { Markup } from '../../domain/markup';
 import { photosOf, MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
 import { cancelled, Problem } from '../../domain/problem';
+import { Turns } from '../../domain/turns';
 import type { Shutter } from '../../platform/camera/types';
 import type { PickedFile } from '../../platform/pickers/types';
 import type { DraftActions } from '../../queries/item-drafts';
@@ -20,6 +21,7 @@ export interface DraftState {
 export class DraftSession {
   private state: DraftState;
   private readonly listeners = new Listeners();
+  private readonly shutter = new Turns();
   private imports: Promise<unknown> = Promise.resolve();
   private filling: Promise<void> | undefined;
   /** Once true, nothing may write the draft again, or it would reopen at the next launch. */
@@ -78,8 +80,10 @@ export class DraftSession {
 
   /** Counted from the press of the shutter, so that a quick Save does not leave it behind. */
   async addShot(shoot: Shutter['shoot'], isAfter: boolean): Promise<void> {
-    if (this.stage(isAfter).room > 0)
-      await this.enqueue(() => this.actions.keepShot(shoot), isAfter);
+    if (this.stage(isAfter).room <= 0) return;
+    // It does not wait for the photos before it, by when the camera may point elsewhere.
+    const shot = this.shutter.take(() => this.actions.keepShot(shoot));
+    await Promise.all([shot, this.enqueue(() => shot, isAfter)]);
   }
 
   markPhoto(id: string, markup: Markup): Promise<void> {
