@@ -9,7 +9,7 @@ import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
 import { GUTTER } from '../../ui/theme';
-import { useHardwareBack } from './hardware-back';
+import { useSystemBack } from '../system-back';
 import { PageTile } from './page-tile';
 
 const AMOUNTS = { one: 'One page', some: 'Some pages', all: 'All pages' };
@@ -41,7 +41,7 @@ export function PageChooser({ file, onlyOne, onBack, onImport }: Props): ReactEl
     (page: number, unwanted: AbortSignal) => file.drawThumbnail(page, unwanted),
     [file],
   );
-  useHardwareBack(onBack);
+  useSystemBack(onBack);
 
   function changeAmount(next: keyof typeof AMOUNTS): void {
     if (next === amount) return;

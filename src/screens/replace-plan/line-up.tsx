@@ -11,7 +11,7 @@ import type { MarkedPlan } from '../../queries/plan-revisions';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useHardwareBack } from '../plan-setup/hardware-back';
+import { useSystemBack } from '../system-back';
 import { SheetView } from './sheet-view';
 
 /** The same two spots of the drawing, on each sheet. */
@@ -80,7 +80,7 @@ export function LineUp({ old, next, initial, onBack, onDone }: Props): ReactElem
   const isTooClose =
     matches && !sides.every((side) => areFarEnough(matches[side], plans[side].sheet));
   const back = (): void => (step === 0 ? onBack() : setStep(0));
-  useHardwareBack(back);
+  useSystemBack(back);
 
   function mark(side: keyof Matches, at: PlanPoint): void {
     setSpots((before) => {

@@ -20,7 +20,7 @@ import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useAttempt } from '../attempt';
-import { useHardwareBack } from '../plan-setup/hardware-back';
+import { useSystemBack } from '../system-back';
 import { LineUp, type Matches } from './line-up';
 import { CarriedPins, Tracing } from './preview-layers';
 import { SheetView } from './sheet-view';
@@ -63,7 +63,7 @@ export function RevisionPreview({ old, next, onBack, onReplace }: Props): ReactE
   const [matches, setMatches] = useState<Matches>();
   const [isLiningUp, setIsLiningUp] = useState(false);
   const [isTracing, setIsTracing] = useState(false);
-  useHardwareBack(isLiningUp ? undefined : onBack);
+  useSystemBack(isLiningUp ? undefined : onBack);
 
   const { alignment, pins, shapes, strays } = useMemo(() => {
     const alignment = matches
