@@ -8,6 +8,7 @@ import { storageFull } from '../domain/problem';
 import { openPlanFile } from '../media/plan-file';
 import { PagePreparer } from './page-preparer';
 import { withTiles } from './plan-tiles';
+import { startVisit } from './visits';
 
 /** Narrow pages, which are quick to draw. */
 const SET = pdfOf([
@@ -100,4 +101,24 @@ test('a report gets every picture, and the tiles of a plan that was pinned witho
   expect(ready.plans).toEqual(await store.listPlans(projectId));
   expect(new Set(ready.plans.map(({ pictureKey }) => pictureKey)).size).toBe(4);
   expect(ready.plans.map(({ tilesKey }) => tilesKey !== null)).toEqual([false, false, true, false]);
+});
+
+test('a new visit that is cancelled while pages are drawn, even the last, closes nothing', async () => {
+  const { store, media, projectId, preparer, watch, undrawn } = await importedSet();
+  const fields = { inspectionDate: '2028-01-06', preparedBy: '' };
+  const onProgress = jest.fn();
+  const startAndCancelAt = (last) => {
+    const cancelling = new AbortController();
+    watch.beforePage = (page) => page === last && cancelling.abort();
+    const watcher = { signal: cancelling.signal, onProgress };
+    return startVisit({ store, media, preparer }, new QueryClient(), projectId, fields, watcher);
+  };
+
+  await expect(startAndCancelAt(3)).rejects.toMatchObject({ kind: 'cancelled' });
+  expect(await undrawn()).toEqual([4]);
+  expect(onProgress).toHaveBeenLastCalledWith(0.75);
+  await expect(startAndCancelAt(4)).rejects.toMatchObject({ kind: 'cancelled' });
+  expect(await store.listVisits(projectId)).toHaveLength(1);
+  await startAndCancelAt(null);
+  expect(await store.listVisits(projectId)).toHaveLength(2);
 });

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { undrawnPageOf, type Plan } from '../domain/plan';
 import { isProblem, Problem, stopIfCancelled } from '../domain/problem';
 import type { ProjectSnapshot } from '../domain/report';
+import type { Watcher } from '../exchange/write-backup';
 import { cutTiles } from '../media/plan-tiles';
 import type { Services } from './services';
 
@@ -51,11 +52,12 @@ export async function withTiles(
   services: Services,
   client: QueryClient,
   snapshot: ProjectSnapshot,
-  signal?: AbortSignal,
+  { signal, onProgress }: Watcher = {},
 ): Promise<ProjectSnapshot> {
   const pinnedOn = new Set(snapshot.items.map(({ placement }) => placement?.planId));
   const plans: Plan[] = [];
   for (const stored of snapshot.plans) {
+    onProgress?.(plans.length / snapshot.plans.length);
     stopIfCancelled(signal);
     const plan = await withPictures(services, stored);
     const isDue = pinnedOn.has(plan.id) && plan.pictureKey !== null && plan.tilesKey === null;

@@ -40,7 +40,7 @@ export async function estimateOf(
     gcTime: Infinity,
   });
   const job = { files, fonts, now: new Date(), signal, limitBytes, sheetSizes };
-  return estimateReport(await withTiles(services, client, snapshot, signal), options, job);
+  return estimateReport(await withTiles(services, client, snapshot, { signal }), options, job);
 }
 
 /** Undefined until it is known. A report can be made without it. */

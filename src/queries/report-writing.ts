@@ -101,7 +101,7 @@ export async function writeReports(
         queryKey: snapshotKey(projectId, options.visitId),
         queryFn: () => store.snapshot(projectId, options.visitId),
       })
-      .then((read) => withTiles(services, client, read, signal)),
+      .then((read) => withTiles(services, client, read, { signal })),
   ]);
   const unprintable = await findUnprintable(snapshot, options, fonts);
   if (unprintable.length > 0 && !(await request.acceptUnprintable(unprintable))) throw cancelled();

@@ -10,6 +10,7 @@ import { useProject } from '../../queries/projects';
 import { useVisitActions } from '../../queries/visits';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
+import { useProgressDialog } from '../../ui/progress-dialog';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -25,13 +26,14 @@ function NewVisitForm({ project }: { project: Project }): ReactElement {
   const unfinished = useRoomStates(project.id).filter(({ isDone }) => !isDone);
   const words = WORDS[project.kind];
   const attempt = useAttempt();
+  const withProgress = useProgressDialog();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(visitFieldsSchema),
     defaultValues: { inspectionDate: calendarDayOf(new Date()), preparedBy: project.preparedBy },
   });
   const submit = handleSubmit((fields) =>
     attempt(async () => {
-      await start(fields);
+      await withProgress('Starting the visit', (watcher) => start(fields, watcher));
       if (!navigation.isFocused()) return;
       if (project.kind === 'rental') navigation.replace('Checklist', { projectId: project.id });
       else navigation.goBack();
