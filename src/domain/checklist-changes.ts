@@ -3,7 +3,7 @@ import type { ProjectSnapshot } from './report';
 import type { ReportedPart, ReportedReading } from './report-checklist';
 import { FINDING_LABELS, type Finding } from './visit';
 
-/** How a part or a reading stands against the visit before. */
+/** How a part or a reading stands against the entry. */
 export interface Change {
   /** Without an earlier record, nobody can say that a fault is new. */
   finding: Finding | 'unrecorded';
@@ -17,10 +17,11 @@ const changeOf = (finding: Finding, label = FINDING_LABELS.rental[finding]): Cha
   label,
 });
 
-export function changeOfPart({ faults: [then, now] }: ReportedPart): Change {
+export function changeOfPart({ faults: [then, now], hasWorseItem }: ReportedPart): Change {
   if (!now) return changeOf('unchecked');
   if (!then) return UNRECORDED;
   if (now.some((fault) => !then.includes(fault))) return changeOf(then.length ? 'worse' : 'new');
+  if (hasWorseItem) return changeOf('worse');
   if (now.length === then.length) return changeOf('same');
   return now.length > 0 ? changeOf('repaired', 'Partly repaired') : changeOf('repaired');
 }
@@ -40,11 +41,11 @@ export function changeOfReading({ kind, values: [then, now] }: ReportedReading):
   return more < 0 ? changeOf('worse', `${-more} fewer`) : changeOf('same', `${more} more`);
 }
 
+export const EARLIER_VISIT = 'Earlier visit';
+
 /** A tenancy's first visit is its entry. A later one need not be its exit. */
 export function visitNames({
   project,
-  previousVisit,
-}: Pick<ProjectSnapshot, 'project' | 'previousVisit'>): [earlier: string, now: string] {
-  const isEntry = project.kind === 'rental' && previousVisit?.number === 1;
-  return [isEntry ? 'Entry' : 'Earlier visit', 'This visit'];
+}: Pick<ProjectSnapshot, 'project'>): [baseline: string, now: string] {
+  return [project.kind === 'rental' ? 'Entry' : EARLIER_VISIT, 'This visit'];
 }

@@ -49,7 +49,7 @@ export interface Condition {
 }
 
 export interface Checklist extends Condition {
-  /** That of the visit before. */
+  /** That of the entry. */
   earlier: Condition | null;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Fraction } from './coordinates';
-import { calendarDaySchema, type Instant } from './dates';
+import { calendarDaySchema, type CalendarDay, type Instant } from './dates';
 import type { FileKey } from './file-key';
 import type { Photo } from './photo';
 import { limitedText } from './text';
@@ -66,8 +66,13 @@ export interface Item extends ItemFields {
   updatedAt: Instant;
 }
 
-/** An item at the visit before. Its photos are from the last visit that took any. */
-export type EarlierItem = Pick<Item, 'title' | 'description' | 'status' | 'photos'>;
+/** An item at the baseline, or at the first visit since then that left it open. */
+export interface EarlierItem extends Pick<Item, 'title' | 'description' | 'status'> {
+  /** The day of that visit, unless it is the baseline. */
+  notedOn?: CalendarDay;
+  /** Of the defect and then of its repair: all since the baseline, or else the last before it. */
+  photos: Photo[];
+}
 
 /** As much of an item as a list shows. */
 export interface ItemRow

@@ -2,6 +2,7 @@ import { calendarDayOf } from './dates';
 import { safeFileName } from './file-name';
 import type { ProjectSnapshot, ReportOptions } from './report';
 import { chooseItems, groupItems, NO_NAME } from './report-choice';
+import { overdueDay } from './visit';
 
 export interface ReportPart {
   number: number;
@@ -20,11 +21,12 @@ export interface ReportOrder {
 
 /** One for each trade that has a chosen item, and one for the chosen items that have no trade. */
 export function ordersByTrade(
-  { items }: ProjectSnapshot,
+  { items, visit }: ProjectSnapshot,
   options: ReportOptions,
   now: Date,
 ): ReportOrder[] {
-  return groupItems(chooseItems(items, options, calendarDayOf(now)), 'trade').map(({ name }) => ({
+  const chosen = chooseItems(items, options, overdueDay(visit, now));
+  return groupItems(chosen, 'trade').map(({ name }) => ({
     options: { ...options, trades: [name] },
   }));
 }

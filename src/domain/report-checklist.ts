@@ -5,14 +5,17 @@ import type { Reading } from './readings';
 import type { ProjectSnapshot, ReportOptions } from './report';
 import { groupItems, keepsEveryPlace } from './report-choice';
 import { foldName } from './text';
+import { findingOf, isNewOrWorse } from './visit';
 
-/** At the visit before, and at this one. Unless they are compared, the first is empty. */
+/** At entry, and at this visit. Unless they are compared, the first is empty. */
 type Both<Value> = [earlier: Value, now: Value];
 
 export interface ReportedPart {
   name: string;
   faults: Both<Faults>;
   items: RoomItem[];
+  /** One of its open items is new or worse, whether or not the report lists it. */
+  hasWorseItem: boolean;
 }
 
 export interface ReportedRoom {
@@ -77,24 +80,27 @@ function paired<Thing extends { name: string; id?: string; kind?: string }>(
 
 /** A narrowed report has the chosen rooms, or else those of its items, and no readings. */
 export function chooseChecklist(
-  { checklist, visit, previousVisit }: ProjectSnapshot,
+  { checklist, visit, baseline, items }: ProjectSnapshot,
   options: ReportOptions,
   chosenItems: readonly Item[],
 ): ReportedChecklist {
   if (!checklist || options.includeChecklist === false) return NO_CHECKLIST;
   const earlier = (options.compare && checklist.earlier) || NOTHING;
   const photosOf = (then: Photo[] = [], now: Photo[] = []): Both<Photo[]> => [
-    then.map((photo) => ({ ...photo, visitDay: previousVisit!.inspectionDate })),
+    then.map((photo) => ({ ...photo, visitDay: baseline!.inspectionDate })),
     now.map((photo) => ({ ...photo, visitDay: visit.inspectionDate })),
   ];
   const groups = groupItems(chosenItems, 'room');
+  const worse = groupItems(
+    items.filter((item) => item.status === 'open' && isNewOrWorse(findingOf(item))),
+    'room',
+  );
   const rooms = paired(earlier.rooms, checklist.rooms).map(
     ({ latest: { id, name }, then, now }): ReportedRoom => {
       const parts = paired(then?.parts, now?.parts);
-      const { byPart, others } = itemsIn(
-        { name, parts: parts.map(({ latest }) => latest) },
-        named(groups, name)?.items ?? [],
-      );
+      const outline = { name, parts: parts.map(({ latest }) => latest) };
+      const { byPart, others } = itemsIn(outline, named(groups, name)?.items ?? []);
+      const worseByPart = itemsIn(outline, named(worse, name)?.items ?? []).byPart;
       return {
         id,
         name,
@@ -102,6 +108,7 @@ export function chooseChecklist(
           name: part.latest.name,
           faults: [part.then?.faults ?? null, part.now?.faults ?? null],
           items: byPart[index]!,
+          hasWorseItem: worseByPart[index]!.length > 0,
         })),
         otherItems: others,
         notes: [then?.note ?? '', now?.note ?? ''],

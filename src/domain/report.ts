@@ -20,7 +20,7 @@ export const reportOptionsSchema = reportChoiceSchema.extend({
   paper: settingsSchema.shape.paper,
   /** A closed visit. Left out, it is the open one. */
   visitId: z.string().optional(),
-  /** Sets the visit against the one before it. */
+  /** Sets the visit against its baseline. */
   compare: z.boolean().optional(),
   /** Left out, a rental record's checklist is included. */
   includeChecklist: z.boolean().optional(),
@@ -34,8 +34,9 @@ export type ReportOptions = z.infer<typeof reportOptionsSchema>;
 export interface ProjectSnapshot {
   project: Project;
   visit: Visit;
-  previousVisit: Visit | null;
-  /** Those that the visit before had and this one has not. */
+  /** What the visit is set against. Null at the first. */
+  baseline: Visit | null;
+  /** Those that have been deleted since the baseline. */
   removedItems: { number: number }[];
   plans: Plan[];
   /** By the plan's id. */

@@ -7,12 +7,17 @@ import {
   type Room,
   type RoomItem,
 } from './checklist';
+import type { CalendarDay } from './dates';
 import type { FileKey } from './file-key';
-import type { Finding } from './visit';
+import { isNewOrWorse, type Finding } from './visit';
 
 /** An item as its room's checklist shows it. */
 export interface CheckedItem extends RoomItem {
+  /** Whether it takes an outcome at this visit. If so, that is its finding. */
+  isAsked: boolean;
   finding: Finding;
+  /** The day of the visit between entry and this one that noted it. */
+  notedOn?: CalendarDay;
   thumbnailKey: FileKey | null;
   earlierThumbnailKey: FileKey | null;
 }
@@ -40,9 +45,11 @@ export function restAnswers(
     const isClear = own.every(({ status }) => status === 'complete');
     if (verdict === 'fine') return isClear ? [] : null;
     const was = faultsBefore(name);
-    const has = (wanted: Finding): boolean => own.some(({ finding }) => finding === wanted);
-    if (was?.length === 0) return has('new') || has('worse') ? null : was;
-    if (!was || !isClear || !has('repaired')) return was;
+    const isSinceEntry = ({ finding, notedOn, status }: CheckedItem): boolean =>
+      isNewOrWorse(finding) || (!!notedOn && status === 'open');
+    if (was?.length === 0) return own.some(isSinceEntry) ? null : was;
+    const isRepaired = own.some(({ finding, notedOn }) => finding === 'repaired' && !notedOn);
+    if (!was || !isClear || !isRepaired) return was;
     // Which of several faults a repair put right is not known.
     return was.length === 1 ? [] : null;
   }
@@ -50,7 +57,9 @@ export function restAnswers(
   const putRight = room.parts.flatMap(({ name, faults }, index) =>
     faults?.length === 0 && faultsBefore(name)?.length ? byPart[index]! : [],
   );
-  const same = items.filter((item) => item.finding === 'unchecked' && !putRight.includes(item));
+  const same = items.filter(
+    (item) => item.finding === 'unchecked' && !item.notedOn && !putRight.includes(item),
+  );
   return {
     parts: room.parts.flatMap(({ name, faults: given }, index) => {
       const faults = given ? null : answerFor(name, byPart[index]!);

@@ -5,7 +5,7 @@ import type { Stop } from './visit';
 
 export interface RoomState {
   room: Room;
-  /** How many of its items from the visit before have no outcome yet. */
+  /** How many of its items from earlier visits have no outcome yet. */
   unchecked: number;
   isDone: boolean;
 }

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { CalendarDay, Instant } from './dates';
+import { calendarDayOf, type CalendarDay, type Instant } from './dates';
 import type { Item } from './item';
 import { projectFieldsSchema, type ProjectKind } from './project';
 
@@ -17,12 +17,17 @@ export interface Visit extends VisitFields {
   closedAt: Instant | null;
 }
 
+/** The day on which a visit's items are judged overdue. A closed one's clock has stopped. */
+export function overdueDay({ closedAt }: Visit, now: Date): CalendarDay {
+  return calendarDayOf(closedAt ? new Date(closedAt) : now);
+}
+
 /** What a walk-through finds an item to be. */
 export const OUTCOMES = ['worse', 'same', 'repaired'] as const;
 
 export type Outcome = (typeof OUTCOMES)[number];
 
-/** How an item stands against the visit before, in the order in which a comparison prints. */
+/** How an item stands against the baseline, in the order in which a comparison prints. */
 export const FINDINGS = ['new', 'worse', 'unchecked', 'same', 'repaired', 'closed'] as const;
 
 export type Finding = (typeof FINDINGS)[number];
@@ -35,14 +40,23 @@ export const FINDING_LABELS: Record<ProjectKind, Record<Finding, string>> = {
 };
 
 /** Repaired is read from the status, so that a tick in the list and a walk-through cannot disagree. */
-export function findingOf({
+export function outcomeOf({
   status,
   outcome,
-  earlier,
-}: Pick<Item, 'status' | 'outcome'> & { earlier?: Pick<Item, 'status'> }): Finding {
+}: Pick<Item, 'status' | 'outcome'>): Outcome | 'unchecked' {
+  return status === 'complete' ? 'repaired' : (outcome ?? 'unchecked');
+}
+
+export function findingOf(item: Pick<Item, 'status' | 'outcome' | 'earlier'>): Finding {
+  const { status, outcome, earlier } = item;
   if (!earlier) return 'new';
   if (earlier.status === 'complete') return status === 'complete' ? 'closed' : 'worse';
-  return status === 'complete' ? 'repaired' : (outcome ?? 'unchecked');
+  // "Same" would say that it was there at entry.
+  return earlier.notedOn && status === 'open' && outcome ? 'new' : outcomeOf(item);
+}
+
+export function isNewOrWorse(finding: string): boolean {
+  return finding === 'new' || finding === 'worse';
 }
 
 /** Those that have items, in order. */
@@ -53,7 +67,7 @@ export function groupByFinding(items: readonly Item[]): { finding: Finding; item
   })).filter((group) => group.items.length > 0);
 }
 
-/** An item that was open when the last visit closed. */
+/** An item that the baseline, or a visit since then, left open. */
 export interface Stop extends Pick<Item, 'id' | 'locationNote'> {
   finding: Finding;
 }

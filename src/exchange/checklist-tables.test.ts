@@ -33,7 +33,7 @@ test('a rental workbook has a tenant’s words, and sheets for the checklist and
   const [headings, item] = await sheet('Items');
 
   expect(headings.join()).toBe(
-    'Number,Title,Description,Location note,Priority,Status,Repaired,Created,Plan,Photos,Since last visit,Repair note',
+    'Number,Title,Description,Location note,Priority,Status,Repaired,Created,Plan,Photos,Since entry,Repair note',
   );
   expect(item).toContain('Noted');
   expect((await sheet('Checklist')).slice(1)).toEqual([

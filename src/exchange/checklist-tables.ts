@@ -1,6 +1,5 @@
 import { describeFaults, FAULT_WORDS, FAULTS, NOT_INSPECTED } from '../domain/checklist';
 import { changeOfPart, changeOfReading, visitNames } from '../domain/checklist-changes';
-import { calendarDayOf } from '../domain/dates';
 import { READING_WORDS, showReading } from '../domain/readings';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
 import {
@@ -10,6 +9,7 @@ import {
   type ReportedRoom,
 } from '../domain/report-checklist';
 import { chooseItems } from '../domain/report-choice';
+import { overdueDay } from '../domain/visit';
 import { tableOf, type ExportTable, type ReadColumn } from './export-table';
 
 export const CHECKLIST_SHEETS = { parts: 'Checklist', readings: 'Readings' };
@@ -28,7 +28,7 @@ export function checklistTables(
   options: ReportOptions,
   now: Date,
 ): ExportTable[] {
-  const items = chooseItems(snapshot.items, options, calendarDayOf(now));
+  const items = chooseItems(snapshot.items, options, overdueDay(snapshot.visit, now));
   const { rooms, readings } = chooseChecklist(snapshot, options, items);
   const inspected: ReadColumn<unknown> = {
     heading: 'Visit date',

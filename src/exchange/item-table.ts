@@ -3,7 +3,7 @@ import { calendarDayOf } from '../domain/dates';
 import { PRIORITY_LABELS, type Item } from '../domain/item';
 import { photosOf } from '../domain/photo';
 import { itemsInOrder, type ProjectSnapshot, type ReportOptions } from '../domain/report';
-import { FINDING_LABELS, findingOf } from '../domain/visit';
+import { FINDING_LABELS, findingOf, overdueDay } from '../domain/visit';
 import { WORDS } from '../domain/words';
 import { tableOf, type ExportTable, type ReadColumn } from './export-table';
 
@@ -39,10 +39,9 @@ export function itemTable(
   ];
   const whereUsed: ReadColumn<Item>[] = [
     {
-      heading: 'Since last visit',
+      heading: snapshot.project.kind === 'rental' ? 'Since entry' : 'Since last visit',
       width: 16,
-      read: (item) =>
-        snapshot.previousVisit && FINDING_LABELS[snapshot.project.kind][findingOf(item)],
+      read: (item) => snapshot.baseline && FINDING_LABELS[snapshot.project.kind][findingOf(item)],
     },
     { heading: closingNote, width: 40, read: (item) => item.closingNote },
     { heading: 'After photos', width: 13, read: (item) => photosOf(item.photos, true).length },
@@ -55,7 +54,7 @@ export function itemTable(
     { heading: 'Reply', width: 40, read: ({ id }) => standings.get(id)?.note ?? '' },
   ];
 
-  const items = itemsInOrder(snapshot.items, options, calendarDayOf(now));
+  const items = itemsInOrder(snapshot.items, options, overdueDay(snapshot.visit, now));
   columns.push(...whereUsed.filter(({ read }) => items.some(read)));
   return tableOf(
     'Items',

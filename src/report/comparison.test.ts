@@ -4,11 +4,15 @@ import {
   aSnapshot,
   plainJpeg,
   readReport,
+  REPORT_OPTIONS,
 } from '../../test/support/report-fixtures';
+import { ordersByTrade } from '../domain/report-batch';
+import { itemTable } from '../exchange/item-table';
+import { chooseContent } from './content';
 
 const VISITS = {
   visit: { id: 'exit', number: 2, inspectionDate: '2028-01-06', closedAt: null },
-  previousVisit: { id: 'entry', number: 1, inspectionDate: '2027-01-06' },
+  baseline: { id: 'entry', number: 1, inspectionDate: '2027-01-06' },
   removedItems: [{ number: 9 }],
 };
 const COMPLETE = { status: 'complete', completedAt: '2028-01-06T12:00:00.000Z' };
@@ -84,3 +88,43 @@ test.each([
       expect(text).toContain(words);
   },
 );
+
+test('only the entry’s photos stand under its name, and a later item says when it was noted', async () => {
+  const between = { ...aPhoto('now', 400, 300), visitDay: '2027-07-01' };
+  const items = [
+    seenBefore(1, { outcome: 'same' }, { photos: [OLD_PHOTO, between] }),
+    seenBefore(2, { outcome: 'same' }, { photos: [between], notedOn: '2027-07-01' }),
+  ];
+  const snapshot = { ...aSnapshot(items, [], { kind: 'rental' }), ...VISITS };
+  const { pages, text } = await readReport(snapshot, await stored(), { compare: true });
+
+  expect(pages.flatMap(({ images }) => images)).toHaveLength(3);
+  const [added, old] = text.split('Mark 2').at(-1).split('Mark 1');
+  expect(added).toContain('At the visit of 1 July 2027');
+  expect(added).not.toContain('Entry,');
+  expect(old).toMatch(/Entry, 6 January 2027.*This visit.*Earlier visit, 1 July 2027/s);
+});
+
+test('a closed visit’s items are overdue as they were on the day that it closed', async () => {
+  const items = Array.from({ length: 13 }, (_, at) =>
+    anItem(at + 1, { trade: `Trade ${at}`, dueDate: at === 0 ? '2027-01-10' : '2027-03-01' }),
+  );
+  const visit = { ...VISITS.baseline, closedAt: '2027-02-01T12:00:00.000Z' };
+  const snapshot = { ...aSnapshot(items), visit };
+  const now = new Date(2028, 0, 6);
+  const { text } = await readReport(snapshot, {}, {}, { now });
+  // Once in the summary, and once in its own block.
+  expect(text.match(/overdue/gi)).toHaveLength(2);
+
+  const options = { ...REPORT_OPTIONS, overdueOnly: true };
+  expect(chooseContent(snapshot, options, now).items).toHaveLength(1);
+  expect(itemTable(snapshot, options, now).rows).toHaveLength(1);
+  expect(ordersByTrade(snapshot, options, now)).toHaveLength(1);
+});
+
+test('a signature says so if the record was changed after it', async () => {
+  const signature = { name: 'The agent', path: 'M0 0L600 300', signedOn: '2027-01-06' };
+  const signatures = [{ ...signature, isOutdated: true }, signature];
+  const { text } = await readReport({ ...aSnapshot([]), signatures });
+  expect(text.match(/The record was changed/g)).toHaveLength(1);
+});

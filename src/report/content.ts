@@ -14,7 +14,7 @@ import {
 import { describeChoice, keepsEveryPlace } from '../domain/report-choice';
 import { tradeToAsk } from '../domain/report-form';
 import { readTiles, type Tiles } from '../domain/tiles';
-import { earlierWording } from '../domain/visit';
+import { earlierWording, overdueDay } from '../domain/visit';
 import type { FileStore } from '../platform/files/types';
 
 /** All that a report may show. Layout never sees the snapshot, so a left-out item cannot leak. */
@@ -22,6 +22,7 @@ export interface ReportContent extends Omit<ProjectSnapshot, 'checklist'> {
   checklist: ReportedChecklist;
   options: ReportOptions;
   part?: ReportPart;
+  overdueOn: CalendarDay;
   /** What all the parts hold between them. */
   whole: { items: Item[]; checklist: ReportedChecklist };
   /** The ways in which this is less than the whole list. */
@@ -46,10 +47,11 @@ function withChosenPicture(plan: Plan, { planPictures }: ReportOptions): Plan {
 export function chooseContent(
   snapshot: ProjectSnapshot,
   options: ReportOptions,
-  today: CalendarDay,
+  now: Date,
   part?: ReportPart,
 ): ReportContent {
-  const chosen = itemsInOrder(snapshot.items, options, today);
+  const overdueOn = overdueDay(snapshot.visit, now);
+  const chosen = itemsInOrder(snapshot.items, options, overdueOn);
   const whole = { items: chosen, checklist: chooseChecklist(snapshot, options, chosen) };
   const isHere = ({ id }: { id: string }): boolean => !part || part.holders.get(id) === part.number;
   const items = chosen.filter(isHere).map((item) => withEarlierPhotos(item, options));
@@ -70,6 +72,7 @@ export function chooseContent(
     whole,
     options,
     part,
+    overdueOn,
     narrowing,
     removedItems,
     askedTrade: tradeToAsk({ ...snapshot, items }, options),

@@ -1,4 +1,3 @@
-import { calendarDayOf } from '../domain/dates';
 import type { FileKey } from '../domain/file-key';
 import type { Item } from '../domain/item';
 import type { Photo } from '../domain/photo';
@@ -49,7 +48,7 @@ export async function estimateReport(
   job: EstimateJob,
 ): Promise<Estimate> {
   const { files, sheetSizes, limitBytes } = job;
-  const content = chooseContent(snapshot, options, calendarDayOf(job.now));
+  const content = chooseContent(snapshot, options, job.now);
   const { items, plans, company } = content;
   const weightOf = (item: Item): number =>
     textWeightOf(item) + (content.askedTrade && item.status === 'open' ? FIELD_CHARACTERS : 0);

@@ -1,4 +1,3 @@
-import { calendarDayOf } from '../domain/dates';
 import type { ProjectSnapshot, ReportOptions } from '../domain/report';
 import type { Fonts } from '../platform/fonts/types';
 import { chooseContent, typedTexts } from './content';
@@ -10,10 +9,6 @@ export async function findUnprintable(
   options: ReportOptions,
   fonts: Fonts,
 ): Promise<string[]> {
-  return (
-    await FontSet.for(
-      typedTexts(chooseContent(snapshot, options, calendarDayOf(new Date()))),
-      fonts,
-    )
-  ).missing;
+  return (await FontSet.for(typedTexts(chooseContent(snapshot, options, new Date())), fonts))
+    .missing;
 }

@@ -47,11 +47,7 @@ export function writeReport(
   options: ReportOptions,
   job: ReportJob,
 ): Promise<WrittenReport> {
-  return writeContent(
-    chooseContent(snapshot, options, calendarDayOf(job.now), job.part),
-    job,
-    true,
-  );
+  return writeContent(chooseContent(snapshot, options, job.now, job.part), job, true);
 }
 
 /** Without its pictures and plans, a report shows what its text and structure weigh. */

@@ -45,11 +45,15 @@ async function rowsOf(items: Items): Promise<ItemRow[]> {
   const rows = await items
     .select(LISTED_COLUMNS)
     .select(({ selectFrom }) =>
-      selectFrom('photos')
+      selectFrom('visits')
+        .crossJoin('photos')
         .select('thumbnailKey')
+        .whereRef('visits.projectId', '=', 'itemIndex.projectId')
         .whereRef('photos.itemId', '=', 'itemRecords.itemId')
-        .whereRef('photos.visitId', '=', 'itemRecords.visitId')
+        .whereRef('photos.visitId', '=', 'visits.id')
         .where('sortOrder', '=', 0)
+        .orderBy('visits.number', 'desc')
+        .limit(1)
         .as('thumbnailKey'),
     )
     .execute();

@@ -45,7 +45,7 @@ async function selectItems(
   const rows = await records
     .select(LISTED_COLUMNS)
     .select(['items.projectId', 'description', 'completedAt', 'createdAt', 'updatedAt'])
-    .select(['outcome', 'closingNote', 'visits.number as visitNumber'])
+    .select(['outcome', 'closingNote'])
     .orderBy('items.number')
     .execute();
   const photoRows = await db
@@ -59,13 +59,9 @@ async function selectItems(
   for (const { itemId, ...photo } of photoRows) photos.get(itemId)!.push(photoOf(photo));
 
   if (!rows[0]) return [];
-  const earlier = await earlierItems(
-    db,
-    rows[0].projectId,
-    rows[0].visitNumber,
-    column === 'items.id' ? value : undefined,
-  );
-  return rows.map(({ planId, x, y, visitNumber, ...item }) => ({
+  const itemIds = column === 'items.id' ? [value] : undefined;
+  const earlier = await earlierItems(db, rows[0].projectId, { visitId, itemIds });
+  return rows.map(({ planId, x, y, ...item }) => ({
     ...item,
     ...(earlier.has(item.id) && { earlier: earlier.get(item.id) }),
     placement: placementOf({ planId, x, y }),

@@ -4,19 +4,49 @@ import { copyOfData, failAt, faultyStore, reopenSound } from '../../test/support
 import { pinAt, PROJECT, tempFolder } from '../../test/support/test-store';
 
 /** One project, as plainly as it can be told. */
-const EMPTY_MODEL = { lastNumber: 0, planIds: [], items: {}, drafts: {}, rooms: [], meter: null };
-const ITEM_IDS = ['a', 'b', 'c', 'd'];
+const EMPTY_MODEL = {
+  lastNumber: 0,
+  plans: [],
+  items: {},
+  drafts: {},
+  rooms: [],
+  meter: null,
+  closed: [],
+};
+const MOST_CLOSED = 2;
 
 const pick = (list, choice: number) => list[choice % list.length];
+const copyOf = (value, change?) => JSON.parse(JSON.stringify(value), change);
+
+/** Four ids. One that was deleted is not used again if a closed visit holds it. */
+function itemIdsOf({ items, closed }) {
+  const held = closed.flatMap((record) => record.items.map(({ id }) => id));
+  return [...'abcdefghijkl'].filter((id) => items[id] || !held.includes(id)).slice(0, 4);
+}
+
+async function recordOf(store, projectId: string, visitId?: string) {
+  const record = copyOf(await store.snapshot(projectId, visitId));
+  delete record.project.updatedAt;
+  delete record.visit.closedAt;
+  return record;
+}
+
+async function photoOrShot(kit, choice: number) {
+  const photo = await kit.newPhoto();
+  if (choice % 2 === 0) return photo;
+  await kit.store.discardFiles([photo.printKey, photo.thumbnailKey]);
+  return { ...photo, printKey: photo.fileKey, thumbnailKey: photo.fileKey };
+}
 
 async function edited(kit, model, projectId: string, choice: number) {
-  const itemId = pick(ITEM_IDS, choice);
+  const itemId = pick(itemIdsOf(model), choice >> 1);
   const { photos = [], status = 'open' } = model.drafts[itemId] ?? model.items[itemId] ?? {};
   const entry = {
     title: `Title ${choice}`,
     status,
-    planId: pick([null, ...model.planIds], choice >> 2),
-    photos: choice % 3 === 0 ? photos.slice(1) : [await kit.newPhoto(), ...photos].slice(0, 4),
+    planId: pick([null, ...model.plans], choice >> 3)?.id ?? null,
+    photos:
+      choice % 3 === 0 ? photos.slice(1) : [await photoOrShot(kit, choice), ...photos].slice(0, 4),
   };
   const placement = entry.planId && pinAt(entry.planId);
   const fields = { title: entry.title, status };
@@ -24,11 +54,17 @@ async function edited(kit, model, projectId: string, choice: number) {
   return { itemId, entry, draft };
 }
 
+function setStatus({ items, drafts }, id: string, status: string) {
+  if (items[id].status === status) return;
+  for (const entry of [items[id], drafts[id] ?? {}]) entry.status = status;
+}
+
 /** Each changes the model, and gives the call that should do the same to the store. */
 const MOVES = {
   async saveItem(kit, model, projectId, choice) {
     const { itemId, entry, draft } = await edited(kit, model, projectId, choice);
-    model.items[itemId] = { ...entry, number: model.items[itemId]?.number ?? ++model.lastNumber };
+    const { number = ++model.lastNumber, claims = 0 } = model.items[itemId] ?? {};
+    model.items[itemId] = { ...entry, number, claims };
     delete model.drafts[itemId];
     return () => kit.store.saveItem(draft);
   },
@@ -38,32 +74,81 @@ const MOVES = {
     return () => kit.store.saveDraft(draft);
   },
   discardDraft(kit, model, _, choice) {
-    delete model.drafts[pick(ITEM_IDS, choice)];
-    return () => kit.store.discardDraft(pick(ITEM_IDS, choice));
+    const id = pick(itemIdsOf(model), choice);
+    delete model.drafts[id];
+    return () => kit.store.discardDraft(id);
   },
   deleteItem(kit, model, _, choice) {
-    delete model.items[pick(ITEM_IDS, choice)];
-    delete model.drafts[pick(ITEM_IDS, choice)];
-    return () => kit.store.deleteItem(pick(ITEM_IDS, choice));
+    const id = pick(itemIdsOf(model), choice);
+    delete model.items[id];
+    delete model.drafts[id];
+    return () => kit.store.deleteItem(id);
   },
   tick(kit, model, _, choice) {
     const id = pick(Object.keys(model.items), choice);
     if (!id) return null;
     const status = model.items[id].status === 'open' ? 'complete' : 'open';
-    for (const entry of [model.items[id], model.drafts[id] ?? {}]) entry.status = status;
+    setStatus(model, id, status);
     return () => kit.store.setItemStatus(id, status);
+  },
+  editItems(kit, model, projectId, choice) {
+    const ids = Object.keys(model.items);
+    const status = pick(['open', 'complete'], choice);
+    for (const id of ids) setStatus(model, id, status);
+    return () => kit.store.editItems(projectId, ids, { status });
+  },
+  acceptClaims(kit, { items }, projectId) {
+    const issuedAt = '2027-01-06T09:00:00.000Z';
+    const claims = Object.entries(items).map(([itemId, item]) => {
+      if (item.status === 'open') item.claims++;
+      return { itemId, trade: '', isFixed: true, note: `Try ${item.claims}`, issuedAt };
+    });
+    return () => kit.store.acceptClaims(projectId, claims);
+  },
+  // It is the same photo in other sizes, and so all that may reach a closed visit.
+  async developShot(kit, model, _, choice) {
+    const shotKey = pick(await kit.store.listShots(), choice);
+    if (!shotKey) return null;
+    const photo = await kit.newPhoto();
+    const develop = (_, value) =>
+      value?.fileKey === shotKey ? { ...value, ...photo, id: value.id } : value;
+    for (const part of ['items', 'closed']) model[part] = copyOf(model[part], develop);
+    return () => kit.store.developShot(shotKey, photo);
+  },
+  async startVisit({ store }, model, projectId) {
+    if (model.closed.length === MOST_CLOSED || model.lastNumber === 0) return null;
+    model.closed.push(await recordOf(store, projectId));
+    for (const [id, item] of Object.entries(model.items)) {
+      const held = item.photos.splice(0).map((photo) => photo.id);
+      const draft = model.drafts[id];
+      if (draft) draft.photos = draft.photos.filter((photo) => !held.includes(photo.id));
+    }
+    for (const room of model.rooms) {
+      room.photos = [];
+      for (const part of room.parts) part.faults = null;
+    }
+    model.meter &&= '';
+    return () => store.startVisit(projectId, PROJECT);
   },
   async addPlan(kit, model, projectId) {
     const plan = await kit.newPlan();
-    model.planIds.push(kit.nextId());
+    model.plans.push({ id: kit.nextId(), fileKey: plan.fileKey });
     return () => kit.store.addPlan(projectId, plan);
   },
+  async replacePlan(kit, model, _, choice) {
+    const old = pick(model.plans, choice);
+    if (!old) return null;
+    const plan = await kit.newPlan();
+    old.fileKey = plan.fileKey;
+    const alignment = { scale: 0.9, angle: 0, dx: 5, dy: 5 };
+    return () => kit.store.replacePlan(old.id, { plan, alignment, strays: null });
+  },
   deletePlan(kit, model, _, choice) {
-    const planId = pick(model.planIds, choice >> 1);
+    const planId = pick(model.plans, choice >> 1)?.id;
     if (!planId) return null;
     const fate = pick(['keep-items', 'delete-items'], choice);
-    model.planIds = model.planIds.filter((id) => id !== planId);
-    for (const id of ITEM_IDS) {
+    model.plans = model.plans.filter(({ id }) => id !== planId);
+    for (const id of itemIdsOf(model)) {
       if (fate === 'delete-items' && model.items[id]?.planId === planId) {
         delete model.items[id];
         delete model.drafts[id];
@@ -85,7 +170,10 @@ async function observe({ store, connection }, projectId: string) {
     photos,
   });
   const { plans, items } = await store.snapshot(projectId);
-  const drafts = (await Promise.all(ITEM_IDS.map((id) => store.getDraft(id)))).filter(Boolean);
+  const drafted = await connection.execute('select itemId from drafts');
+  const drafts = await Promise.all(drafted.map(({ itemId }) => store.getDraft(itemId)));
+  const claims = await store.listProjectClaims(projectId);
+  const closed = (await store.listVisits(projectId)).slice(0, -1);
   const { rooms, readings } = await store.getChecklist(projectId);
   const open = items.filter((item) => item.status === 'open').length;
   expect((await store.getProject(projectId)).counts).toMatchObject({ total: items.length, open });
@@ -94,9 +182,17 @@ async function observe({ store, connection }, projectId: string) {
     lastNumber: (await connection.execute('select * from projects'))[0].lastItemNumber,
     rooms,
     meter: readings[0]?.value ?? null,
-    planIds: plans.map((plan) => plan.id),
+    closed: await Promise.all(closed.map(({ id }) => recordOf(store, projectId, id))),
+    plans: plans.map(({ id, fileKey }) => ({ id, fileKey })),
     items: Object.fromEntries(
-      items.map((item) => [item.id, { ...entryOf(item, item), number: item.number }]),
+      items.map((item) => [
+        item.id,
+        {
+          ...entryOf(item, item),
+          number: item.number,
+          claims: claims.filter(({ itemId }) => itemId === item.id).length,
+        },
+      ]),
     ),
     drafts: Object.fromEntries(drafts.map((draft) => [draft.itemId, entryOf(draft.fields, draft)])),
   };
@@ -112,7 +208,7 @@ const turnsOfAWalk = fc.array(
   { minLength: 80, maxLength: 80 },
 );
 
-test('a random walk of actions and faults loses nothing', async () => {
+test('a random walk of actions and faults loses nothing, and changes no closed visit', async () => {
   async function walk(turns) {
     let count = 0;
     const open = async (folder) => ({

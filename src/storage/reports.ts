@@ -13,7 +13,7 @@ import { getSettings } from './settings';
 import { listShapes } from './sketches';
 import { listSignatures } from './signatures';
 import type { Change, Db } from './tables';
-import { listVisits, dateProject } from './visits';
+import { dateProject, getComparedVisit } from './visits';
 
 export type NewExport = Omit<ReportExport, 'id' | 'createdAt'>;
 
@@ -49,12 +49,11 @@ export async function snapshot(
   projectId: string,
   visitId?: string,
 ): Promise<ProjectSnapshot> {
-  const visits = await listVisits(db, projectId);
-  const visit = found(visitId ? visits.find(({ id }) => id === visitId) : visits.at(-1), 'project');
+  const compared = found(await getComparedVisit(db, projectId, visitId), 'project');
+  const { visit, baseline } = compared;
   const plans = await listPlans(db, projectId, visit.id);
   const shapes: ProjectSnapshot['shapes'] = {};
   for (const { id } of plans) shapes[id] = await listShapes(db, id, visit.id);
-  const previousVisit = visits[visits.indexOf(visit) - 1] ?? null;
   const settings = await getSettings(db);
   const project = await projectAt(db, projectId, visit);
   const checklist = project.kind === 'rental' && (await getChecklist(db, projectId, visit.id));
@@ -62,8 +61,8 @@ export async function snapshot(
     project,
     ...(checklist && { checklist }),
     visit,
-    previousVisit,
-    removedItems: previousVisit ? await removedItems(db, previousVisit.id, visit.id) : [],
+    baseline,
+    removedItems: await removedItems(db, projectId, compared),
     plans,
     shapes,
     items: (await allItems(db, projectId, visit.id)).map((item) => shownAs(project.kind, item)),

@@ -13,14 +13,37 @@ export function isVisit(visitId?: string): Expression<boolean> {
   return visitId === undefined ? sql`visits.closedAt is null` : sql`visits.id = ${visitId}`;
 }
 
-/** From the first. The last is the open one. */
-export function listVisits(db: Db, projectId: string): Promise<Visit[]> {
+function selectVisits(db: Db, projectId: string) {
   return db
     .selectFrom('visits')
     .select(['id', 'number', 'inspectionDate', 'preparedBy', 'closedAt'])
-    .where('projectId', '=', projectId)
-    .orderBy('number')
-    .execute();
+    .where('projectId', '=', projectId);
+}
+
+/** From the first. The last is the open one. */
+export function listVisits(db: Db, projectId: string): Promise<Visit[]> {
+  return selectVisits(db, projectId).orderBy('number').execute();
+}
+
+export interface ComparedVisit {
+  visit: Visit;
+  /** What it is set against: a rental record's entry, or else the visit before. */
+  baseline: Visit | null;
+}
+
+/** The open visit, unless another is named. Null if there is no such project or visit. */
+export async function getComparedVisit(
+  db: Db,
+  projectId: string,
+  visitId?: string,
+): Promise<ComparedVisit | null> {
+  const visits = selectVisits(db, projectId);
+  const visit = await visits.where(isVisit(visitId)).executeTakeFirst();
+  if (!visit) return null;
+  if (visit.number === 1) return { visit, baseline: null };
+  const number = sql<number>`(
+    select iif(kind = 'rental', 1, ${visit.number - 1}) from projects where id = ${projectId})`;
+  return { visit, baseline: await visits.where('number', '=', number).executeTakeFirstOrThrow() };
 }
 
 export async function currentVisitId(db: Db, projectId: string): Promise<string> {

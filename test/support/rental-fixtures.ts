@@ -24,7 +24,7 @@ export function aRental(
   const inspectionDate = earlier ? '2028-01-05' : '2027-01-05';
   return {
     ...aSnapshot(items, [], { kind: 'rental', inspectionDate }),
-    previousVisit: earlier ? aSnapshot([]).visit : null,
+    baseline: earlier ? aSnapshot([]).visit : null,
     checklist: { ...NOTHING, ...now, earlier: earlier ? { ...NOTHING, ...earlier } : null },
   };
 }

@@ -94,7 +94,7 @@ export function aSnapshot(items: Item[], plans: Plan[] = [], fields = {}): Proje
       preparedBy: '',
       closedAt: null,
     },
-    previousVisit: null,
+    baseline: null,
     removedItems: [],
     plans,
     items,

@@ -20,7 +20,13 @@ const MATCHING_ORDER: Field[] = [
 ];
 /** In the app's own export, these describe the project that the items came from. */
 const OWN_EXTRAS = ['number', 'plan', 'photos'];
-const OPTIONAL_EXTRAS = ['since last visit', 'after photos', 'reported fixed', 'reply'];
+const OPTIONAL_EXTRAS = [
+  'since last visit',
+  'since entry',
+  'after photos',
+  'reported fixed',
+  'reply',
+];
 
 interface Column extends ListColumn {
   key: string;

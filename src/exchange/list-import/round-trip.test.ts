@@ -79,7 +79,7 @@ test.each([
       const items = fields.map((item, index) => shownAs(kind, anItem(index + 1, item)));
       const snapshot = kind === 'rental' ? aRental(items, CHECKLIST) : aSnapshot(items);
       const [file] = await exported(
-        { ...snapshot, plans: [aPlan()], previousVisit: { inspectionDate: '2026-01-05' } },
+        { ...snapshot, plans: [aPlan()], baseline: { inspectionDate: '2026-01-05' } },
         format,
       );
       const projectId = await store.createProject(PROJECT);

@@ -83,11 +83,11 @@ export async function reviewOf(
 ): Promise<Review | null> {
   const project = await store.getProject(projectId);
   if (!project) return null;
-  const [{ items, previousVisit }, claims] = await Promise.all([
+  const [{ items, baseline }, claims] = await Promise.all([
     store.snapshot(projectId),
     store.listProjectClaims(projectId),
   ]);
-  const closedAt = previousVisit?.closedAt ?? null;
+  const closedAt = baseline?.closedAt ?? null;
   return {
     projectName: project.name,
     isFromEarlierVisit: report.answers.some(

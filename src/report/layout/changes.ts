@@ -8,7 +8,7 @@ import {
 import type { Item } from '../../domain/item';
 import { READINGS_TITLE } from '../../domain/readings';
 import { hasEntries, type ReportedChecklist } from '../../domain/report-checklist';
-import { findingOf } from '../../domain/visit';
+import { findingOf, isNewOrWorse } from '../../domain/visit';
 import type { ReportContent } from '../content';
 import { READINGS_ANCHOR, roomAnchor } from './checklist';
 import { comparedPartCells, comparedReadingCells } from './checklist-cells';
@@ -34,9 +34,6 @@ interface List {
   head(): Row;
   rows: Row[];
 }
-
-const isNewOrWorse = (finding: Change['finding']): boolean =>
-  finding === 'new' || finding === 'worse';
 
 function linesOf({ rooms, readings }: ReportedChecklist): Line[] {
   return [

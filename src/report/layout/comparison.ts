@@ -29,11 +29,8 @@ export function comparisonGroups({
 }
 
 /** Such as "Entry, 6 January 2027". */
-export function datedVisitNames(
-  content: ReportContent,
-  earlierDay = content.previousVisit!.inspectionDate,
-): string[] {
-  const days = [earlierDay, content.visit.inspectionDate];
+export function datedVisitNames(content: ReportContent): string[] {
+  const days = [content.baseline!.inspectionDate, content.visit.inspectionDate];
   return visitNames(content).map((name, side) => `${name}, ${spellDay(days[side]!)}`);
 }
 
@@ -45,13 +42,13 @@ function named(items: readonly { number: number }[]): string {
 /** For the cover: what is compared, and what this visit says nothing about. */
 export function comparisonRemarks({
   visit,
-  previousVisit,
+  baseline,
   whole: { items },
   removedItems,
 }: ReportContent): string[] {
   const unchecked = items.filter((item) => findingOf(item) === 'unchecked');
   return [
-    `This compares the visit of ${spellDay(visit.inspectionDate)} with that of ${spellDay(previousVisit!.inspectionDate)}.`,
+    `This compares the visit of ${spellDay(visit.inspectionDate)} with that of ${spellDay(baseline!.inspectionDate)}.`,
     unchecked.length > 0 && `Not checked at this visit: ${named(unchecked)}.`,
     removedItems.length > 0 &&
       `Deleted from the list since the earlier visit: ${named(removedItems)}.`,

@@ -24,7 +24,9 @@ export function itemBlock(setting: Setting, item: Item, plan: Plan | undefined):
   const x = body.x + INDENT;
   const width = body.width - INDENT;
   const description = item.description.trim();
+  const notedOn = content.options.compare && item.earlier?.notedOn;
   const notes = Object.entries({
+    'Noted after entry': notedOn ? `At the visit of ${spellDay(notedOn)}` : '',
     'Described at the earlier visit as': content.options.compare ? earlierWording(item) : '',
     [WORDS[content.project.kind].closingNote]: item.closingNote,
   }).filter(([, value]) => value);
@@ -68,14 +70,9 @@ export function itemBlock(setting: Setting, item: Item, plan: Plan | undefined):
   return [...keptWithNext(rows.slice(0, keptCount)), ...rows.slice(keptCount), gap(PADDING)];
 }
 
-function factsOf(
-  { content, today }: Setting,
-  item: Item,
-  plan: Plan | undefined,
-  width: number,
-): Fact[] {
+function factsOf({ content }: Setting, item: Item, plan: Plan | undefined, width: number): Fact[] {
   const completedOn = item.completedAt && calendarDayOf(new Date(item.completedAt));
-  const isLate = isOverdue(item, today);
+  const isLate = isOverdue(item, content.overdueOn);
   const facts = [
     { label: 'Location', value: item.locationNote },
     { label: 'Plan', value: plan?.name },

@@ -21,7 +21,7 @@ export function destinationOf({ id, number }: Pick<Item, 'id' | 'number'>): Dest
 
 /** A line for each item, with the page that it is on and a link to it. Long text ends in "…". */
 export function itemTable(setting: Setting): { head(): Row; row(item: Item): Row } {
-  const { content, today } = setting;
+  const { content } = setting;
   const { kind } = content.project;
   const { status, hasTrades } = WORDS[kind];
   const columns: ItemColumn[] = [
@@ -31,7 +31,11 @@ export function itemTable(setting: Setting): { head(): Row; row(item: Item): Row
     ...(hasTrades ? TRADE_COLUMNS : []),
     content.options.compare
       ? ['Finding', 0.14, (item) => FINDING_LABELS[kind][findingOf(item)]]
-      : ['Status', 0.1, (item) => (isOverdue(item, today) ? 'Overdue' : status[item.status])],
+      : [
+          'Status',
+          0.1,
+          (item) => (isOverdue(item, content.overdueOn) ? 'Overdue' : status[item.status]),
+        ],
   ];
   const table = new Table(
     setting,

@@ -13,7 +13,6 @@ import { useAttempt } from '../attempt';
 import { PhotoButtons } from '../photo-buttons';
 import { PhotoTile } from '../photo-tile';
 import { useAppNavigation } from '../routes';
-import { useEarlierName } from './earlier-name';
 
 interface Props {
   projectId: string;
@@ -29,7 +28,6 @@ export function OverviewPhotos({ projectId, roomId, checklist, advice }: Props):
   const { pickers } = useDevice();
   const { arriving, addFiles } = useOverviewIntake(projectId, roomId);
   const attempt = useAttempt();
-  const earlierName = useEarlierName(projectId);
   const tile = [styles.tile, { backgroundColor: useTheme().desk }];
   const photos = overviewsOf(checklist, roomId) ?? [];
   const earlier = overviewsOf(checklist.earlier, roomId) ?? [];
@@ -65,7 +63,7 @@ export function OverviewPhotos({ projectId, roomId, checklist, advice }: Props):
     <View style={styles.section}>
       {earlier.length > 0 ? (
         <>
-          <Field label={earlierName}>
+          <Field label="At entry">
             <ScrollView horizontal contentContainerStyle={styles.strip}>
               {tiles('Earlier photo', earlier)}
             </ScrollView>

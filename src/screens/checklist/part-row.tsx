@@ -9,7 +9,7 @@ import { ProgressIcon } from './progress';
 
 interface Props {
   part: Part;
-  /** What the visit before said of it. */
+  /** What the entry said of it. */
   earlier?: string;
   /** Its items. */
   children: ReactNode;

@@ -14,7 +14,6 @@ import { IconButton } from '../../ui/icon-button';
 import { Stack } from '../../ui/stack';
 import { ToggleRow } from '../../ui/toggle-row';
 import { useAttempt } from '../attempt';
-import { useEarlierName } from './earlier-name';
 import { SavedField } from './saved-field';
 
 const INPUTS = {
@@ -33,11 +32,10 @@ export function ReadingRow({ projectId, reading, earlier }: Props): ReactElement
   const { setReading, deleteReading } = useChecklistActions(projectId);
   const { confirm } = useDialogs();
   const attempt = useAttempt();
-  const earlierName = useEarlierName(projectId);
   const used = earlier && kind === 'meter' && usedBetween(earlier.value, value);
   const hint =
     earlier &&
-    `${earlierName}: ${showReading(kind, earlier.value)}${used ? ` · ${used} used since` : ''}`;
+    `At entry: ${showReading(kind, earlier.value)}${used ? ` · ${used} used since` : ''}`;
 
   async function remove(): Promise<void> {
     const isBlank = !value && !earlier?.value;

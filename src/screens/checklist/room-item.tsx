@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { showDay } from '../../domain/dates';
 import type { FileKey } from '../../domain/file-key';
 import type { CheckedItem } from '../../domain/room-answers';
 import { FINDING_LABELS, OUTCOMES } from '../../domain/visit';
@@ -15,7 +16,6 @@ import { Touchable } from '../../ui/touchable';
 import { useAttempt } from '../attempt';
 import { useAppNavigation } from '../routes';
 import { StoredPicture } from '../stored-picture';
-import { useEarlierName } from './earlier-name';
 
 function Thumbnail({ fileKey }: { fileKey: FileKey }): ReactElement {
   return (
@@ -39,11 +39,11 @@ export function RoomItem({ projectId, item, isLaterVisit }: Props): ReactElement
   const { setOutcome } = useVisitActions(projectId);
   const { feel } = useDevice();
   const attempt = useAttempt();
-  const earlierName = useEarlierName(projectId);
   const labels = FINDING_LABELS.rental;
-  const isAsked = finding !== 'new' && finding !== 'closed';
+  const { isAsked, notedOn } = item;
+  const noted = notedOn ? `Noted after entry, on ${showDay(notedOn)}` : 'Noted at entry';
   const standing = isLaterVisit ? labels[finding] : WORDS.rental.status[status];
-  const detail = isAsked ? `Noted ${earlierName.toLowerCase()}` : standing;
+  const detail = isAsked ? noted : standing;
   const leading = isAsked ? earlierThumbnailKey : (thumbnailKey ?? earlierThumbnailKey);
 
   return (

@@ -23,7 +23,6 @@ import { GUTTER } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAttempt } from '../attempt';
 import { useAppNavigation } from '../routes';
-import { useEarlierName } from './earlier-name';
 import { PartRow } from './part-row';
 import { RoomItem } from './room-item';
 
@@ -44,7 +43,6 @@ export function RoomParts(props: Props): ReactElement {
   const { newId } = useItemActions();
   const { feel } = useDevice();
   const attempt = useAttempt();
-  const earlierName = useEarlierName(projectId);
   const { byPart, others } = itemsIn(room, items);
 
   function startItem(part?: Part): void {
@@ -68,7 +66,9 @@ export function RoomParts(props: Props): ReactElement {
     fault: Fault | null,
   ): Promise<void> {
     const known = [...(faults ?? []), ...(named(earlier?.parts, name)?.faults ?? [])];
-    const hasNewItem = own.some(({ finding }) => finding === 'new');
+    const hasNewItem = own.some(
+      ({ finding, notedOn, status }) => finding === 'new' || (notedOn && status === 'open'),
+    );
     feel('tap');
     onAnswer();
     await answer({ name, faults: toggled(faults, fault) });
@@ -94,7 +94,7 @@ export function RoomParts(props: Props): ReactElement {
           <PartRow
             key={part.name}
             part={part}
-            earlier={was && `${earlierName}: ${describeFaults(was.faults).toLowerCase()}`}
+            earlier={was && `At entry: ${describeFaults(was.faults).toLowerCase()}`}
             onTap={(fault) => attempt(() => tap(part, own, fault))}
           >
             {rowsOf(own)}

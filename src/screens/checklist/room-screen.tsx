@@ -19,7 +19,6 @@ import { GUTTER } from '../../ui/theme';
 import { Absent } from '../absent';
 import { useAttempt } from '../attempt';
 import { useAppNavigation, type ScreenProps } from '../routes';
-import { useEarlierName } from './earlier-name';
 import { OverviewPhotos } from './overview-photos';
 import { RoomParts } from './room-parts';
 import { SavedField } from './saved-field';
@@ -36,7 +35,6 @@ function RoomView({ projectId, checklist, room }: Props): ReactElement {
   const actions = useRoomActions(projectId, room.id);
   const { feel } = useDevice();
   const attempt = useAttempt();
-  const earlierName = useEarlierName(projectId);
   const [last, setLast] = useState<{ undo(): Promise<void> }>();
   if (!items) return <Screen fixed title={room.name} />;
 
@@ -51,7 +49,7 @@ function RoomView({ projectId, checklist, room }: Props): ReactElement {
     items.every(({ finding }) => finding === 'unchecked' || finding === 'closed');
   const labels: Record<Verdict, string> = {
     fine: isUntouched ? 'All fine' : 'The rest is fine',
-    same: `${isUntouched ? 'Same' : 'The rest'} as ${earlierName.toLowerCase()}`,
+    same: isUntouched ? 'Same as at entry' : 'The rest as at entry',
   };
   const forget = (): void => setLast(undefined);
 
@@ -118,7 +116,7 @@ function RoomView({ projectId, checklist, room }: Props): ReactElement {
         <SavedField
           multiline
           label="Room note"
-          hint={earlier?.note && `${earlierName}: ${earlier.note}`}
+          hint={earlier?.note && `At entry: ${earlier.note}`}
           initial={room.note}
           schema={roomNoteSchema}
           onSave={actions.setNote}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { showDay, calendarDayOf } from '../../domain/dates';
+import { showDay } from '../../domain/dates';
 import { reportOptionsSchema, type ProjectSnapshot, type ReportOptions } from '../../domain/report';
 import { changesReport } from '../../domain/report-batch';
 import { chooseChecklist, hasEntries } from '../../domain/report-checklist';
@@ -9,6 +9,7 @@ import { chooseItems, describeChoice, EVERY_ITEM, groupItems } from '../../domai
 import { tradeToAsk } from '../../domain/report-form';
 import type { Settings } from '../../domain/settings';
 import { countOf, showBytes } from '../../domain/text';
+import { overdueDay } from '../../domain/visit';
 import { statusWord, WORDS } from '../../domain/words';
 import { useEstimate } from '../../queries/report-estimate';
 import { Button } from '../../ui/button';
@@ -36,7 +37,7 @@ interface Props {
 }
 
 export function ReportForm({ snapshot, settings }: Props): ReactElement {
-  const { project, plans, items, visit, previousVisit } = snapshot;
+  const { project, plans, items, visit, baseline } = snapshot;
   const isClosed = visit.closedAt !== null;
   const { paper, emailLimitMegabytes } = settings;
   const { kind } = project;
@@ -52,7 +53,7 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
       photoSize: 'large',
       order: 'number',
       visitId: isClosed ? visit.id : undefined,
-      compare: previousVisit !== null,
+      compare: baseline !== null,
       includeChecklist: true,
       paper,
     },
@@ -60,8 +61,8 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
   });
   const options = useWatch({ control, compute: (values: ReportOptions) => values });
   const chosen = useMemo(
-    () => chooseItems(items, options, calendarDayOf(new Date())),
-    [items, options],
+    () => chooseItems(items, options, overdueDay(visit, new Date())),
+    [items, options, visit],
   );
   const checklist = useMemo(
     () => chooseChecklist(snapshot, { ...options, includeChecklist: true }, chosen),
@@ -117,11 +118,11 @@ export function ReportForm({ snapshot, settings }: Props): ReactElement {
           label="Photo size"
           options={{ small: 'Small', large: 'Large' }}
         />
-        {previousVisit && (
+        {baseline && (
           <FormCheckbox
             control={control}
             name="compare"
-            label={`Compare with the visit of ${showDay(previousVisit.inspectionDate)}`}
+            label={`Compare with the visit of ${showDay(baseline.inspectionDate)}`}
           />
         )}
         {hasEntries(checklist) && (

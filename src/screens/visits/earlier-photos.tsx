@@ -23,9 +23,10 @@ export function EarlierPhotos({ item, height }: Props): ReactElement {
   const maxWidth = useWindowDimensions().width - (photos.length > 1 ? 4 : 2) * GUTTER;
   const day = photos[0]?.visitDay;
   if (!day) return <Text colour="faint">No earlier photo</Text>;
+  const isOneVisit = photos.every(({ visitDay }) => visitDay === day);
 
   return (
-    <Field label={`At the visit of ${showDay(day)}`}>
+    <Field label={isOneVisit ? `At the visit of ${showDay(day)}` : 'At earlier visits'}>
       <ScrollView horizontal contentContainerStyle={styles.strip}>
         {photos.map((photo, index) => {
           const aspectRatio = photo.widthPx / photo.heightPx;
@@ -41,6 +42,11 @@ export function EarlierPhotos({ item, height }: Props): ReactElement {
               >
                 <PhotoTile whole photo={photo} />
               </Touchable>
+              {!isOneVisit && (
+                <Text variant="note" colour="faint">
+                  {`${showDay(photo.visitDay!)}${photo.isAfter ? ', after' : ''}`}
+                </Text>
+              )}
               {!!photo.markup?.caption && <Text variant="note">{photo.markup.caption}</Text>}
             </View>
           );

@@ -6,7 +6,7 @@ import { Row } from '../../ui/row';
 import { SectionTape } from '../../ui/tape';
 import { useAppNavigation } from '../routes';
 
-/** Shown only while there are items from the last visit to check. */
+/** Shown only while there are items from earlier visits to check. */
 export function WalkRow({ projectId }: { projectId: string }): ReactElement | null {
   const navigation = useAppNavigation();
   const stops = useStops(projectId);

@@ -6,13 +6,14 @@ import {
   type Fault,
   type RoomItem,
 } from '../../domain/checklist';
-import type { Item, Status } from '../../domain/item';
+import type { Item } from '../../domain/item';
 import type { Photo } from '../../domain/photo';
 import type { CheckedItem } from '../../domain/room-answers';
-import { findingOf } from '../../domain/visit';
+import { findingOf, outcomeOf } from '../../domain/visit';
+import { earlierItems } from '../earlier-visits';
 import { PHOTO_COLUMNS, photoOf } from '../photos';
 import type { Db } from '../tables';
-import { currentVisitOf, listVisits } from '../visits';
+import { currentVisitOf, getComparedVisit } from '../visits';
 
 const OVERVIEW_COLUMNS = PHOTO_COLUMNS.filter((column) => column !== 'isAfter');
 
@@ -66,13 +67,11 @@ export async function getChecklist(
   projectId: string,
   visitId?: string,
 ): Promise<Checklist | null> {
-  const visits = await listVisits(db, projectId);
-  const index = visitId ? visits.findIndex(({ id }) => id === visitId) : visits.length - 1;
-  const [visit, before] = [visits[index], visits[index - 1]];
+  const { visit, baseline } = (await getComparedVisit(db, projectId, visitId)) ?? {};
   if (!visit) return null;
   return {
     ...(await conditionAt(db, visit.id)),
-    earlier: before ? await conditionAt(db, before.id) : null,
+    earlier: baseline ? await conditionAt(db, baseline.id) : null,
   };
 }
 
@@ -86,7 +85,7 @@ export function listRoomItems(db: Db, projectId: string): Promise<RoomItem[]> {
     .execute();
 }
 
-type CheckedRow = Omit<CheckedItem, 'finding'> & Pick<Item, 'outcome'> & { was: Status | null };
+type CheckedRow = RoomItem & Pick<CheckedItem, 'thumbnailKey'> & Pick<Item, 'outcome'>;
 
 /** The items of the room with this name, in the open visit. */
 export async function listCheckedItems(
@@ -103,19 +102,23 @@ export async function listCheckedItems(
   const inRoom = locations.flatMap((row) => (isInRoom(row, name) ? row.locationNote : []));
   const { rows } = await sql<CheckedRow>`
     select now.itemId as id, now.number, now.title, now.locationNote, now.status, now.outcome,
-      (select status from itemRecords join visits on visits.id = visitId
-        where itemId = now.itemId and visits.number = visit.number - 1) as was,
-      (select thumbnailKey from photos where itemId = now.itemId and visitId = visit.id
-        order by sortOrder limit 1) as thumbnailKey,
-      (select thumbnailKey from photos join visits on visits.id = visitId
-        where itemId = now.itemId and visits.number < visit.number
-        order by visits.number desc, sortOrder limit 1) as earlierThumbnailKey
-    from itemRecords as now join visits as visit on visit.id = now.visitId
-    where visit.id = ${currentVisitOf(projectId)}
+      (select thumbnailKey from photos where itemId = now.itemId and visitId = now.visitId
+        order by sortOrder limit 1) as thumbnailKey
+    from itemRecords as now
+    where now.visitId = ${currentVisitOf(projectId)}
       and now.locationNote in (select value from json_each(${JSON.stringify(inRoom)}))
     order by now.number`.execute(db);
-  return rows.map(({ outcome, was, ...item }) => ({
-    ...item,
-    finding: findingOf({ ...item, outcome, earlier: was ? { status: was } : undefined }),
-  }));
+  const earlier = await earlierItems(db, projectId, { itemIds: rows.map(({ id }) => id) });
+  return rows.map(({ outcome, ...item }) => {
+    const was = earlier.get(item.id);
+    const isAsked = was?.status === 'open';
+    const state = { ...item, outcome, earlier: was };
+    return {
+      ...item,
+      isAsked,
+      finding: isAsked ? outcomeOf(state) : findingOf(state),
+      notedOn: was?.notedOn,
+      earlierThumbnailKey: was?.photos[0]?.thumbnailKey ?? null,
+    };
+  });
 }
