@@ -8,7 +8,7 @@ import { storageFull } from '../domain/problem';
 import { openPlanFile } from '../media/plan-file';
 import { PagePreparer } from './page-preparer';
 import { withTiles } from './plan-tiles';
-import { startVisit } from './visits';
+import { startVisit } from './start-visit';
 
 /** Narrow pages, which are quick to draw. */
 const SET = pdfOf([

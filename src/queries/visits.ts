@@ -1,10 +1,9 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import type { Item } from '../domain/item';
-import { stopIfCancelled } from '../domain/problem';
 import type { HistoryEntry, Outcome, Stop, Visit, VisitFields } from '../domain/visit';
 import type { Watcher } from '../exchange/write-backup';
-import { withTiles } from './plan-tiles';
-import { useServices, type Services } from './services';
+import { useServices } from './services';
+import { startVisit } from './start-visit';
 import { useChange, useStored } from './stored';
 
 export function useVisits(projectId: string): Visit[] | undefined {
@@ -21,19 +20,6 @@ export function useItem(id: string): Item | null | undefined {
 
 export function useHistory(itemId: string): HistoryEntry[] | undefined {
   return useStored(['history', itemId], (store) => store.getHistory(itemId));
-}
-
-/** Whatever its report needs is made first, since a closed visit's plans are never worked on. */
-export async function startVisit(
-  services: Services,
-  client: QueryClient,
-  projectId: string,
-  fields: VisitFields,
-  watcher: Watcher,
-): Promise<void> {
-  await withTiles(services, client, await services.store.snapshot(projectId), watcher);
-  stopIfCancelled(watcher.signal);
-  await services.store.startVisit(projectId, fields);
 }
 
 interface VisitActions {
