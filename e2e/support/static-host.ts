@@ -1,7 +1,7 @@
-import { test as base } from '@playwright/test';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { addressOf, serveFolder } from '../../scripts/web-server.mjs';
+import { test as base } from './app';
 
 const SUB_PATH = 'some/sub path/';
 
