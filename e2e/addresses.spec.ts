@@ -16,7 +16,7 @@ test('Back, Forward and reload work on every screen', async ({ app }) => {
   for (const heading of trail.slice(0, -1).reverse()) {
     await page.goForward();
     await expect(app.heading(heading)).toBeVisible();
-    await page.reload();
+    await app.reload();
     await expect(app.heading(heading)).toBeVisible();
   }
 
@@ -31,7 +31,7 @@ test('Back, Forward and reload work on every screen', async ({ app }) => {
   for (const [button, heading] of Object.entries(screens)) {
     await app.tap(button);
     await expect(app.heading(heading)).toBeVisible();
-    await page.reload();
+    await app.reload();
     await expect(app.heading(heading)).toBeVisible();
     await app.backTo('Unit 1');
   }

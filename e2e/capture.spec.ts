@@ -78,7 +78,7 @@ test('the camera stays open for four shots, zooms, and a reload loses none', asy
 
   await app.tap('Save');
   await expect(app.text('Enter a title.')).toBeVisible();
-  await app.page.reload();
+  await app.reload();
   await expect(app.button('Photo 4')).toBeVisible();
 });
 

@@ -33,7 +33,7 @@ test('a template from Settings becomes a room, which can be renamed, moved and d
   await expect(app.field('Location note')).toHaveValue('Store 100% & more, Sump pump');
   await app.backTo('Store 100% & more');
   await app.tap('Add item', 'Details');
-  await app.page.reload();
+  await app.reload();
   await app.tap('Details');
   await expect(app.field('Location note')).toHaveValue('Store 100% & more');
   await app.backTo('Store 100% & more');
@@ -63,7 +63,7 @@ test('shots, captions, notes and readings are kept without a Save, through a kil
   await expect(app.text('2 photos saved')).toBeVisible();
   await expectAccessible(app);
   expect(await fileCount()).toBe(2);
-  await app.page.reload();
+  await app.reload();
   await expect.poll(fileCount).toBe(6);
 
   await app.tap('Done');

@@ -19,7 +19,7 @@ test('every field of an item is kept, and printed', async ({ app }) => {
   await app.tap('Add item', 'Save');
   await expect(app.text('Enter a title.')).toBeVisible();
   await app.saveItem({ title: 'Door sticks', fields, choices: ['High', 'Complete'] });
-  await app.page.reload();
+  await app.reload();
   await app.tap('#1 Door sticks');
 
   for (const [name, value] of Object.entries(fields))

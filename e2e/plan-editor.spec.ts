@@ -148,7 +148,7 @@ test('a long press drags a pin, which stops at the edge and stays there', async 
   await longPressDrag(page, { x: tip.x, y: tip.y - 20 }, to);
   await expect.poll(() => app.missOfPin('Pin 1, open', { x: 0.25, y: 1 })).toBeLessThan(0.005);
   await app.backTo('Gestures');
-  await page.reload();
+  await app.reload();
   await app.tap('Open plan');
 
   await expect.poll(() => app.missOfPin('Pin 1, open', { x: 0.25, y: 1 })).toBeLessThan(0.005);

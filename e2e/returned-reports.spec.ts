@@ -124,6 +124,6 @@ test('a file that is untouched, printed, or for another project or copy gets its
   await expect(app.dialog).toContainText('This report is from another project.');
   await app.answer('Unit 1 · 2 open / 2');
   await expect(app.button('Accept 1 answer')).toBeVisible();
-  await app.page.reload();
+  await app.reload();
   await expect(app.heading('Open the file again')).toBeVisible();
 });
