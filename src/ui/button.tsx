@@ -1,9 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { useIsCramped } from './large-text';
 import { Text } from './text';
 import { CORNER, useTheme, type Colour } from './theme';
 import { Touchable } from './touchable';
+
+const SHARED_WIDTH = 140;
 
 const TONES = {
   main: { fill: 'tape', edge: 'tape', text: 'onTape' },
@@ -36,6 +39,7 @@ interface Props {
 export function Button(props: Props): ReactElement {
   const { label, icon, tone = 'outline', disabled, pressed, grow, onPress } = props;
   const theme = useTheme();
+  const isCramped = useIsCramped();
   const { fill, edge, text }: Tone = TONES[pressed ? 'main' : tone];
   const [busy, setBusy] = useState(false);
   // State alone would let a second tap through before the next render.
@@ -63,7 +67,7 @@ export function Button(props: Props): ReactElement {
       style={[
         styles.button,
         (tone === 'main' || pressed !== undefined) && styles.main,
-        grow && styles.grow,
+        grow && { flexGrow: 1, flexShrink: 1, flexBasis: isCramped ? 'auto' : SHARED_WIDTH },
         { backgroundColor: fill && theme[fill], borderColor: edge ? theme[edge] : 'transparent' },
       ]}
     >
@@ -91,5 +95,4 @@ const styles = StyleSheet.create({
     borderRadius: CORNER,
   },
   main: { minHeight: 54 },
-  grow: { flexGrow: 1, flexBasis: 140 },
 });

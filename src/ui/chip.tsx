@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsCramped } from './large-text';
 import { Text } from './text';
 import { CORNER, GUTTER, useTheme } from './theme';
 import { Touchable } from './touchable';
@@ -13,13 +14,14 @@ interface Props {
 
 export function Chip({ label, selected, onPress }: Props): ReactElement {
   const theme = useTheme();
+  const maxWidth = useIsCramped() ? 300 : 240;
   return (
     <Touchable
       label={label}
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View
         style={[
@@ -70,7 +72,7 @@ export function ChipGroup({
 const styles = StyleSheet.create({
   strip: { gap: 8 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  target: { justifyContent: 'center', maxWidth: 240 },
+  target: { justifyContent: 'center', paddingVertical: 4 },
   chip: {
     alignItems: 'center',
     paddingHorizontal: 12,

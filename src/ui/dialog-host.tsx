@@ -7,6 +7,8 @@ export interface Wording {
   detail?: string;
   /** Back and a tap outside do not close it. */
   isFirm?: boolean;
+  /** The label of a button, under the controls, that cancels. */
+  cancel?: string;
 }
 
 /** Shows a dialog, and resolves with its answer, or null if cancelled. */
@@ -22,7 +24,7 @@ export const DialogContext = createContext<ShowDialog>(() => {
 interface Dialog extends Wording {
   key: object;
   controls: ReactNode;
-  cancel(): void;
+  onCancel(): void;
 }
 
 /** Shows dialogs one at a time, in the order asked for. */
@@ -40,8 +42,8 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
         }
 
         Keyboard.dismiss();
-        const cancel = (): void => (wording.isFirm ? undefined : answer(null));
-        const dialog = { ...wording, key, controls: controls(answer), cancel };
+        const onCancel = (): void => (wording.isFirm ? undefined : answer(null));
+        const dialog = { ...wording, key, controls: controls(answer), onCancel };
         setQueue((dialogs) => [...dialogs, dialog]);
       }),
     [],
@@ -52,7 +54,12 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
     <DialogContext value={show}>
       {children}
       {first && (
-        <Sheet title={first.title} detail={first.detail} onCancel={first.cancel}>
+        <Sheet
+          title={first.title}
+          detail={first.detail}
+          cancel={first.cancel}
+          onCancel={first.onCancel}
+        >
           {first.controls}
         </Sheet>
       )}

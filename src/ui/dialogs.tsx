@@ -14,7 +14,6 @@ export interface Choice<Value> {
 interface Question extends Wording {
   action: string;
   tone?: ButtonTone;
-  cancel?: string;
 }
 
 export interface Dialogs {
@@ -22,7 +21,7 @@ export interface Dialogs {
   confirm(question: Question): Promise<boolean>;
   /** A choice that is `false` is left out. */
   choose<Value extends string | number | boolean>(
-    wording: Wording & { cancel?: string },
+    wording: Wording,
     choices: (Choice<Value> | false)[],
   ): Promise<Value | null>;
   /** Resolves with the text of each field. */
@@ -34,16 +33,13 @@ export function useDialogs(): Dialogs {
 
   return useMemo(() => {
     const choose: Dialogs['choose'] = (wording, choices) =>
-      show(wording, (answer) => (
-        <>
-          {choices
-            .filter((choice) => choice !== false)
-            .map(({ value, ...button }, index) => (
-              <Button key={index} {...button} onPress={() => answer(value)} />
-            ))}
-          <Button label={wording.cancel ?? 'Cancel'} tone="plain" onPress={() => answer(null)} />
-        </>
-      ));
+      show({ ...wording, cancel: wording.cancel ?? 'Cancel' }, (answer) =>
+        choices
+          .filter((choice) => choice !== false)
+          .map(({ value, ...button }, index) => (
+            <Button key={index} {...button} onPress={() => answer(value)} />
+          )),
+      );
 
     return {
       choose,

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BarText } from './large-text';
 import { Text } from './text';
 import { CORNER, FLOATING_SHADOW, useTheme } from './theme';
 
@@ -13,7 +14,9 @@ export function Floating({
 }): ReactElement {
   const backgroundColor = useTheme().surface;
   return (
-    <View style={[styles.panel, across && styles.across, { backgroundColor }]}>{children}</View>
+    <View style={[styles.panel, across && styles.across, { backgroundColor }]}>
+      <BarText>{children}</BarText>
+    </View>
   );
 }
 
@@ -22,12 +25,20 @@ export function FloatingBar(props: { children: ReactNode; wrap?: boolean }): Rea
   return <View style={[styles.bar, props.wrap && { flexWrap: 'wrap' }]}>{props.children}</View>;
 }
 
-export function FloatingHint({ children }: { children: string }): ReactElement {
+export function FloatingHint({
+  children,
+  maxLines,
+}: {
+  children: string;
+  maxLines?: number;
+}): ReactElement {
   return (
     <View style={styles.hintPlace}>
       <Floating>
         <View role="status" style={styles.hint}>
-          <Text centred>{children}</Text>
+          <Text centred numberOfLines={maxLines}>
+            {children}
+          </Text>
         </View>
       </Floating>
     </View>

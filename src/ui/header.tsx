@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
+import { BarText, useIsCramped } from './large-text';
 import { Text } from './text';
 import { GUTTER } from './theme';
 
@@ -16,26 +17,34 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, tab, actions, onBack }: HeaderProps): ReactElement {
   const navigation = useNavigation();
+  const lines = useIsCramped() ? 2 : 1;
   return (
-    <View style={[styles.header, tab && styles.tab]}>
-      {!tab && <IconButton label="Back" icon="back" onPress={onBack ?? navigation.goBack} />}
-      <View style={styles.titles}>
-        <Text role="heading" aria-level={1} variant={tab ? 'display' : 'title'} numberOfLines={1}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="note" colour="faint" numberOfLines={1}>
-            {subtitle}
+    <BarText>
+      <View style={[styles.header, tab && styles.tab]}>
+        {!tab && <IconButton label="Back" icon="back" onPress={onBack ?? navigation.goBack} />}
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={tab ? 'display' : 'title'}
+            numberOfLines={lines}
+          >
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="note" colour="faint" numberOfLines={lines}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </BarText>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4 },
   tab: { minHeight: 68, paddingLeft: GUTTER - 4 },
-  titles: { flex: 1, paddingHorizontal: 4 },
+  titles: { flex: 1, padding: 4 },
 });

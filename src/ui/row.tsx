@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { useIsCramped } from './large-text';
 import { Stack } from './stack';
 import { Text } from './text';
 import { GUTTER, useTheme } from './theme';
@@ -49,12 +50,13 @@ interface Props extends Pick<FrameProps, 'label' | 'after' | 'expanded' | 'onPre
 }
 
 export function Row({ icon, detail, ...frame }: Props): ReactElement {
+  const lines = useIsCramped() ? 4 : 2;
   const arrow = frame.expanded === undefined ? 'next' : frame.expanded ? 'collapse' : 'expand';
   return (
     <RowFrame {...frame} hint={detail}>
       <Icon name={icon} colour="accent" size={24} />
       <Stack grow gap={0}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={lines}>
           {frame.label}
         </Text>
         {!!detail && (

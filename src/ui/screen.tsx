@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { BarText } from './large-text';
 import { COLUMN_WIDTH, GUTTER, useTheme } from './theme';
 
 interface Props extends HeaderProps {
@@ -52,7 +53,7 @@ export function Screen({ children, footer, fixed, fullWidth, ...header }: Props)
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.footer, { backgroundColor: theme.ground, borderColor: theme.rule }]}
             >
-              {footer}
+              <BarText>{footer}</BarText>
             </View>
           </KeyboardStickyView>
         )}

@@ -3,7 +3,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useInputStyle } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { TARGET, useTheme } from './theme';
+import { MAX_SCALE_IN_BARS } from './large-text';
+import { TARGET, TYPE, useTheme } from './theme';
+import { typeSize } from './type-size';
 
 interface Props {
   label: string;
@@ -22,8 +24,9 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_SCALE_IN_BARS}
         enterKeyHint="search"
-        style={[useInputStyle(), styles.input]}
+        style={[useInputStyle(), styles.input, value !== '' && { paddingRight: TARGET }]}
       />
       <View style={styles.icon}>
         <Icon name="search" colour="faint" size={20} />
@@ -39,7 +42,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: TARGET },
+  input: { paddingLeft: 40, fontSize: typeSize(TYPE.body.fontSize, MAX_SCALE_IN_BARS) },
   icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -7,6 +7,7 @@ import {
 } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Field, type FieldProps } from './field';
+import { useIsCramped } from './large-text';
 import { Text } from './text';
 import { CORNER, useTheme } from './theme';
 import { Touchable } from './touchable';
@@ -22,11 +23,16 @@ interface Props<Value extends string> {
 export function Segmented<Value extends string>(props: Props<Value>): ReactElement {
   const { label, options, value, onChange } = props;
   const theme = useTheme();
+  const isStacked = useIsCramped();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, { backgroundColor: theme.surface, borderColor: theme.edge }]}
+      style={[
+        styles.group,
+        !isStacked && styles.across,
+        { backgroundColor: theme.surface, borderColor: theme.edge },
+      ]}
     >
       {(Object.keys(options) as Value[]).map((option, index) => (
         <Touchable
@@ -37,7 +43,11 @@ export function Segmented<Value extends string>(props: Props<Value>): ReactEleme
           onPress={() => onChange(option)}
           style={[
             styles.option,
-            index > 0 && { borderLeftWidth: 1, borderColor: theme.edge },
+            !isStacked && styles.share,
+            index > 0 && {
+              [isStacked ? 'borderTopWidth' : 'borderLeftWidth']: 1,
+              borderColor: theme.edge,
+            },
             option === value && { backgroundColor: theme.tape },
           ]}
         >
@@ -71,6 +81,8 @@ export function FormSegmented<Values extends FieldValues>(props: FormProps<Value
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderWidth: 1, borderRadius: CORNER, overflow: 'hidden' },
-  option: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
+  across: { flexDirection: 'row' },
+  share: { flex: 1 },
+  group: { borderWidth: 1, borderRadius: CORNER, overflow: 'hidden' },
+  option: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 4 },
 });

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { Button } from './button';
 import { KeyboardAvoidingView } from './keyboard';
+import { MaxTextScale } from './large-text';
 import { Stack } from './stack';
 import { Text } from './text';
 import { CORNER, GUTTER, SCRIM, useTheme } from './theme';
@@ -11,6 +13,8 @@ interface Props {
   title: string;
   detail?: string;
   children: ReactNode;
+  /** The label of a button that cancels, which stays in view however long the dialog is. */
+  cancel?: string;
   onCancel(): void;
 }
 
@@ -35,7 +39,7 @@ function OverEverything({ title, onCancel, children }: Props): ReactElement {
 }
 
 /** A dialog at the bottom of the screen, where a thumb reaches it. */
-export function Sheet({ title, detail, children, onCancel }: Props): ReactElement {
+export function Sheet({ title, detail, children, cancel, onCancel }: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -54,17 +58,24 @@ export function Sheet({ title, detail, children, onCancel }: Props): ReactElemen
             },
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <Stack padded>
-              <Stack gap={8}>
-                <Text role="heading" aria-level={2} variant="title">
-                  {title}
-                </Text>
-                {!!detail && <Text colour="faint">{detail}</Text>}
+          <MaxTextScale value={undefined}>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Stack padded>
+                <Stack gap={8}>
+                  <Text role="heading" aria-level={2} variant="title">
+                    {title}
+                  </Text>
+                  {!!detail && <Text colour="faint">{detail}</Text>}
+                </Stack>
+                <Stack gap={8}>{children}</Stack>
               </Stack>
-              <Stack gap={8}>{children}</Stack>
-            </Stack>
-          </ScrollView>
+            </ScrollView>
+          </MaxTextScale>
+          {!!cancel && (
+            <View style={[styles.cancel, { borderColor: theme.rule }]}>
+              <Button label={cancel} tone="plain" onPress={onCancel} />
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </OverEverything>
@@ -79,5 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     backgroundColor: SCRIM,
   },
+  cancel: { padding: 4, borderTopWidth: 1 },
   sheet: { flexShrink: 1, width: '100%', maxWidth: 480, borderRadius: CORNER },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './icon';
+import { BarText } from './large-text';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { Touchable } from './touchable';
@@ -29,9 +30,11 @@ export function TabBar({ tabs, selected, onSelect }: Props): ReactElement {
             style={[styles.tab, { borderColor: name === selected ? theme.tape : theme.surface }]}
           >
             <Icon name={icon} colour={name === selected ? 'accent' : 'faint'} />
-            <Text variant="label" colour={name === selected ? 'accent' : 'faint'}>
-              {name}
-            </Text>
+            <BarText>
+              <Text variant="label" colour={name === selected ? 'accent' : 'faint'}>
+                {name}
+              </Text>
+            </BarText>
           </Touchable>
         ))}
       </View>

@@ -8,6 +8,7 @@ import {
 import { TextInput, type TextInputProps } from 'react-native';
 import { Field, useInputStyle, type FieldProps } from './field';
 import { useTheme } from './theme';
+import { useTextScale } from './type-size';
 
 interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -15,6 +16,7 @@ interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
 
 export function TextField({ label, hint, error, ...input }: Props): ReactElement {
   const theme = useTheme();
+  const minHeight = 24 + 80 * useTextScale();
   const style = useInputStyle(!!error);
   return (
     <Field label={label} hint={hint} error={error}>
@@ -24,7 +26,7 @@ export function TextField({ label, hint, error, ...input }: Props): ReactElement
         aria-label={label}
         aria-invalid={!!error}
         placeholderTextColor={theme.faint}
-        style={[style, input.multiline && { minHeight: 104, textAlignVertical: 'top' }]}
+        style={[style, input.multiline && { minHeight, textAlignVertical: 'top' }]}
       />
     </Field>
   );

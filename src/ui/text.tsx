@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { MaxTextScale } from './large-text';
 import { TYPE, useTheme, type Colour } from './theme';
 import { typeSize } from './type-size';
 
@@ -12,13 +13,15 @@ interface Props extends Omit<TextProps, 'style'> {
 export function Text({ variant = 'body', colour = 'ink', centred, ...rest }: Props): ReactElement {
   const theme = useTheme();
   const { fontSize, lineHeight, ...face } = TYPE[variant];
+  const maxScale = rest.maxFontSizeMultiplier ?? use(MaxTextScale);
   return (
     <NativeText
       {...rest}
+      maxFontSizeMultiplier={maxScale}
       style={{
         ...face,
-        fontSize: typeSize(fontSize, rest.maxFontSizeMultiplier),
-        lineHeight: typeSize(lineHeight, rest.maxFontSizeMultiplier),
+        fontSize: typeSize(fontSize, maxScale),
+        lineHeight: typeSize(lineHeight, maxScale),
         color: theme[colour],
         flexShrink: 1,
         textAlign: centred ? 'center' : undefined,

@@ -1,4 +1,5 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { Appearance, type TextStyle } from 'react-native';
+import { followSetting } from './follow-setting';
 
 const light = {
   ground: '#F4F3EF',
@@ -35,8 +36,13 @@ const dark: Theme = {
   green: '#6CD693',
 };
 
+// Not `useColorScheme`, which asks at every render: Chromium then skips the event of a change.
+const useScheme = followSetting(Appearance.getColorScheme(), (set) =>
+  Appearance.addChangeListener(({ colorScheme }) => set(colorScheme)),
+);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useScheme() === 'dark' ? dark : light;
 }
 
 export const HEADING_FONT = 'ArchivoBold';

@@ -7,6 +7,7 @@ import type { Shutter } from '../../platform/camera/types';
 import { useDevice } from '../../queries/services';
 import { Floating, FloatingBar, FloatingHint } from '../../ui/floating';
 import { IconButton } from '../../ui/icon-button';
+import { BarText } from '../../ui/large-text';
 import { ShutterButton } from '../../ui/shutter-button';
 import { Text } from '../../ui/text';
 import { COLUMN_WIDTH } from '../../ui/theme';
@@ -121,15 +122,17 @@ export function CameraFrame(props: Props): ReactElement {
         <ShotStrip photos={photos} arriving={arriving} />
         <View style={styles.between} />
         {isFull && <FloatingHint>{`Maximum ${maxPhotos} photos.`}</FloatingHint>}
-        {children}
-        <View style={styles.actions}>
-          <View style={styles.between}>{aside}</View>
-          <ShutterButton
-            disabled={!camera || isFull}
-            onPress={() => onShoot(() => shutter.current!.shoot())}
-          />
-          <View style={styles.between}>{main}</View>
-        </View>
+        <BarText>
+          {children}
+          <View style={styles.actions}>
+            <View style={styles.between}>{aside}</View>
+            <ShutterButton
+              disabled={!camera || isFull}
+              onPress={() => onShoot(() => shutter.current!.shoot())}
+            />
+            <View style={styles.between}>{main}</View>
+          </View>
+        </BarText>
       </View>
     </View>
   );
@@ -146,7 +149,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
-    gap: 16,
+    gap: 12,
     width: '100%',
     maxWidth: COLUMN_WIDTH,
   },

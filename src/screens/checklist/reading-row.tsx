@@ -12,7 +12,9 @@ import { useDialogs } from '../../ui/dialogs';
 import { Field } from '../../ui/field';
 import { IconButton } from '../../ui/icon-button';
 import { Stack } from '../../ui/stack';
+import { TYPE } from '../../ui/theme';
 import { ToggleRow } from '../../ui/toggle-row';
+import { useTextScale } from '../../ui/type-size';
 import { useAttempt } from '../attempt';
 import { SavedField } from './saved-field';
 
@@ -32,6 +34,7 @@ export function ReadingRow({ projectId, reading, earlier }: Props): ReactElement
   const { setReading, deleteReading } = useChecklistActions(projectId);
   const { confirm } = useDialogs();
   const attempt = useAttempt();
+  const labelHeight = TYPE.label.lineHeight * useTextScale();
   const used = earlier && kind === 'meter' && usedBetween(earlier.value, value);
   const hint =
     earlier &&
@@ -73,7 +76,7 @@ export function ReadingRow({ projectId, reading, earlier }: Props): ReactElement
           />
         )}
       </Stack>
-      <View style={styles.remove}>
+      <View style={[styles.remove, { marginTop: labelHeight + 4 }]}>
         <IconButton
           label={`Remove ${name}`}
           icon="delete"
@@ -87,6 +90,5 @@ export function ReadingRow({ projectId, reading, earlier }: Props): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 4 },
-  // Level with the field, under its label.
-  remove: { marginTop: 22, marginRight: -12 },
+  remove: { marginRight: -12 },
 });

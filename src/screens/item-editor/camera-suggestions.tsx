@@ -28,7 +28,7 @@ export function CameraSuggestions({ projectId, kind }: Props): ReactElement {
 
   return (
     <View>
-      <FloatingHint>{summary}</FloatingHint>
+      <FloatingHint maxLines={2}>{summary}</FloatingHint>
       <LastRoomChip projectId={projectId} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View role="group" aria-label="Suggested titles">

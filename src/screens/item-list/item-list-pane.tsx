@@ -54,7 +54,7 @@ export function ItemListPane({ view, selection, ...links }: Props): ReactElement
       <EmptyState
         icon="list"
         title="No items yet"
-        detail="Tap a spot on the plan, or add an item here and place it later."
+        detail="Tap a spot on the plan. Or add items to the list, by hand or from a spreadsheet, and place them later."
       />
     );
   }

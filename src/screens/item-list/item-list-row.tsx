@@ -9,6 +9,7 @@ import { shownAs, WORDS } from '../../domain/words';
 import { Checkbox } from '../../ui/checkbox';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { useIsCramped } from '../../ui/large-text';
 import { RowFrame } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -37,6 +38,7 @@ interface Props extends ItemLinks {
 export function ItemListRow(props: Props): ReactElement {
   const { kind, today, standing, isSelected, onOpen, onSelect, onStatus, onShow, onPlace } = props;
   const theme = useTheme();
+  const isCramped = useIsCramped();
   const item = shownAs(kind, props.item);
   const { id, number, title, status, priority, dueDate, placement } = item;
   const isSelecting = isSelected !== undefined;
@@ -94,12 +96,14 @@ export function ItemListRow(props: Props): ReactElement {
         )
       }
     >
-      <View style={[styles.thumbnail, { backgroundColor: theme.ground }]}>
-        {!item.thumbnailKey && <Icon name="photo" colour="edge" />}
-        <StoredPicture fileKey={item.thumbnailKey} fit="cover" />
-      </View>
+      {!isCramped && (
+        <View style={[styles.thumbnail, { backgroundColor: theme.ground }]}>
+          {!item.thumbnailKey && <Icon name="photo" colour="edge" />}
+          <StoredPicture fileKey={item.thumbnailKey} fit="cover" />
+        </View>
+      )}
       <Stack grow gap={2}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={isCramped ? 4 : 2}>
           {heading}
         </Text>
         <Text variant="note" colour="faint">
@@ -110,7 +114,7 @@ export function ItemListRow(props: Props): ReactElement {
           {priority === 'high' ? <Text variant="label">{urgency}</Text> : urgency}
         </Text>
         {context.length > 0 && (
-          <Text variant="note" colour="faint" numberOfLines={1}>
+          <Text variant="note" colour="faint" numberOfLines={isCramped ? 3 : 1}>
             {context.join(' · ')}
           </Text>
         )}

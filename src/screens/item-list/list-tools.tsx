@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ORDER_LABELS } from '../../domain/item-search';
 import { ChipStrip } from '../../ui/chip';
 import { useDialogs } from '../../ui/dialogs';
+import { BarText } from '../../ui/large-text';
 import { Stack } from '../../ui/stack';
 import { GUTTER } from '../../ui/theme';
 import { ToolButton } from '../../ui/tool-button';
@@ -31,7 +32,7 @@ export function ListTools({ view, selection }: Props): ReactElement {
   }
 
   return (
-    <>
+    <BarText>
       <View style={styles.tools}>
         <Stack grow>
           <ItemSearch view={view} />
@@ -55,7 +56,7 @@ export function ListTools({ view, selection }: Props): ReactElement {
       <ChipStrip padded>
         <FilterChips view={view} />
       </ChipStrip>
-    </>
+    </BarText>
   );
 }
 

@@ -4,6 +4,7 @@ import type { ItemEdit } from '../../domain/item';
 import { WORDS } from '../../domain/words';
 import { useItemIds } from '../../queries/items';
 import { Button } from '../../ui/button';
+import { BarText, useIsCramped } from '../../ui/large-text';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { GUTTER, useTheme } from '../../ui/theme';
@@ -28,6 +29,7 @@ interface Props {
 
 export function SelectionBar({ view, selection: { picked, pick }, onEdit }: Props): ReactElement {
   const theme = useTheme();
+  const isCramped = useIsCramped();
   const [asked, setAsked] = useState<keyof ItemEdit | null>(null);
   const listed = useItemIds(view.projectId, view.filter);
   // An item that the filter hides is never changed.
@@ -43,18 +45,23 @@ export function SelectionBar({ view, selection: { picked, pick }, onEdit }: Prop
 
   return (
     <View style={[styles.bar, { borderColor: theme.rule }]}>
-      <View style={styles.count}>
-        <Stack grow>
-          <Text role="status" variant="strong">{`${selected.length} selected`}</Text>
-        </Stack>
-        <Button
-          label={isAll ? 'Select none' : 'Select all'}
-          tone="plain"
-          disabled={listed.length === 0}
-          onPress={() => pick(isAll ? [] : listed)}
-        />
-        <Button label="Done" tone="plain" onPress={finish} />
-      </View>
+      <BarText>
+        <View style={styles.count}>
+          <View style={styles.total}>
+            <Text
+              role="status"
+              variant={isCramped ? 'label' : 'strong'}
+            >{`${selected.length} selected`}</Text>
+          </View>
+          <Button
+            label={isAll ? 'Select none' : 'Select all'}
+            tone="plain"
+            disabled={listed.length === 0}
+            onPress={() => pick(isAll ? [] : listed)}
+          />
+          <Button label="Done" tone="plain" onPress={finish} />
+        </View>
+      </BarText>
       <Stack across gap={0}>
         {FIELDS.filter(({ needsTrades }) => WORDS[view.kind].hasTrades || !needsTrades).map(
           ({ field, label, icon }) => (
@@ -75,5 +82,6 @@ export function SelectionBar({ view, selection: { picked, pick }, onEdit }: Prop
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 4, paddingBottom: 4, borderTopWidth: 1 },
-  count: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER - 4 },
+  total: { flexGrow: 1 },
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: GUTTER - 4 },
 });

@@ -14,6 +14,7 @@ import { MarkupEditor, type MarkupTool } from '../../sketch/markup-editor';
 import { useDialogs } from '../../ui/dialogs';
 import type { IconName } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { BarText } from '../../ui/large-text';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { GUTTER } from '../../ui/theme';
@@ -25,6 +26,11 @@ const TOOLS: [MarkupTool, string, IconName][] = [
   ['freehand', 'Freehand', 'freehand'],
   ['erase', 'Erase', 'erase'],
 ];
+
+function hintFor(tool: MarkupTool | undefined): string {
+  if (!tool) return 'Marks never change the photo';
+  return tool === 'erase' ? 'Tap a mark to erase it' : 'Drag on the photo';
+}
 
 interface Props {
   photo: Photo;
@@ -69,10 +75,11 @@ export function MarkupView({ photo, label, onChange, onDelete }: Props): ReactEl
       <View style={styles.controls}>
         <View style={styles.caption}>
           <Stack grow>
-            <Text colour={markup.caption ? 'ink' : 'faint'} numberOfLines={2}>
-              {markup.caption ||
-                (tool === 'erase' ? 'Tap a mark to erase it' : 'Marks never change the photo')}
-            </Text>
+            <BarText>
+              <Text colour={markup.caption ? 'ink' : 'faint'} numberOfLines={3}>
+                {markup.caption || hintFor(tool)}
+              </Text>
+            </BarText>
           </Stack>
           <IconButton
             label="Undo"

@@ -25,7 +25,7 @@ export function PlanTitle({ plan, onSwitch }: Props): ReactElement {
       plans.map(({ id, name }) => ({
         label: name,
         value: id,
-        icon: id === plan.id ? 'check' : undefined,
+        ...(id === plan.id && ({ icon: 'check', tone: 'main' } as const)),
       })),
     );
     if (planId) onSwitch(planId);

@@ -5,6 +5,7 @@ import { MAX_PAGES_AT_ONCE } from '../../domain/plan';
 import { countOf } from '../../domain/text';
 import type { PlanFile } from '../../queries/plans';
 import { Button } from '../../ui/button';
+import { BarText, useIsCramped } from '../../ui/large-text';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
 import { Text } from '../../ui/text';
@@ -33,6 +34,7 @@ export function PageChooser({ file, onlyOne, onBack, onImport }: Props): ReactEl
   const pages = useMemo(() => Array.from({ length: file.pageCount }, (_, at) => at + 1), [file]);
   const [isSeveral, setIsSeveral] = useState(false);
   const [ticked, setTicked] = useState<number[]>([]);
+  const columns = useIsCramped() ? 1 : 2;
   const first = onlyOne?.suggested ?? 1;
   const chosen = isSeveral ? ticked : [ticked[0] ?? first];
   const isAllowed = chosen.length > 0 && chosen.length <= MAX_PAGES_AT_ONCE;
@@ -83,13 +85,15 @@ export function PageChooser({ file, onlyOne, onBack, onImport }: Props): ReactEl
     >
       {!onlyOne && (
         <View style={styles.amount}>
-          <Segmented label="How many" options={AMOUNTS} value={amount} onChange={changeAmount} />
+          <BarText>
+            <Segmented label="How many" options={AMOUNTS} value={amount} onChange={changeAmount} />
+          </BarText>
         </View>
       )}
       <FlashList
         data={pages}
         extraData={chosen}
-        numColumns={2}
+        numColumns={columns}
         initialScrollIndex={first > 4 ? first - 1 : undefined}
         contentContainerStyle={styles.grid}
         renderItem={({ item: page }) => (

@@ -8,6 +8,7 @@ import { useSettings } from '../../queries/settings';
 import { useShapes } from '../../queries/sketches';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
+import { useIsCramped } from '../../ui/large-text';
 import { Waiting } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { CORNER, GUTTER, useTheme } from '../../ui/theme';
@@ -55,6 +56,7 @@ function PlanThumbnail({ plan }: { plan: Plan }): ReactElement {
 export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactElement {
   const theme = useTheme();
   const showOptions = usePlanOptions(projectId, plans);
+  const width = useIsCramped() ? 280 : 184;
   const isLong = plans.length > MOST_BEFORE_ADD;
   const add = (
     <Touchable label="Add plan" onPress={onAdd} style={[styles.add, { borderColor: theme.edge }]}>
@@ -75,7 +77,9 @@ export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactEle
       style={[styles.strip, { borderColor: theme.rule }]}
       contentContainerStyle={styles.content}
       renderItem={({ item: plan }) => (
-        <View style={[styles.plan, { backgroundColor: theme.surface, borderColor: theme.rule }]}>
+        <View
+          style={[styles.plan, { width, backgroundColor: theme.surface, borderColor: theme.rule }]}
+        >
           <Touchable label={plan.name} onPress={() => onOpen(plan.id)}>
             <View style={styles.paper}>
               <PlanThumbnail plan={plan} />
@@ -105,7 +109,7 @@ export function PlansStrip({ projectId, plans, onOpen, onAdd }: Props): ReactEle
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, borderBottomWidth: 1 },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  plan: { width: 184, borderWidth: 1, borderRadius: CORNER, overflow: 'hidden' },
+  plan: { borderWidth: 1, borderRadius: CORNER, overflow: 'hidden' },
   paper: { height: 116, backgroundColor: 'white' },
   unready: { flex: 1, justifyContent: 'center', paddingHorizontal: 8 },
   name: {

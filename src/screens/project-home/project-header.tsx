@@ -4,9 +4,11 @@ import { showDay } from '../../domain/dates';
 import type { ProjectSummary } from '../../domain/project';
 import { statusWord, WORDS } from '../../domain/words';
 import { Button } from '../../ui/button';
+import { BarText, useIsCramped } from '../../ui/large-text';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { CORNER, GUTTER, useTheme } from '../../ui/theme';
+import { useTextScale } from '../../ui/type-size';
 
 const COUNTER_COLOURS = { total: 'ink', open: 'red', complete: 'green' } as const;
 const LABEL_WIDTHS = { defects: 88, rental: 120 };
@@ -16,6 +18,8 @@ const SHORT_NOTES = /^.{0,80}$/;
 
 export function ProjectHeader({ project }: { project: ProjectSummary }): ReactElement {
   const theme = useTheme();
+  const isCramped = useIsCramped();
+  const labelWidth = LABEL_WIDTHS[project.kind] * useTextScale();
   const [unfolded, setUnfolded] = useState(false);
   const folded = !unfolded && !SHORT_NOTES.test(project.notes);
   const words = WORDS[project.kind];
@@ -31,8 +35,8 @@ export function ProjectHeader({ project }: { project: ProjectSummary }): ReactEl
     <View style={styles.header}>
       <Stack gap={4}>
         {facts.map(([label, value]) => (
-          <View key={label} style={styles.fact}>
-            <View style={[styles.label, { minWidth: LABEL_WIDTHS[project.kind] }]}>
+          <View key={label} style={!isCramped && styles.fact}>
+            <View style={[styles.label, { minWidth: labelWidth }]}>
               <Text variant="note" colour="faint">
                 {label}
               </Text>
@@ -48,13 +52,15 @@ export function ProjectHeader({ project }: { project: ProjectSummary }): ReactEl
             key={name}
             style={[styles.counter, index > 0 && { borderLeftWidth: 1, borderColor: theme.rule }]}
           >
-            <Text variant="display" colour={COUNTER_COLOURS[name]} centred>
-              {project.counts[name]}
-              <Text
-                variant="label"
-                colour="faint"
-              >{`\n${name === 'total' ? name : statusWord(project.kind, name)}`}</Text>
-            </Text>
+            <BarText>
+              <Text variant="display" colour={COUNTER_COLOURS[name]} centred>
+                {project.counts[name]}
+                <Text
+                  variant="label"
+                  colour="faint"
+                >{`\n${name === 'total' ? name : statusWord(project.kind, name)}`}</Text>
+              </Text>
+            </BarText>
           </View>
         ))}
       </View>

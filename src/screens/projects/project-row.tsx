@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { showDayOf } from '../../domain/dates';
 import { showCounts, type ProjectSummary } from '../../domain/project';
 import { statusWord } from '../../domain/words';
+import { useIsCramped } from '../../ui/large-text';
 import { RowFrame } from '../../ui/row';
 import { Stack } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -14,6 +15,7 @@ interface Props {
 
 export function ProjectRow({ project, after, onPress }: Props): ReactElement {
   const { name, kind, address, counts, updatedAt } = project;
+  const lines = useIsCramped() ? 2 : 1;
   const updated = `Updated ${showDayOf(updatedAt)}`;
   const openWord = statusWord(kind, 'open');
   const hint = [address, `${counts.open} ${openWord} of ${counts.total}`, updated].join('. ');
@@ -22,11 +24,11 @@ export function ProjectRow({ project, after, onPress }: Props): ReactElement {
   return (
     <RowFrame label={name} hint={hint} after={after} onPress={onPress}>
       <Stack grow gap={2}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={2 * lines}>
           {name}
         </Text>
         {address !== '' && (
-          <Text colour="faint" numberOfLines={1}>
+          <Text colour="faint" numberOfLines={lines}>
             {address}
           </Text>
         )}

@@ -13,13 +13,13 @@ export function OutcomeButtons({ labels, finding, onChoose }: Props): ReactEleme
   return (
     <View style={styles.row}>
       {OUTCOMES.map((outcome) => (
-        <View key={outcome} style={styles.share}>
-          <Button
-            label={labels[outcome]}
-            pressed={outcome === finding}
-            onPress={() => onChoose(outcome)}
-          />
-        </View>
+        <Button
+          key={outcome}
+          grow
+          label={labels[outcome]}
+          pressed={outcome === finding}
+          onPress={() => onChoose(outcome)}
+        />
       ))}
     </View>
   );
@@ -27,5 +27,4 @@ export function OutcomeButtons({ labels, finding, onChoose }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8 },
-  share: { flex: 1 },
 });
