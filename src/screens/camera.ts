@@ -15,8 +15,8 @@ export function useDeniedCamera(): PickPhotos {
       {
         title: 'Camera access is off',
         detail:
-          'The app needs the camera to photograph defects and paper plans. Allow it in your ' +
-          'device’s settings, or use a photo that you already have.',
+          'The app needs the camera to photograph what you find, and paper plans. Allow it in ' +
+          'your device’s settings, or use a photo that you already have.',
       },
       [
         { label: 'Choose from library', value: 'library', icon: 'photos', tone: 'main' },

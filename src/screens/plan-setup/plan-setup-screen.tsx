@@ -22,7 +22,7 @@ export function PlanSetupScreen({ route, navigation }: ScreenProps<'PlanSetup'>)
     <PlanPicker
       projectId={projectId}
       title="Add a plan"
-      intro="Import the floor plan, and each defect can be pinned exactly where it is."
+      intro="Import the floor plan, and pin each thing that you find exactly where it is."
       footer={<Button label="Skip for now" tone="plain" onPress={navigation.goBack} />}
       onDraw={draw}
       onPages={importPages}
