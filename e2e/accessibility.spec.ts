@@ -1,5 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from './support/app';
+import type { Locator } from '@playwright/test';
+import { expect, test, type App } from './support/app';
+import { sheetBox } from './support/touch';
 import { drawingSet, photo } from './support/uploads';
 
 test.use({ permissions: ['camera'] });
@@ -37,7 +39,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await app.tap('Back');
     await app.saveItem({ title: 'Mark', fields: { Trade: 'Painter' } });
     await check('Set, page 1');
-    await app.tap('Item list');
+    await app.tap('Sketch mode');
+    await check('Set, page 1');
+    await app.tap('Pin mode', 'Item list');
     await check('Item list');
     const list = 'Snags\nTitle,Status,Due\nGap,Void,2/9/2020';
     await app.pick('Import a list', { name: 'Snags.csv', buffer: Buffer.from(list) });
@@ -46,6 +50,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await app.backTo('Set, page 1');
     await app.tap('Back');
     await check('Unit 1');
+    await app.tap('Edit project');
+    await check('Edit project');
+    await app.backTo('Unit 1');
     await app.tap('Options for Set, page 1');
     await app.answer('Replace with a new revision');
     await app.pick('Import PDF or JPG', drawingSet(1));
@@ -72,30 +79,93 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-test('a defect can be pinned, saved and ticked with the keyboard alone', async ({ app }) => {
-  const { keyboard } = app.page;
-  const reach = async (control) => {
-    await control.waitFor();
-    for (let tabs = 0; tabs < 40; tabs++) {
-      if (await control.evaluate((element) => element === document.activeElement)) return;
-      await keyboard.press('Tab');
-    }
-    throw new Error(`Tab never reaches ${control}`);
-  };
-  const press = async (control, key = 'Enter') => {
-    await reach(control);
-    await keyboard.press(key);
-  };
+/** Tabs to a control, and presses these keys there. */
+async function press(control: Locator, keys = 'Enter') {
+  const { keyboard } = control.page();
+  await control.waitFor();
+  for (let tabs = 0; await control.evaluate((one) => one !== document.activeElement); tabs++) {
+    if (tabs === 60) throw new Error(`Tab never reaches ${control}`);
+    await keyboard.press('Tab');
+  }
+  for (const key of keys.split(' ')) await keyboard.press(key);
+}
+
+const crosshair = ({ page }: App) => page.getByRole('application', { name: 'crosshair' });
+
+test('a defect is pinned, moved, marked up and ticked with the keyboard alone', async ({ app }) => {
   await app.startProject('Unit 1');
   await app.importPlan(drawingSet(1));
 
-  await press(app.button('Pin the middle of the view'));
-  await reach(app.field('Title'));
-  await keyboard.type('Mark');
+  await press(crosshair(app), '+ ArrowRight ArrowRight ArrowUp');
+  const { width, height } = await sheetBox(app.page);
+  const missAt = (x, y) =>
+    app.missOfPin('Pin 1, open', { x: 0.5 + x / width, y: 0.5 + y / height });
+  await press(crosshair(app));
+  await press(app.field('Title'), 'G a p');
+  await app.addPhotos(await photo());
+  await press(app.button('Photo 1'));
+  await press(app.button('Arrow'));
+  await press(crosshair(app), 'Space ArrowLeft ArrowLeft Space');
+  await expect(app.button('Undo')).toBeEnabled();
+  await press(app.button('Back'));
   await press(app.radio('High'), 'Space');
-  await press(app.button('Save'));
+  await press(app.button('Move pin'));
+  await expect(app.button('Pin 1, open')).toBeVisible();
+  await expect.poll(() => missAt(48, -24)).toBeLessThan(0.003);
+  await press(crosshair(app), 'Shift+ArrowUp Shift+ArrowUp Enter');
+  await expect.poll(() => missAt(48, -30)).toBeLessThan(0.003);
   await press(app.button('Item list'));
   await press(app.checkbox('Mark item 1 complete'), 'Space');
 
-  await expect(app.button('#1 Mark')).toContainText('Complete · High priority');
+  await expect(app.button('#1 Gap')).toContainText('Complete · High priority');
+});
+
+test('a plan is drawn and changed with the keyboard alone', async ({ app }) => {
+  await app.startProject('Unit 1');
+  await press(app.button('Draw a plan'));
+  await press(crosshair(app), 'Space ArrowUp ArrowLeft Escape');
+  await expect(app.button('Undo')).toBeDisabled();
+  for (const [tool, keys] of Object.entries({
+    Room: 'Space ArrowRight ArrowRight ArrowRight ArrowDown ArrowDown ArrowDown Space',
+    Door: 'ArrowUp Enter',
+    Wall: 'ArrowDown Space ArrowDown ArrowDown ArrowDown Space',
+    Window: 'ArrowUp Enter',
+    Label: 'ArrowLeft Enter',
+  })) {
+    await press(app.button(tool));
+    await press(crosshair(app), keys);
+  }
+  await press(app.field('Label text'), 'U p Enter');
+  await press(app.button('Select'));
+  await press(app.button('Select from a list'));
+  await expect(app.dialog.getByRole('button')).toHaveText([
+    'Room 1',
+    'Wall 1',
+    'Door 1',
+    'Window 1',
+    'Label 1: Up',
+    'Cancel',
+  ]);
+  await press(app.button('Room 1'));
+  await press(app.button('Edit room'));
+  await press(app.field('Width'), 'ControlOrMeta+a 4 Enter ControlOrMeta+a 3 Enter');
+
+  await expect(app.text('12.0 m²').first()).toBeVisible();
+});
+
+test('at twice the text size, a small phone still shows the list while items are selected', async ({
+  app,
+}) => {
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await app.tap(
+    'Try a sample project',
+    'Sample project',
+    'Item list',
+    'Select items',
+    'Select all',
+  );
+
+  await expect(app.button(/^#1 /)).toBeInViewport({ ratio: 0.7 });
+  await expect(app.button('Status')).toBeInViewport({ ratio: 1 });
 });

@@ -93,3 +93,17 @@ test('an unexpected error shows a way back, and keeps the draft', async ({ page 
   await app.reload();
   await expect(app.field('Title')).toHaveValue('Half writ');
 });
+
+test('Back straight after Save keeps the item, and asks nothing', async ({ app }) => {
+  await app.projectWithoutPlan('Quick');
+  await app.tap('Item list', 'Add item');
+  await app.fill({ Title: 'Gap' });
+  const back = await app.button('Back').elementHandle();
+  await app.button('Save').evaluate((save: HTMLElement, back: HTMLElement) => {
+    save.click();
+    setTimeout(() => back.click());
+  }, back);
+
+  await expect(app.button('#1 Gap')).toBeVisible();
+  await expect(app.dialog).toBeHidden();
+});

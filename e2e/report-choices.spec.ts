@@ -2,6 +2,7 @@ import { readSheet } from 'read-excel-file/node';
 import sharp from 'sharp';
 import { readPdf } from '../test/support/read-pdf';
 import { expect, test, type App } from './support/app';
+import { expectAccessible } from './support/axe';
 import { drag } from './support/touch';
 import { photo } from './support/uploads';
 
@@ -58,6 +59,7 @@ test('one report per trade makes them all, each with only its own items', async 
     /Tiler.*1 item/,
     /No trade.*1 item/,
   ]);
+  await expectAccessible(app);
 
   const painter = await app.download(() => app.tap('Share Painter report'));
   expect(painter.name).toMatch(/^Unit 1 - Painter - [\d-]+\.pdf$/);
@@ -106,8 +108,12 @@ test('the logo, contact details and a signature print, on Letter paper that is r
   await app.fill({ Name: 'The tenant' });
   await app.tap('Save');
   await expect(app.text('Sign in the box.')).toBeVisible();
+  await expectAccessible(app);
   const pad = await app.page.getByRole('img', { name: 'Signature pad' }).boundingBox();
   await drag(app.page, { x: pad.x + 40, y: pad.y + 30 }, { x: pad.x + 60, y: pad.y + 140 });
+  await app.tap('Save', 'Add signature');
+  await app.checkbox('Sign with the typed name').tap();
+  await app.fill({ Name: 'The owner' });
   await app.tap('Save', 'Order and paper');
   await app.radio('Letter').tap();
   await expect(app.button('Signatures')).toContainText('The tenant');
@@ -118,5 +124,5 @@ test('the logo, contact details and a signature print, on Letter paper that is r
   expect(pages[0]).toMatchObject({ width: 612, height: 792 });
   expect(pages[0].images).toMatchObject([{ widthPx: 600, heightPx: 200 }]);
   expect(pages[0].text).toContain('+61 7 5550 0000');
-  expect(text).toContain('The tenant');
+  expect(text).toMatch(/The tenant.*The owner/s);
 });

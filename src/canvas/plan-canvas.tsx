@@ -47,6 +47,8 @@ export interface PlanCanvasProps {
   /** The canvas opens zoomed in on this spot. */
   initialFocus?: Fraction;
   insets: Insets;
+  /** A tap then chooses a spot even where there is a pin. */
+  isPlacing?: boolean;
   onTap(at: Fraction): void;
   /** With more than one where pins overlap. */
   onPinPress(itemIds: string[]): void;
@@ -69,6 +71,7 @@ export function PlanCanvas({
   highlightedItemId,
   initialFocus,
   insets,
+  isPlacing,
   onTap,
   onPinPress,
   onPinLift,
@@ -97,7 +100,7 @@ export function PlanCanvas({
   }, [pins, stage, zoom, highlightedItemId]);
   const onClusterPress = ({ focus }: Cluster): void =>
     jumpTo(zoomed({ zoom, centre: focus }, FOCUS_ZOOM));
-  const tool = usePinTool(camera, markers, {
+  const tool = usePinTool(camera, isPlacing ? { ...markers, pins: [] } : markers, {
     onTap,
     onPinPress,
     onClusterPress,
@@ -113,7 +116,7 @@ export function PlanCanvas({
   }));
 
   return (
-    <Surface camera={camera} tool={penTool ?? tool}>
+    <Surface label="Plan" camera={camera} tool={penTool ?? tool}>
       <SheetLayer camera={camera} testID="plan-sheet" style={styles.paper} />
       <PictureLayer camera={camera} uri={pictureUri} previewUri={previewUri} />
       {drawDetail && camera.isMeasured && (

@@ -4,12 +4,15 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { zoomedAbout } from '../domain/viewport';
 import { useTheme } from '../ui/theme';
 import { takeBrowserInput } from './browser-input';
+import { Sight } from './sight';
 import type { Camera } from './use-camera';
 import { useTouchGesture, type Tool } from './use-touch-gesture';
 
 const WHEEL_REST_MS = 120;
 
 interface SurfaceProps {
+  /** What is on the sheet. */
+  label: string;
   camera: Camera;
   tool: Tool;
   /** Layers, from the bottom up. */
@@ -17,7 +20,7 @@ interface SurfaceProps {
 }
 
 /** The desk that a sheet lies on. It takes every touch, and moves the camera or feeds the tool. */
-export function Surface({ camera, tool, children }: SurfaceProps): ReactElement {
+export function Surface({ label, camera, tool, children }: SurfaceProps): ReactElement {
   const theme = useTheme();
   const gesture = useTouchGesture(camera, tool);
   const view = useRef<HostInstance>(null);
@@ -43,6 +46,7 @@ export function Surface({ camera, tool, children }: SurfaceProps): ReactElement 
         style={[styles.surface, { backgroundColor: theme.desk }]}
       >
         <View style={[StyleSheet.absoluteFill, !camera.isMeasured && styles.unmeasured]}>
+          <Sight label={label} camera={camera} tool={tool} />
           {children}
         </View>
       </View>

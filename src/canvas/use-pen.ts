@@ -34,5 +34,5 @@ export function usePen(
     else pen[phase](at);
   }
 
-  return pen && { onPointer, holdsPointer };
+  return pen && { onPointer, holdsPointer, draws: true };
 }

@@ -29,6 +29,8 @@ export interface Tool {
   onPointer(phase: PointerPhase, at: ScreenPoint): void;
   /** While true, one finger does not pan, and its moves go to the tool. */
   holdsPointer?: SharedValue<boolean>;
+  /** Its drags follow the sheet, so one can go on while the sheet is panned. */
+  draws?: boolean;
 }
 
 /** `pointing` is one finger that belongs to the tool. `moving` lasts until every finger lifts. */

@@ -51,7 +51,7 @@ export function ZoomablePicture({
   }
 
   return (
-    <Surface camera={camera} tool={penTool ?? { onPointer }}>
+    <Surface label="Picture" camera={camera} tool={penTool ?? { onPointer }}>
       <SheetLayer camera={camera} style={styles.picture}>
         <FullPicture uri={uri} label={label} />
       </SheetLayer>

@@ -93,6 +93,10 @@ export class Editor {
     });
   }
 
+  select(selected: Shape): void {
+    this.set({ selected });
+  }
+
   toggleGrid(): void {
     this.set({ hasGrid: !this.state.hasGrid });
   }

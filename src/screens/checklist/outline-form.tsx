@@ -33,11 +33,10 @@ export function OutlineForm({ title, initial, others, hint, onSave }: Props): Re
     defaultValues: initial,
   });
   const lines = useWatch({ control, name: 'parts' }).split('\n').length;
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const allowLeavingAfter = useLeaveGuard(formState.isDirty);
 
   async function save(outline: RoomOutline): Promise<void> {
-    await onSave(outline);
-    allowLeaving();
+    await allowLeavingAfter(onSave(outline));
     if (navigation.isFocused()) navigation.goBack();
   }
 

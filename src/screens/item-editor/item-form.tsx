@@ -4,11 +4,9 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { itemFieldsSchema, type Item, type ItemDraft } from '../../domain/item';
 import { WORDS } from '../../domain/words';
 import { useDraftActions } from '../../queries/item-drafts';
-import { useItemActions } from '../../queries/items';
 import { usePlans } from '../../queries/plans';
 import { useProject } from '../../queries/projects';
 import { Button } from '../../ui/button';
-import { useDialogs } from '../../ui/dialogs';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -20,6 +18,7 @@ import { EarlierPhotos } from '../visits/earlier-photos';
 import { CameraView } from './camera-view';
 import { CloseOut } from './close-out';
 import { DraftSession } from './draft-session';
+import { ItemButtons } from './item-buttons';
 import { ItemFields } from './item-fields';
 import { ItemHistory } from './item-history';
 import { useShareSession } from './open-drafts';
@@ -40,9 +39,7 @@ interface Props {
 export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props): ReactElement {
   const { projectId, itemId, placement } = saved;
   const navigation = useAppNavigation();
-  const { confirm } = useDialogs();
   const attempt = useAttempt();
-  const { newId } = useItemActions();
   const plan = usePlans(projectId)?.find(({ id }) => id === placement?.planId);
   const form = useForm({
     resolver: zodResolver(itemFieldsSchema),
@@ -61,7 +58,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
   const actions = useDraftActions();
   const [session] = useState(() => new DraftSession(actions, saved, initial));
   const { keepError } = useSyncExternalStore(session.subscribe, session.getState);
-  const allowLeaving = useLeaveGuard(session.unsaved, () => attempt(() => session.discard()));
+  const allowLeavingAfter = useLeaveGuard(session.unsaved, () => attempt(() => session.discard()));
   const photos = usePhotoSources(session, resumed);
   const [camera, setCamera] = useState(opensCamera ? { isAfter: false } : null);
   useShareSession(itemId, session);
@@ -84,8 +81,7 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
 
   const leaveAfter = (work: () => Promise<void>, leave = navigation.goBack): Promise<void> =>
     attempt(async () => {
-      await work();
-      allowLeaving();
+      await allowLeavingAfter(work());
       if (navigation.isFocused()) leave();
     });
 
@@ -95,23 +91,6 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
   function confirmFixed(): Promise<void> {
     form.setValue('status', 'complete');
     return save();
-  }
-
-  function startCopy(): void {
-    const copy = { projectId, copyOf: itemId };
-    if (placement) navigation.popTo('PlanEditor', { ...copy, planId: placement.planId });
-    else navigation.replace('ItemEditor', { ...copy, itemId: newId(), isNew: true });
-  }
-
-  async function askToDelete({ number, earlier }: Item): Promise<void> {
-    const sure = await confirm({
-      title: `Delete item #${number}?`,
-      detail: earlier
-        ? 'This visit’s photos go with it. Earlier visits keep the item.'
-        : 'Its photos go with it, and its number is not used again.',
-      action: 'Delete item',
-    });
-    if (sure) await leaveAfter(() => session.deleteItem());
   }
 
   const photosField = (isAfter: boolean): ReactElement => (
@@ -171,23 +150,12 @@ export function ItemForm({ item, saved, initial, resumed, opensCamera }: Props):
               {photosField(true)}
             </CloseOut>
             {item && <ItemHistory itemId={itemId} kind={kind} />}
-            <Stack across wrap gap={8}>
-              <Button
-                grow
-                label="Duplicate"
-                icon="duplicate"
-                onPress={handleSubmit(() => leaveAfter(() => session.save(), startCopy))}
-              />
-              {item && (
-                <Button
-                  grow
-                  label="Delete"
-                  icon="delete"
-                  tone="danger"
-                  onPress={() => askToDelete(item)}
-                />
-              )}
-            </Stack>
+            <ItemButtons
+              item={item}
+              draft={saved}
+              onSaveThen={(leave) => handleSubmit(() => leaveAfter(() => session.save(), leave))()}
+              onDelete={() => leaveAfter(() => session.deleteItem())}
+            />
           </Stack>
         </Screen>
       )}

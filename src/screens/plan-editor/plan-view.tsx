@@ -2,10 +2,12 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlanCanvasHandle } from '../../canvas/plan-canvas';
-import type { Fraction } from '../../domain/coordinates';
+import { fractionIn, type Fraction } from '../../domain/coordinates';
+import { middleOf } from '../../domain/geometry';
 import type { Pin } from '../../domain/item';
 import type { Plan } from '../../domain/plan';
 import type { Units } from '../../domain/settings';
+import { endsOf } from '../../domain/shape';
 import { WORDS } from '../../domain/words';
 import { useItemActions } from '../../queries/items';
 import { usePrepareRoomNames } from '../../queries/room-names';
@@ -96,6 +98,11 @@ export function PlanView(props: Props): ReactElement {
     return saving;
   }
 
+  async function selectFromList(): Promise<void> {
+    const shape = await questions.chooseShape();
+    if (shape) canvas.current?.centreOn(fractionIn(plan.sheet, middleOf(endsOf(shape))));
+  }
+
   return (
     <View style={styles.view}>
       <PlanSurface
@@ -115,6 +122,7 @@ export function PlanView(props: Props): ReactElement {
           bottom: safe.bottom + BAR_HEIGHT + (isDrawn ? TOOLS_HEIGHT : 0),
         }}
         onQuestion={(question) => attempt(() => questions.answer(question))}
+        isPlacing={!!(place ?? copyOf)}
         onTap={pinAt}
         onPinPress={openPin}
         onPinLift={() => feel('lift')}
@@ -152,6 +160,7 @@ export function PlanView(props: Props): ReactElement {
             editor={editor}
             canSetScale={!isDrawn}
             onRetype={(shape) => attempt(() => questions.retype(shape))}
+            onList={selectFromList}
             onFit={() => canvas.current?.fit()}
           />
         ) : (

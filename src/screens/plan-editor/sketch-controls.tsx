@@ -32,10 +32,12 @@ interface Props {
   editor: Editor;
   canSetScale: boolean;
   onRetype(shape: Shape): void;
+  onList(): void;
   onFit(): void;
 }
 
-export function SketchControls({ editor, canSetScale, onRetype, onFit }: Props): ReactElement {
+export function SketchControls(props: Props): ReactElement {
+  const { editor, canSetScale, onRetype, onList, onFit } = props;
   const { sketch, tool, selected, hasGrid, canUndo, canRedo } = useSyncExternalStore(
     editor.subscribe,
     editor.getState,
@@ -87,6 +89,9 @@ export function SketchControls({ editor, canSetScale, onRetype, onFit }: Props):
           />
         </Floating>
         <Floating across>
+          {tool === 'select' && sketch.shapes.length > 0 && (
+            <IconButton label="Select from a list" icon="list" onPress={onList} />
+          )}
           {canSetScale && (
             <ToolButton
               bare

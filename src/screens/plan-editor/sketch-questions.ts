@@ -7,12 +7,12 @@ import { useDialogs } from '../../ui/dialogs';
 import type { PromptField } from '../../ui/prompt';
 
 export const SHAPE_NAMES = {
-  line: 'wall',
   rect: 'room',
+  line: 'wall',
   door: 'door',
   window: 'window',
   text: 'label',
-};
+} as const;
 
 const textError = (text: string): string | undefined =>
   shapeTextSchema.safeParse(text).error?.issues[0]?.message;
@@ -27,10 +27,12 @@ interface SketchQuestions {
   answer(question: Question): Promise<void>;
   /** Asks for a shape's words and true lengths. */
   retype(shape: Shape): Promise<void>;
+  /** Selects a shape by its name, for those who cannot point at it. */
+  chooseShape(): Promise<Shape | undefined>;
 }
 
 export function useSketchQuestions(editor: Editor, units: Units): SketchQuestions {
-  const { prompt } = useDialogs();
+  const { prompt, choose } = useDialogs();
   const lengthField = (label: string, initial = ''): PromptField => ({
     label,
     initial,
@@ -83,5 +85,22 @@ export function useSketchQuestions(editor: Editor, units: Units): SketchQuestion
     editor.retype(shape, text, retyped);
   }
 
-  return { answer, retype };
+  async function chooseShape(): Promise<Shape | undefined> {
+    const { shapes } = editor.getState().sketch;
+    const choices = Object.entries(SHAPE_NAMES).flatMap(([kind, name]) =>
+      shapes
+        .filter((shape) => shape.kind === kind)
+        .map(({ id, text }, index) => ({
+          label: `${name[0]!.toUpperCase()}${name.slice(1)} ${index + 1}${text ? `: ${text}` : ''}`,
+          icon: name,
+          value: id,
+        })),
+    );
+    const chosenId = await choose({ title: 'Select from a list' }, choices);
+    const chosen = shapes.find(({ id }) => id === chosenId);
+    if (chosen) editor.select(chosen);
+    return chosen;
+  }
+
+  return { answer, retype, chooseShape };
 }

@@ -38,7 +38,7 @@ export function ProjectForm({ title, initial, offersKind, onSave }: Props): Reac
     name: 'kind',
   }).field;
   const { isDirty } = formState;
-  const allowLeaving = useLeaveGuard(isDirty);
+  const allowLeavingAfter = useLeaveGuard(isDirty);
   useEffect(
     () => (isDirty ? installation.warnBeforeLeaving() : undefined),
     [isDirty, installation],
@@ -46,8 +46,7 @@ export function ProjectForm({ title, initial, offersKind, onSave }: Props): Reac
 
   const save = handleSubmit((fields) =>
     attempt(async () => {
-      const leave = await onSave(fields);
-      allowLeaving();
+      const leave = await allowLeavingAfter(onSave(fields));
       leave();
     }),
   );

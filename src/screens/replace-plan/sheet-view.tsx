@@ -63,7 +63,7 @@ export function SheetView({ name, plan, shapes, zoom = 1, onMark, children }: Pr
 
   return (
     <View style={styles.view}>
-      <Surface camera={camera} tool={{ onPointer }}>
+      <Surface label={name} camera={camera} tool={{ onPointer }}>
         <SheetLayer camera={camera} testID={which.replace(' ', '-')} style={styles.paper}>
           {pictureUri !== null && <FullPicture uri={pictureUri} />}
         </SheetLayer>

@@ -9,6 +9,7 @@ import { PARTY_LABELS } from '../../domain/words';
 import { useProject } from '../../queries/projects';
 import { useSignatureActions } from '../../queries/signatures';
 import { Button } from '../../ui/button';
+import { Checkbox } from '../../ui/checkbox';
 import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -17,6 +18,10 @@ import { Absent } from '../absent';
 import { useAttempt } from '../attempt';
 import { useLeaveGuard } from '../leave-guard';
 import { useAppNavigation, type ScreenProps } from '../routes';
+
+/** “/s/”, the usual mark of a typed signature. A report prints the name under it. */
+const TYPED_MARK =
+  'M60 220L100 110M170 165Q150 150 132 160Q115 176 145 186Q178 196 162 214Q142 226 120 210M190 220L230 110';
 
 function SignForm({ project, party }: { project: Project; party?: Party }): ReactElement {
   const navigation = useAppNavigation();
@@ -28,12 +33,11 @@ function SignForm({ project, party }: { project: Project; party?: Party }): Reac
     defaultValues: { party, name, path: '' },
   });
   const { value: path, onChange: setPath } = useController({ control, name: 'path' }).field;
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const allowLeavingAfter = useLeaveGuard(formState.isDirty);
 
   const save = handleSubmit((fields) =>
     attempt(async () => {
-      await add(fields);
-      allowLeaving();
+      await allowLeavingAfter(add(fields));
       navigation.goBack();
     }),
   );
@@ -54,6 +58,11 @@ function SignForm({ project, party }: { project: Project; party?: Party }): Reac
         >
           <SignaturePad path={path} onChange={setPath} />
         </Field>
+        <Checkbox
+          label="Sign with the typed name"
+          checked={path === TYPED_MARK}
+          onChange={(isTyped) => setPath(isTyped ? TYPED_MARK : '')}
+        />
       </Stack>
     </Screen>
   );
