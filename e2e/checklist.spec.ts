@@ -29,6 +29,7 @@ test('a template from Settings becomes a room, which can be renamed, moved and d
   await expect(app.text(/^(Trade|Due date)$/)).toBeHidden();
   await app.tap('Save', 'Edit room');
   await app.fill({ Name: 'Store 100% & more' });
+  await expectAccessible(app);
   await app.tap('Save', '#1 Sump pump not working');
   await expect(app.field('Location note')).toHaveValue('Store 100% & more, Sump pump');
   await app.backTo('Store 100% & more');
@@ -79,6 +80,7 @@ test('shots, captions, notes and readings are kept without a Save, through a kil
   await expect.poll(fileCount).toBe(6);
   await app.tap('Photo 2');
   await expect(app.text('North wall')).toBeVisible();
+  await expectAccessible(app);
   await app.backTo('Bathroom');
 
   await app.tap('Meters');

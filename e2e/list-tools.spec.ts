@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { withHand } from './support/touch';
 import { plan } from './support/uploads';
 
@@ -15,11 +15,6 @@ const listed = (app) =>
 const expectFirst = (app, numbers) =>
   expect.poll(async () => (await listed(app)).slice(0, 3)).toEqual(numbers);
 const expectPins = (app, numbers) => expect(app.button(/^Pin \d/)).toHaveText(numbers.map(String));
-
-async function expectAccessible({ page }) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-}
 
 test('a long list is searched and sorted, and changed all at once with undo', async ({ app }) => {
   const rows = Array.from({ length: 300 }, () => 'Scuff,,Unit 10,Painter,Normal,');

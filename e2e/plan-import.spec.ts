@@ -8,6 +8,7 @@ import {
   truncatedPdf,
 } from '../test/support/plan-fixtures';
 import { expect, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { drawingSet, photo, plan } from './support/uploads';
 
 test('a file that cannot be a plan gets its message, makes no plan and leaves no file', async ({
@@ -78,6 +79,7 @@ test('a dropped file asks which project it is for, and a photo dropped on an ite
   await app.backTo('Projects');
   await app.drop(plan('Dropped'));
   await expect(app.heading('Add to which project?')).toBeVisible();
+  await expectAccessible(app);
   await app.tap('Unit 1');
   await expect(app.heading('Dropped')).toBeVisible();
 

@@ -1,5 +1,6 @@
 import { readPdf } from '../test/support/read-pdf';
 import { expect, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { photo, plan } from './support/uploads';
 
 test.beforeEach(async ({ app }) => {
@@ -35,6 +36,7 @@ test('a preview shows the real pages, is no export and leaves no file', async ({
   await app.tap('Preview');
   await expect(app.text('3 pages')).toBeVisible();
   await expect(app.page.getByRole('img', { name: 'Page 1' }).locator('img')).toBeVisible();
+  await expectAccessible(app);
   await app.backTo('Report');
 
   await expect(app.heading('Past exports')).toBeHidden();

@@ -1,6 +1,7 @@
 import { fillWithPdfium } from '../test/support/fill-with-pdfium';
 import { readPdf } from '../test/support/read-pdf';
 import { expect, test } from './support/app';
+import { expectAccessible } from './support/axe';
 import { drawingSet, photo } from './support/uploads';
 
 test.use({ permissions: ['camera'] });
@@ -46,10 +47,18 @@ test('a builder hears from a trade, walks the list again, closes items out and c
   await app.backTo('Unit 1');
 
   await page.clock.setSystemTime(new Date(2027, 3, 12, 9));
-  await app.tap('New visit', 'Start visit', 'Walk through');
+  await app.tap('New visit');
+  await expect(app.button('Start visit')).toBeVisible();
+  await expectAccessible(app);
+  await app.tap('Start visit', 'Walk through');
   await expect(app.heading('#2 Door rubs')).toBeVisible();
   await app.tap('Worse');
   await expect(app.button('Earlier photo 1')).toBeVisible();
+  await expectAccessible(app);
+  await app.tap('Earlier photo 1');
+  await expect(app.heading('Earlier photo 1 of 1')).toBeVisible();
+  await expectAccessible(app);
+  await app.backTo('#1 Cracked tile');
   await app.tap('Edit item');
   await app.radio('Complete').tap();
   await app.tap('Take after photo');
