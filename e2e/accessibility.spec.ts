@@ -117,7 +117,7 @@ test('a defect is pinned, moved, marked up and ticked with the keyboard alone', 
   await press(app.button('Item list'));
   await press(app.checkbox('Mark item 1 complete'), 'Space');
 
-  await expect(app.button('#1 Gap')).toContainText('Complete · High priority');
+  await expect(app.button('#1 Gap')).toHaveAccessibleDescription(/^Complete. High priority/);
 });
 
 test('a plan is drawn and changed with the keyboard alone', async ({ app }) => {

@@ -28,8 +28,13 @@ export function Touchable({
   const state = isDown !== undefined && {
     [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isDown,
   };
+  // React Native Web drops the hint, and the label hides what a row shows from a screen reader.
+  const describe = (element: unknown): void => {
+    if (element) Object.assign(element, { ariaDescription: rest.accessibilityHint ?? null });
+  };
   return (
     <Pressable
+      ref={Platform.OS === 'web' ? describe : undefined}
       {...rest}
       {...state}
       role={role}
