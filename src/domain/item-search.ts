@@ -28,10 +28,13 @@ export interface SearchWord {
   number: number | null;
 }
 
+/** Among other words a number needs its "#", or "unit 12" would find item 12 in another unit. */
 export function searchWords(search = ''): SearchWord[] {
-  return [...new Set(searchable(search).split(' ').filter(Boolean))].map((text) => ({
+  const texts = [...new Set(searchable(search).split(' ').filter(Boolean))];
+  const itemNumber = texts.length === 1 ? /^#?\d{1,9}$/ : /^#\d{1,9}$/;
+  return texts.map((text) => ({
     text,
-    number: /^#?\d{1,9}$/.test(text) ? Number(text.replace('#', '')) : null,
+    number: itemNumber.test(text) ? Number(text.replace('#', '')) : null,
   }));
 }
 

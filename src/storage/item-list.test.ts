@@ -63,6 +63,7 @@ test('a number finds its item first, and then text that holds it', async () => {
     [12, 3],
     [12, 3],
   ]);
+  expect([await find('job 12'), await find('job #12')]).toEqual([[], [12]]);
   expect(await numbers({ search: '12', status: 'complete' })).toEqual([]);
 });
 
@@ -135,7 +136,8 @@ test('any filter, order and page size lists what a plain model does', async () =
   };
   function model(items, { search = '', overdueOn, ...exact }, order) {
     const words = [...new Set(plain(search).split(' ').filter(Boolean))];
-    const names = (word, { number }) => [`${number}`, `#${number}`].includes(word);
+    const names = (word, { number }) =>
+      word === `#${number}` || (words.length === 1 && word === `${number}`);
     const holds = (word, { title, description, closingNote, locationNote, trade }) =>
       [title, description, closingNote, locationNote, trade].some((t) => plain(t).includes(word));
     const rank = (it) => (words.length === 1 && names(words[0], it) ? -1 : ranks[order](it));
