@@ -44,7 +44,7 @@ test('a room of 17 ft by 18 ft 6 in keeps exactly those labels after switching u
     await app.tap('Room', 'Open plan', 'Sketch mode');
   };
   await app.startProject('Room');
-  await app.tap('Draw a plan');
+  await app.tap('Draw a plan', 'Room');
   await reopenIn('Feet');
   await stroke(app, [2, 3], [6, 7]);
   await typeInto(app, 'Edit room', { Width: '17 ft', Depth: '18’ 6”' });

@@ -37,7 +37,7 @@ export function cameraDenied(): Problem {
   return new Problem(
     'camera-denied',
     'The camera is turned off for this app.',
-    'The app needs the camera to photograph defects. Allow it in Settings.',
+    'The app needs the camera to take photos. Allow it in Settings.',
   );
 }
 

@@ -14,7 +14,7 @@ export function DayPicker({ label, value, onChange, colours }: DayPickerProps): 
         width: '100%',
         minHeight: 48,
         padding: '0 12px',
-        font: '16px system-ui, sans-serif',
+        font: '1rem system-ui, sans-serif',
         color: colours.text,
         background: colours.fill,
         border: `1px solid ${colours.edge}`,

@@ -15,7 +15,8 @@ export function PlanSetupScreen({ route, navigation }: ScreenProps<'PlanSetup'>)
 
   async function draw(): Promise<void> {
     const plan = await plans.addBlank();
-    navigation.replace('PlanEditor', { projectId, planId: plan.id, mode: 'sketch' });
+    if (navigation.isFocused())
+      navigation.replace('PlanEditor', { projectId, planId: plan.id, mode: 'sketch' });
   }
 
   return (

@@ -92,6 +92,7 @@ export function useReportRun(
   async function send(written: WrittenReport[]): Promise<void> {
     if (written.length === 1) return reports.keepAndSend(written[0]!, file.share);
     const kept = await reports.keep(written);
+    if (!navigation.isFocused()) return;
     navigation.navigate('ReadyReports', { projectId, ids: kept.map(({ id }) => id).join() });
   }
 

@@ -38,7 +38,7 @@ function SignForm({ project, party }: { project: Project; party?: Party }): Reac
   const save = handleSubmit((fields) =>
     attempt(async () => {
       await allowLeavingAfter(add(fields));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     }),
   );
 

@@ -19,10 +19,8 @@ export function OpenReturnedRow({ snapshot }: { snapshot: ProjectSnapshot }): Re
   async function open(): Promise<void> {
     const file = await pickers.pickFile();
     if (!file) return;
-    navigation.push(
-      'ReturnedReport',
-      await openReturned(file, project.id).finally(() => file.release()),
-    );
+    const reading = await openReturned(file, project.id).finally(() => file.release());
+    if (navigation.isFocused()) navigation.push('ReturnedReport', reading);
   }
 
   if (project.kind === 'rental' || visit.closedAt || !items.some(({ trade }) => trade)) return null;

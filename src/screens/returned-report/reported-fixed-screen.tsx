@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { REPORTED_FIXED } from '../../domain/claim';
 import { countOf } from '../../domain/text';
 import { useClaimActions, useClaimedItems } from '../../queries/claims';
 import { useItemActions } from '../../queries/items';
 import { EmptyState } from '../../ui/empty-state';
+import { LongList } from '../../ui/long-list';
 import { Screen } from '../../ui/screen';
 import { UndoBar, type Undoable } from '../../ui/undo-bar';
 import { useAttempt } from '../attempt';
@@ -44,10 +44,9 @@ export function ReportedFixedScreen({
           detail="Items come here when you accept a report that a trade has ticked and sent back."
         />
       ) : (
-        <FlashList
+        <LongList
           data={items}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: 72 }}
           renderItem={({ item }) => (
             <CheckRow

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { showDayOf } from '../../domain/dates';
 import type { ReviewLine } from '../../domain/returned-report';
@@ -7,6 +6,7 @@ import { useClaimActions } from '../../queries/claims';
 import { useReview, type ReviewedReport } from '../../queries/returned-reports';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { LongList } from '../../ui/long-list';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Stack } from '../../ui/stack';
@@ -107,11 +107,10 @@ function ReviewForm({
         )
       }
     >
-      <FlashList
+      <LongList
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : keyOf(row))}
         getItemType={(row) => typeof row}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<Summary review={review} />}
         renderItem={({ item: row }) =>
           typeof row === 'string' ? (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { narrowed, suggestionSchema, type Suggestion } from '../../domain/suggestions';
 import { byName } from '../../domain/text';
@@ -6,6 +5,7 @@ import { useSuggestionActions, useSuggestions } from '../../queries/suggestions'
 import { Button } from '../../ui/button';
 import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/empty-state';
+import { LongList } from '../../ui/long-list';
 import type { PromptField } from '../../ui/prompt';
 import { RemovableRow } from '../../ui/removable-row';
 import { Screen } from '../../ui/screen';
@@ -69,12 +69,9 @@ export function SuggestionsScreen(): ReactElement {
       <Stack padded>
         <SearchField label="Search suggestions" value={search} onChange={setSearch} />
       </Stack>
-      <FlashList
+      <LongList
         data={shown}
         keyExtractor={({ title }) => title}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           suggestions && (
             <EmptyState icon="search" title="No match" detail="Try another word, or add it." />
