@@ -61,7 +61,7 @@ export interface AnchorMark {
   bookmark?: { title: string; level: 0 | 1 };
 }
 
-interface LinkMark extends Box {
+export interface LinkMark extends Box {
   kind: 'link';
   target: string;
   tag: Tag;

@@ -72,22 +72,33 @@ export class ReportDocument extends PDFDocument {
     return recorded.join('\n');
   }
 
+  /** For an object that `writeRaw` will write. */
+  newId(): number {
+    return this.ref({}).id;
+  }
+
+  /** For the objects that come by the thousand, on which pdfkit would spend time and memory. */
+  writeRaw(id: number, ...lines: (string | Uint8Array)[]): void {
+    const internals = internalsOf(this);
+    const offset = internals._offset;
+    for (const line of [`${id} 0 obj`, ...lines, 'endobj']) this._write(line);
+    internals._refEnd({ id, offset });
+  }
+
   /** Gives what `image` takes. pdfkit's own embedding would copy the bytes once more. */
   writeJpeg(bytes: Uint8Array): Image {
-    const internals = internalsOf(this);
-    const jpeg = internals.openImage(bytes);
+    const jpeg = internalsOf(this).openImage(bytes);
     const { width, height, bits, colorSpace } = jpeg;
     if (!colorSpace) throw new Error('Not a JPEG.');
-    const { id } = this.ref({});
-    const offset = internals._offset;
+    const id = this.newId();
     const decode = colorSpace === 'DeviceCMYK' ? '/Decode[1 0 1 0 1 0 1 0]' : '';
-    this._write(
-      `${id} 0 obj<</Type/XObject/Subtype/Image/Width ${width}/Height ${height}/BitsPerComponent ${bits}` +
+    this.writeRaw(
+      id,
+      `<</Type/XObject/Subtype/Image/Width ${width}/Height ${height}/BitsPerComponent ${bits}` +
         `/ColorSpace/${colorSpace}${decode}/Filter/DCTDecode/Length ${bytes.length}>>stream`,
+      bytes,
+      '\nendstream',
     );
-    this._write(bytes);
-    this._write('\nendstream\nendobj');
-    internals._refEnd({ id, offset });
     return Object.assign(jpeg, { data: null, obj: raw(`${id} 0 R`) }) as unknown as Image;
   }
 

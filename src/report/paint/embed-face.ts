@@ -1,5 +1,5 @@
 import type { Face } from '../text/face';
-import { writeObject, type Doc, type Ref } from './pdf-objects';
+import { utf16Hex, writeObject, type Doc, type Ref } from './pdf-objects';
 
 /** The most entries that one block of a CMap may hold. */
 const CMAP_BLOCK = 100;
@@ -58,12 +58,9 @@ export function embedFace(doc: Doc, face: Face): Ref {
 }
 
 function toUnicode(face: Face): string {
-  const entries = [...face.uses.values()].map(({ code, character }) => {
-    const units = character
-      .split('')
-      .map((unit) => unit.charCodeAt(0).toString(16).padStart(4, '0'));
-    return `<${code}> <${units.join('')}>`;
-  });
+  const entries = [...face.uses.values()].map(
+    ({ code, character }) => `<${code}> <${utf16Hex(character)}>`,
+  );
   const blocks: string[] = [];
   for (let start = 0; start < entries.length; start += CMAP_BLOCK) {
     const block = entries.slice(start, start + CMAP_BLOCK);

@@ -2,6 +2,7 @@ import type { Breathe } from '../breathe';
 import type { PaintField } from '../form/paint-fields';
 import type {
   AnchorMark,
+  LinkMark,
   Mark,
   Page,
   PictureMark,
@@ -15,7 +16,7 @@ import type { ReportDocument } from './document';
 import { embedFace } from './embed-face';
 import { shapePainter } from './paint-shape';
 import { textOperators } from './paint-text';
-import type { Doc, Ref } from './pdf-objects';
+import { pdfText, raw, refsTo, round, type Doc, type Ref } from './pdf-objects';
 import { Tags } from './tags';
 
 interface Painting {
@@ -81,16 +82,7 @@ export class PagePainter {
     const { doc, tags, painting } = this;
     if (mark.kind === 'anchor') return this.addAnchor(mark);
     if (mark.kind === 'field') return painting.paintField(mark, tags.elementOf(mark.tag));
-    if (mark.kind === 'link') {
-      // pdfkit writes a boxed string as text, and a plain one as a name. Its types know neither.
-      const options = {
-        Subtype: 'Link',
-        Dest: new String(mark.target),
-        Contents: new String(mark.tag.alt),
-        structParent: tags.elementOf(mark.tag),
-      } as unknown as PDFKit.Mixins.AnnotationOption;
-      return void doc.annotate(mark.x, mark.y, mark.width, mark.height, options);
-    }
+    if (mark.kind === 'link') return this.addLink(mark);
 
     tags.mark(mark);
     if (mark.kind === 'text') {
@@ -99,6 +91,19 @@ export class PagePainter {
     else if (mark.kind === 'clip') doc.save().rect(mark.x, mark.y, mark.width, mark.height).clip();
     else if (mark.kind === 'unclip') doc.restore();
     else return mark.kind === 'picture' ? painting.paintPicture(mark) : painting.paintPlan(mark);
+  }
+
+  private addLink({ x, y, width, height, target, tag }: LinkMark): void {
+    const { doc, tags } = this;
+    const id = doc.newId();
+    const top = doc.page.height - y;
+    const corners = [x, top - height, x + width, top].map(round).join(' ');
+    doc.writeRaw(
+      id,
+      `<</Type/Annot/Subtype/Link/Rect[${corners}]/Border[0 0 0]/F 4/Dest${pdfText(target)}` +
+        `/Contents${pdfText(tag.alt ?? '')}/StructParent ${tags.annotate(tag, id)}>>`,
+    );
+    doc.page.annotations.push(raw(refsTo([id])));
   }
 }
 

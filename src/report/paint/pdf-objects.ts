@@ -31,3 +31,15 @@ class Raw {
 export const raw = (text: string): object => new Raw(text);
 
 export const refsTo = (ids: readonly number[]): string => ids.map((id) => `${id} 0 R`).join(' ');
+
+export function utf16Hex(text: string): string {
+  return text
+    .split('')
+    .map((unit) => unit.charCodeAt(0).toString(16).padStart(4, '0'))
+    .join('');
+}
+
+/** A text string in the PDF's syntax. */
+export function pdfText(text: string): string {
+  return /[^ -~]|[()\\]/.test(text) ? `<feff${utf16Hex(text)}>` : `(${text})`;
+}

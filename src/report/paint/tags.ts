@@ -1,8 +1,10 @@
 import type { Mark, Page, Tag } from '../layout/marks';
-import { raw, refsTo, writeObject, type Doc, type Ref } from './pdf-objects';
+import type { ReportDocument } from './document';
+import { pdfText, raw, refsTo, type Ref } from './pdf-objects';
 
 interface Element {
-  ref: Ref;
+  id: number;
+  parentId: number;
   /** The page that its first mark is on. */
   page: number | undefined;
   kids: string[];
@@ -16,7 +18,7 @@ export class Tags {
   private readonly root: Ref;
   private readonly document: Ref;
   private readonly topIds: number[] = [];
-  private readonly open = new Map<Tag, Element>();
+  private open = new Map<Tag, Element>();
   /** By its key, what each page's marks and each annotation belong to. */
   private readonly parentIds: number[] = [];
   /** The element of each marked part of this page. */
@@ -24,7 +26,7 @@ export class Tags {
   /** Null is an artifact: a rule or a footer, which a screen reader skips. */
   private current: Tag | null | undefined;
 
-  constructor(private readonly doc: Doc) {
+  constructor(private readonly doc: ReportDocument) {
     this.root = doc.ref({ Type: 'StructTreeRoot' });
     this.document = doc.ref({ S: 'Document', P: this.root });
   }
@@ -37,19 +39,24 @@ export class Tags {
     if (!tag) return void this.doc.addContent(`${end}/Artifact BMC`);
 
     const element = this.opened(tag);
-    const id = this.markedIds.push(element.ref.id) - 1;
+    const id = this.markedIds.push(element.id) - 1;
     const page = this.doc.page.dictionary.id;
     element.page ??= page;
     element.kids.push(element.page === page ? `${id}` : `<</Type/MCR/Pg ${page} 0 R/MCID ${id}>>`);
     this.doc.addContent(`${end}/${tag.type}<</MCID ${id}>>BDC`);
   }
 
+  /** Puts an annotation of this page in the tree, and gives the key by which it finds its place. */
+  annotate(tag: Tag, annotationId: number): number {
+    const { id, kids } = this.opened(tag);
+    kids.push(`<</Type/OBJR/Obj ${annotationId} 0 R/Pg ${this.doc.page.dictionary}>>`);
+    return this.parentIds.push(id) - 1;
+  }
+
   /** An annotation's `structParent`, of which pdfkit calls only `add`. */
   elementOf(tag: Tag): PDFKit.PDFStructureElement {
-    const { ref, kids } = this.opened(tag);
-    const add = ({ annotationRef, pageRef }: Record<'annotationRef' | 'pageRef', Ref>): void => {
-      Object.assign(annotationRef.data, { StructParent: this.parentIds.push(ref.id) - 1 });
-      kids.push(`<</Type/OBJR/Obj ${annotationRef}/Pg ${pageRef}>>`);
+    const add = ({ annotationRef: { id, data } }: { annotationRef: Ref }): void => {
+      Object.assign(data, { StructParent: this.annotate(tag, id) });
     };
     return { add } as unknown as PDFKit.PDFStructureElement;
   }
@@ -59,19 +66,20 @@ export class Tags {
     const { doc } = this;
     if (this.current !== undefined) doc.addContent('EMC');
     this.current = undefined;
-    const marked = writeObject(doc, raw(`[${refsTo(this.markedIds)}]`));
-    Object.assign(doc.page.dictionary.data, { StructParents: this.parentIds.push(marked.id) - 1 });
+    const markedId = doc.newId();
+    doc.writeRaw(markedId, `[${refsTo(this.markedIds)}]`);
+    Object.assign(doc.page.dictionary.data, { StructParents: this.parentIds.push(markedId) - 1 });
     this.markedIds = [];
 
     const continuing = new Set<Tag>();
     for (const mark of next ?? []) {
       for (let tag = mark.tag; tag; tag = tag.parent) continuing.add(tag);
     }
-    for (const [tag, { ref, page, kids }] of this.open) {
-      if (continuing.has(tag)) continue;
-      Object.assign(ref.data, { Pg: page && raw(`${page} 0 R`), K: raw(`[${kids.join(' ')}]`) });
-      ref.end(undefined);
-      this.open.delete(tag);
+    const elements = this.open;
+    this.open = new Map();
+    for (const [tag, element] of elements) {
+      if (continuing.has(tag)) this.open.set(tag, element);
+      else this.write(tag, element);
     }
   }
 
@@ -93,16 +101,17 @@ export class Tags {
     let element = this.open.get(tag);
     if (!element) {
       const parent = tag.parent && this.opened(tag.parent);
-      const ref = this.doc.ref({
-        S: tag.type,
-        P: parent?.ref ?? this.document,
-        // pdfkit writes a boxed string as text, and a plain one as a name.
-        Alt: tag.alt ? new String(tag.alt) : undefined,
-      });
-      if (parent) parent.kids.push(`${ref.id} 0 R`);
-      else this.topIds.push(ref.id);
-      this.open.set(tag, (element = { ref, page: undefined, kids: [] }));
+      const id = this.doc.newId();
+      if (parent) parent.kids.push(`${id} 0 R`);
+      else this.topIds.push(id);
+      element = { id, parentId: (parent ?? this.document).id, page: undefined, kids: [] };
+      this.open.set(tag, element);
     }
     return element;
+  }
+
+  private write({ type, alt }: Tag, { id, parentId, page, kids }: Element): void {
+    const extras = `${page ? `/Pg ${page} 0 R` : ''}${alt ? `/Alt${pdfText(alt)}` : ''}`;
+    this.doc.writeRaw(id, `<</S/${type}/P ${parentId} 0 R${extras}/K[${kids.join(' ')}]>>`);
   }
 }
