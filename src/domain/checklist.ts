@@ -53,7 +53,7 @@ export interface Checklist extends Condition {
   earlier: Condition | null;
 }
 
-export const roomNameSchema = limitedText(60)
+const roomNameSchema = limitedText(60)
   .min(1, 'Enter a name.')
   // An item's room is its location note up to the first of these.
   .refine((name) => roomOf({ locationNote: name }) === name, 'Leave out commas and dashes.');

@@ -3,7 +3,7 @@ import { limitedText } from './text';
 
 export const READINGS_TITLE = 'Meters, keys and alarms';
 export const MAX_READINGS = 60;
-export const NOT_RECORDED = 'Not recorded';
+const NOT_RECORDED = 'Not recorded';
 
 export const READING_KINDS = ['meter', 'key', 'alarm'] as const;
 

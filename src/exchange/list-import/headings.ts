@@ -70,7 +70,7 @@ const MATCHERS = Object.fromEntries(
   Object.entries(PATTERNS).map(([field, patterns]) => [field, patterns.map(whole)]),
 ) as Record<Field, RegExp[]>;
 
-export const FIELDS = Object.keys(PATTERNS) as Field[];
+const FIELDS = Object.keys(PATTERNS) as Field[];
 
 const REFERENCE = whole(`(${DEFECT} )?(ref|reference|id|no|nr|number)( no)?`);
 const LONGEST_HEADING = 60;
