@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { chromiumLaunchOptions } from './scripts/chromium.mjs';
 import { addressOf } from './scripts/web-server.mjs';
 
@@ -9,7 +10,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: 2,
+  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
