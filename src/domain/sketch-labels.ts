@@ -78,11 +78,12 @@ function roomLabels(
     const fit = text && Math.min(largest, room / labelWidth({ text, size: 1 }));
     return text && fit && fit >= largest * MOST_SHRINKING ? { text, size: fit } : null;
   };
-  // Between the lengths if it can be, and otherwise in place of the upright one.
+  // Between the lengths if it can be, best with a gap, and otherwise in place of the upright one.
   const between = across - size * 3.2;
-  const nameBetween = fitted(room.text, size * NAME_SCALE, between);
-  const name =
-    down > size * 1.6 && (nameBetween ?? fitted(room.text, size * NAME_SCALE, across * 0.85));
+  const nameIn = (width: number): ReturnType<typeof fitted> =>
+    fitted(room.text, size * NAME_SCALE, width);
+  const nameBetween = nameIn(between - size) ?? nameIn(between);
+  const name = down > size * 1.6 && (nameBetween ?? nameIn(across * 0.85));
   const area =
     down > size * 6 &&
     fitted(metresPerUnit && showArea(width * height * metresPerUnit ** 2, units), size, between);
