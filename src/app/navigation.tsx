@@ -7,12 +7,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { OpenDrafts, OpenDraftsContext } from '../screens/item-editor/open-drafts';
 import { ListViewProvider } from '../screens/item-list/list-view';
 import { LaterScreen } from '../screens/later';
 import type { Routes, StackedName } from '../screens/routes';
-import { useTheme } from '../ui/theme';
+import { useScheme, useTheme } from '../ui/theme';
 import { linking, STACKED_NAMES } from './addresses';
 import { IncomingFiles } from './incoming-files';
 import { Tabs } from './tabs';
@@ -35,7 +34,7 @@ const itemIdOf = ({ params }: { params?: object }): string =>
 
 export function Navigation({ initialState }: { initialState?: InitialState }): ReactElement {
   const theme = useTheme();
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const colors = {
     ...base.colors,
     background: theme.ground,

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { zoomedAbout } from '../domain/viewport';
 import { useTheme } from '../ui/theme';
 import { takeBrowserInput } from './browser-input';
-import { Sight } from './sight';
+import { Crosshair } from './crosshair';
 import type { Camera } from './use-camera';
 import { useTouchGesture, type Tool } from './use-touch-gesture';
 
@@ -46,7 +46,7 @@ export function Surface({ label, camera, tool, children }: SurfaceProps): ReactE
         style={[styles.surface, { backgroundColor: theme.desk }]}
       >
         <View style={[StyleSheet.absoluteFill, !camera.isMeasured && styles.unmeasured]}>
-          <Sight label={label} camera={camera} tool={tool} />
+          <Crosshair label={label} camera={camera} tool={tool} />
           {children}
         </View>
       </View>

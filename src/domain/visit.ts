@@ -55,7 +55,7 @@ export function findingOf(item: Pick<Item, 'status' | 'outcome' | 'earlier'>): F
   return earlier.notedOn && status === 'open' && outcome ? 'new' : outcomeOf(item);
 }
 
-export function isNewOrWorse(finding: string): boolean {
+export function isNewOrWorse(finding: Finding | 'unrecorded'): boolean {
   return finding === 'new' || finding === 'worse';
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Sheet } from '../domain/coordinates';
 import type { Shape } from '../domain/shape';
 import type { Carry, SketchChange } from '../domain/sketch';
+import { isOneOf } from './item-queries';
 import { getPlan } from './plans';
 import { found } from './refusals';
 import type { Change, Db } from './tables';
@@ -28,7 +29,7 @@ async function movePins(
   to: Sheet,
   carry: Carry | null,
 ): Promise<void> {
-  const isCarried = sql<boolean>`itemId in (select value from json_each(${JSON.stringify(carry?.itemIds ?? [])}))`;
+  const isCarried = isOneOf(carry?.itemIds ?? []);
   const moved = (axis: 'x' | 'y', extent: 'width' | 'height', shift: number) => sql<number>`
     min(1, max(0, (${sql.ref(axis)} * ${from[extent]} + ${from[axis] - to[axis]} + iif(${isCarried}, ${shift}, 0)) / ${to[extent]}))`;
   const isSameSheet = (['x', 'y', 'width', 'height'] as const).every(

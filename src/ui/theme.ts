@@ -37,7 +37,7 @@ const dark: Theme = {
 };
 
 // Not `useColorScheme`, which asks at every render: Chromium then skips the event of a change.
-const useScheme = followSetting(Appearance.getColorScheme(), (set) =>
+export const useScheme = followSetting(Appearance.getColorScheme(), (set) =>
   Appearance.addChangeListener(({ colorScheme }) => set(colorScheme)),
 );
 

@@ -1,5 +1,6 @@
 import { Problem, stopIfCancelled } from '../../domain/problem';
 import type { ProjectSummary } from '../../domain/project';
+import { readChunks } from '../../domain/read-chunks';
 import type { FilledPdf } from '../../domain/report-form';
 import { reviewLines, type ReturnedReport, type ReviewLine } from '../../domain/returned-report';
 import type { ByteSource } from '../../platform/files/types';
@@ -10,7 +11,6 @@ import { glanceAt } from './recognise';
 
 /** The whole file is held in memory while it is read. */
 const MAX_MEGABYTES = 200;
-const CHUNK_BYTES = 2 * 1024 * 1024;
 
 function damaged(): Problem {
   return new Problem(
@@ -44,11 +44,11 @@ export async function readReturned(
   }
 
   const bytes = new Uint8Array(file.sizeBytes);
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    bytes.set(await file.read(offset, Math.min(CHUNK_BYTES, bytes.length - offset)), offset);
+  await readChunks(file, (chunk, offset) => {
+    bytes.set(chunk, offset);
     onProgress?.(offset / bytes.length);
     stopIfCancelled(signal);
-  }
+  });
   const filled = await readFields(bytes).catch((error: unknown) => {
     throw error instanceof Problem ? error : damaged();
   });

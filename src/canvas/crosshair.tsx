@@ -27,7 +27,7 @@ interface Props {
  * A finger for keyboards and screen readers. It stays in the middle of the view while the sheet
  * moves under it, and is seen only while it is in use.
  */
-export function Sight({ label, camera, tool }: Props): ReactElement {
+export function Crosshair({ label, camera, tool }: Props): ReactElement {
   const { stage, live, settled } = camera;
   const theme = useTheme();
   const [isInUse, setIsInUse] = useState(false);
