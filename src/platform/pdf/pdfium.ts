@@ -33,11 +33,12 @@ export async function openWithPdfium<Picture>(
 ): Promise<PdfiumDocument<Picture>> {
   const fonts = new Map<CjkFont, Uint8Array>();
   let opening = openDocument(wasm, source, fonts);
-  const { contents, pageCount, pageSize } = await opening;
+  let latest = await opening;
 
   async function reopenWith(names: CjkFont[]): Promise<OpenDocument> {
     for (const name of names) fonts.set(name, await readFont(name));
-    return openDocument(wasm, source, fonts);
+    latest = await openDocument(wasm, source, fonts);
+    return latest;
   }
 
   /** PDFium remembers a font that it did not get, so the document is opened again once it is here. */
@@ -58,13 +59,17 @@ export async function openWithPdfium<Picture>(
     findRooms: (page) => withFonts((document) => document.findRooms(page)),
     picturePixels: (page) => withFonts((document) => document.picturePixels(page)),
     render,
-    contents,
-    pageCount,
-    pageSize,
+    contents: () => latest.contents(),
+    pageCount: latest.pageCount,
+    pageSize: (page) => latest.pageSize(page),
     draw: async (page, region, sizePx) => encoder.forScreen(await render(page, region, sizePx)),
     async toJpegs(page, requests) {
       if (!requests[0]) return [];
-      const pixels = await render(page, { x: 0, y: 0, ...pageSize(page) }, requests[0].sizePx);
+      const pixels = await render(
+        page,
+        { x: 0, y: 0, ...latest.pageSize(page) },
+        requests[0].sizePx,
+      );
       return encoder.toJpegs(pixels, requests);
     },
   };
