@@ -147,7 +147,7 @@ test.each([
   [
     'open',
     STATUS_WORDS,
-    'Open / Ongoing Works|NOT COMPLETE|Incomplete|Fixed, awaiting sign-off|Reopened|50% done|Done 50%|Closed, then reopened|in_progress|No',
+    'Open / Ongoing Works|NOT COMPLETE|Incomplete|Fixed, awaiting sign-off|Reopened|50% done|Done 50%|Fixed on 3/4, awaiting sign-off|Closed, then reopened|in_progress|No',
   ],
   [
     'complete',
@@ -165,7 +165,7 @@ test.each([
 test.each([
   [
     'open',
-    'Being fixed|Will be fixed Monday|Can’t be fixed|Never fixed|Isn’t done|Fixed?|Done badly',
+    'Being fixed|Will be fixed Monday|Can’t be fixed|Never fixed|Isn’t done|Fixed?|Done badly|Complete by Friday',
   ],
   ['complete', 'Closed - no action required|Closed (not a defect)|Completed after review|Done 3/4'],
 ])('a word for complete among other words is only a guess at %s', (value, words) => {

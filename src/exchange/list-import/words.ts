@@ -20,10 +20,10 @@ export const STATUS_WORDS: Vocabulary<Status> = {
       pattern: new RegExp(`^(?=.*(${DONE}))(\\d[ .-]+)?((${DONE}|${BESIDE_DONE})[ /&,.()!-]*)+$`),
     },
     { value: 'complete', pattern: /^(y|yes|true|100 ?%|[✓✔☑✅]\ufe0f?)$/ },
-    { value: 'open', pattern: /\bre-?open/ },
+    { value: 'open', pattern: /\b(re-?open|a?waiting|pending|rejected|failed)/ },
     {
       value: 'complete',
-      pattern: new RegExp(`^(closed\\b|(${DONE}) (by|on|after|\\d+[/.-]\\d+)\\b|(x|c|1|ok)$)`),
+      pattern: new RegExp(`^(closed\\b|(${DONE}) (on|after|\\d+[/.-]\\d+)\\b|(x|c|1|ok)$)`),
       isGuess: true,
     },
     {
