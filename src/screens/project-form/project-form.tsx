@@ -13,6 +13,7 @@ import { FormTextField } from '../../ui/text-field';
 import { useAttempt } from '../attempt';
 import { DayField } from '../day-field';
 import { useLeaveGuard } from '../leave-guard';
+import { useAppNavigation } from '../routes';
 
 const KINDS = { defects: WORDS.defects.kind, rental: WORDS.rental.kind };
 const RENTAL_HINT = 'A room-by-room checklist for moving in, to compare when you move out.';
@@ -27,6 +28,7 @@ interface Props {
 
 export function ProjectForm({ title, initial, offersKind, onSave }: Props): ReactElement {
   const { installation } = useDevice();
+  const navigation = useAppNavigation();
   const attempt = useAttempt();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(projectFieldsSchema),
@@ -47,7 +49,7 @@ export function ProjectForm({ title, initial, offersKind, onSave }: Props): Reac
   const save = handleSubmit((fields) =>
     attempt(async () => {
       const leave = await allowLeavingAfter(onSave(fields));
-      leave();
+      if (navigation.isFocused()) leave();
     }),
   );
 

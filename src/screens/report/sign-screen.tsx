@@ -58,11 +58,13 @@ function SignForm({ project, party }: { project: Project; party?: Party }): Reac
         >
           <SignaturePad path={path} onChange={setPath} />
         </Field>
-        <Checkbox
-          label="Sign with the typed name"
-          checked={path === TYPED_MARK}
-          onChange={(isTyped) => setPath(isTyped ? TYPED_MARK : '')}
-        />
+        {(path === '' || path === TYPED_MARK) && (
+          <Checkbox
+            label="Sign with the typed name"
+            checked={path === TYPED_MARK}
+            onChange={(isTyped) => setPath(isTyped ? TYPED_MARK : '')}
+          />
+        )}
       </Stack>
     </Screen>
   );
