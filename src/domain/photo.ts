@@ -22,8 +22,9 @@ export interface Photo {
   markup?: Markup;
   /** Shows the repair. These are counted apart, and follow the others. */
   isAfter?: true;
-  /** Only on a photo that is shown from an earlier visit. */
+  /** These two are only on a photo that is shown from an earlier visit. */
   visitDay?: CalendarDay;
+  visitNumber?: number;
 }
 
 export function filesOfPhoto(photo: Photo): FileKey[] {

@@ -16,7 +16,7 @@ const VISITS = {
   removedItems: [{ number: 9 }],
 };
 const COMPLETE = { status: 'complete', completedAt: '2028-01-06T12:00:00.000Z' };
-const OLD_PHOTO = { ...aPhoto('old', 400, 300), visitDay: '2027-01-06' };
+const OLD_PHOTO = { ...aPhoto('old', 400, 300), visitDay: '2027-01-06', visitNumber: 1 };
 
 function seenBefore(number, fields = {}, then = {}) {
   const item = anItem(number, { title: `Mark ${number}`, ...fields });
@@ -90,7 +90,7 @@ test.each([
 );
 
 test('only the entry’s photos stand under its name, and a later item says when it was noted', async () => {
-  const between = { ...aPhoto('now', 400, 300), visitDay: '2027-07-01' };
+  const between = { ...aPhoto('now', 400, 300), visitDay: '2027-07-01', visitNumber: 2 };
   const items = [
     seenBefore(1, { outcome: 'same' }, { photos: [OLD_PHOTO, between] }),
     seenBefore(2, { outcome: 'same' }, { photos: [between], notedOn: '2027-07-01' }),
@@ -103,6 +103,19 @@ test('only the entry’s photos stand under its name, and a later item says when
   expect(added).toContain('At the visit of 1 July 2027');
   expect(added).not.toContain('Entry,');
   expect(old).toMatch(/Entry, 6 January 2027.*This visit.*Earlier visit, 1 July 2027/s);
+});
+
+test('photos of one date stand apart if they are of another visit, or of a repair', async () => {
+  const photos = [OLD_PHOTO, { ...OLD_PHOTO, visitNumber: 2 }, { ...OLD_PHOTO, isAfter: true }];
+  const snapshot = {
+    ...aSnapshot([seenBefore(1, {}, { photos })], [], { kind: 'rental' }),
+    ...VISITS,
+  };
+  const { text } = await readReport(snapshot, await stored(), { compare: true });
+
+  expect(text.split('Mark 1').at(-1)).toMatch(
+    /Entry, 6 Jan.*Earlier visit, 6 Jan.*After repair, 6 Jan/s,
+  );
 });
 
 test('a closed visit’s items are overdue as they were on the day that it closed', async () => {

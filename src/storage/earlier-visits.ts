@@ -55,7 +55,9 @@ export async function earlierItems(
   const latest = new Map(photos.map((row) => [`${row.itemId} ${row.isAfter}`, row.number]));
   for (const { itemId, number, inspectionDate, ...photo } of photos) {
     if (number < baseline.number && number !== latest.get(`${itemId} ${photo.isAfter}`)) continue;
-    earlier.get(itemId)?.photos.push({ ...photoOf(photo), visitDay: inspectionDate });
+    earlier
+      .get(itemId)
+      ?.photos.push({ ...photoOf(photo), visitDay: inspectionDate, visitNumber: number });
   }
   return earlier;
 }

@@ -20,7 +20,7 @@ export interface PlacementColumns {
   y: number | null;
 }
 
-export type PhotoColumns = Omit<Photo, 'markup' | 'isAfter' | 'visitDay'> & {
+export type PhotoColumns = Omit<Photo, 'markup' | 'isAfter' | 'visitDay' | 'visitNumber'> & {
   markupJson: string | null;
   isAfter: 0 | 1;
 };

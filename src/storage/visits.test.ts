@@ -32,7 +32,7 @@ test('a new visit has the same plans, items and numbers, and no photos or signat
     first.items.map((item) => ({ ...item, photos: [], earlier: expect.anything() })),
   );
   expect(second.items[0].earlier.photos).toEqual(
-    first.items[0].photos.map((photo) => ({ ...photo, visitDay: '2027-01-06' })),
+    first.items[0].photos.map((photo) => ({ ...photo, visitDay: '2027-01-06', visitNumber: 1 })),
   );
   expect(second.items.map(findingOf)).toEqual(['unchecked', 'closed']);
   expect((await store.getProject(projectId)).counts).toEqual({ total: 2, open: 1, complete: 1 });

@@ -16,15 +16,16 @@ type Side = [name: string, photos: Photo[]];
 function sidesByVisit({ content }: Setting, { photos, earlier }: Item): Side[] {
   const [baselineName, nowName] = datedVisitNames(content) as [string, string];
   const { notedOn } = earlier!;
-  const baselineDay = content.baseline!.inspectionDate;
-  const days = [...new Set(photos.flatMap(({ visitDay }) => visitDay ?? []))];
-  const sideOf = (day: CalendarDay): Side => {
-    const own = photos.filter(({ visitDay }) => visitDay === day);
-    if (own[0]?.isAfter) return [`After repair, ${spellDay(day)}`, own];
-    const isBaseline = day === baselineDay && day !== notedOn;
-    return [isBaseline ? baselineName : `${EARLIER_VISIT}, ${spellDay(day)}`, own];
-  };
-  const [first = sideOf(notedOn ?? baselineDay), ...others] = days.map(sideOf);
+  const nameOfDay = (day: CalendarDay): string => `${EARLIER_VISIT}, ${spellDay(day)}`;
+  function nameOf({ visitDay, visitNumber, isAfter }: Photo): string {
+    if (isAfter) return `After repair, ${spellDay(visitDay!)}`;
+    // Two visits can have one date.
+    return visitNumber === content.baseline!.number ? baselineName : nameOfDay(visitDay!);
+  }
+  const old = photos.filter(({ visitDay }) => visitDay);
+  const sideOf = (name: string): Side => [name, old.filter((photo) => nameOf(photo) === name)];
+  const none: Side = [notedOn ? nameOfDay(notedOn) : baselineName, []];
+  const [first = none, ...others] = [...new Set(old.map(nameOf))].map(sideOf);
   return [first, [nowName, photos.filter(({ visitDay }) => !visitDay)], ...others];
 }
 
