@@ -42,7 +42,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
         }
 
         Keyboard.dismiss();
-        const onCancel = (): void => (wording.isFirm ? undefined : answer(null));
+        const onCancel = (): void => answer(null);
         const dialog = { ...wording, key, controls: controls(answer), onCancel };
         setQueue((dialogs) => [...dialogs, dialog]);
       }),
@@ -58,6 +58,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
           title={first.title}
           detail={first.detail}
           cancel={first.cancel}
+          isFirm={first.isFirm}
           onCancel={first.onCancel}
         >
           {first.controls}

@@ -15,6 +15,7 @@ interface Props {
   children: ReactNode;
   /** The label of a button that cancels, which stays in view however long the dialog is. */
   cancel?: string;
+  isFirm?: boolean;
   onCancel(): void;
 }
 
@@ -39,16 +40,17 @@ function OverEverything({ title, onCancel, children }: Props): ReactElement {
 }
 
 /** A dialog at the bottom of the screen, where a thumb reaches it. */
-export function Sheet({ title, detail, children, cancel, onCancel }: Props): ReactElement {
+export function Sheet({ title, detail, children, cancel, isFirm, onCancel }: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const dismiss = (): void => (isFirm ? undefined : onCancel());
   return (
-    <OverEverything title={title} onCancel={onCancel}>
+    <OverEverything title={title} onCancel={dismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
         <View
           testID="dialog"
-          onAccessibilityEscape={onCancel}
+          onAccessibilityEscape={dismiss}
           style={[
             styles.sheet,
             {
