@@ -4,6 +4,7 @@ import { chromiumLaunchOptions } from './scripts/chromium.mjs';
 import { addressOf } from './scripts/web-server.mjs';
 
 const port = Number(process.env.TEST_PORT ?? 24818);
+const { executablePath, args } = chromiumLaunchOptions();
 
 export default defineConfig({
   outputDir: `test-results/${port}`,
@@ -17,7 +18,8 @@ export default defineConfig({
   webServer: { command: `node scripts/serve-for-tests.mjs ${port}`, port },
   use: {
     baseURL: addressOf(port),
-    launchOptions: chromiumLaunchOptions(),
+    // An emulated GPU costs a tenth of the run.
+    launchOptions: { executablePath, args: [...args, '--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     hasTouch: true,
