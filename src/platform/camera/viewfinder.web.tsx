@@ -1,3 +1,4 @@
+import { transfer } from 'comlink';
 import {
   useEffect,
   useEffectEvent,
@@ -7,7 +8,8 @@ import {
   type ReactElement,
 } from 'react';
 import { cameraDenied } from '../../domain/problem';
-import { bytesOf } from '../images/canvas-pictures';
+import { startWorkerSession } from '../worker-session.web';
+import type { EncodeShot } from './shot.worker';
 import type { Shot, ViewfinderProps } from './types';
 
 const BACK_CAMERA = { facingMode: 'environment', width: 4032, height: 3024 };
@@ -20,16 +22,11 @@ const FRAME = {
   overflow: 'hidden',
 } as const;
 
-/** Few browsers can zoom a lens, so a zoomed shot is the middle of the frame. */
+/** Turning a 12-megapixel frame into pixels would hold the page up for a tenth of a second. */
 async function grab(video: HTMLVideoElement, zoom: number): Promise<Shot> {
-  const width = Math.round(video.videoWidth / zoom);
-  const height = Math.round(video.videoHeight / zoom);
-  const [x, y] = [(video.videoWidth - width) / 2, (video.videoHeight - height) / 2];
-  const frame = await createImageBitmap(video, x, y, width, height);
-  const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('bitmaprenderer')!.transferFromImageBitmap(frame);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
-  return { bytes: await bytesOf(jpeg), sizePx: { width, height } };
+  const frame = new VideoFrame(video);
+  const { call, end } = startWorkerSession<EncodeShot>('shot');
+  return call((encode) => encode(transfer(frame, [frame]), zoom)).finally(end);
 }
 
 export function Viewfinder(props: ViewfinderProps): ReactElement {
